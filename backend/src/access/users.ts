@@ -1,0 +1,36 @@
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
+
+import type { Database, Tables, Transaction } from "../database/schema";
+import type { Settings } from "../settings/settings";
+
+/** True when neither the viewer nor the user in `userIdColumn` has blocked the other. */
+export function isNotBlocked(viewerId: string, userIdColumn: string): RawBuilder<SqlBool> {
+  // An uncorrelated NOT IN is hashed once per query, whatever the number of rows tested.
+  return sql<SqlBool>`${sql.ref(userIdColumn)} NOT IN (
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId})`;
+}
+
+/** The users whose profile `viewerId` may see. */
+export function selectVisibleUsers(database: Database, viewerId: string): SelectQueryBuilder<Tables, "users", object> {
+  return database.selectFrom("users").where("users.deleted_at", "is", null).where(isNotBlocked(viewerId, "users.id"));
+}
+
+/**
+ * Serializes writes that create or end a relation between users: pairing, blocking, following, album membership and
+ * account deletion. Rows are locked in id order; check visibility after taking the lock.
+ */
+export async function lockUsers(transaction: Transaction, userIds: string[]): Promise<void> {
+  await transaction
+    .selectFrom("users")
+    .select("id")
+    .where("id", "in", userIds)
+    .orderBy("id")
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function isModeratorEmail(settings: Settings, email: string | null): boolean {
+  return email !== null && settings.moderatorEmails.includes(email);
+}

@@ -1,0 +1,3 @@
+import type { CoupleHook } from "../pairing/CoupleHook";
+
+export const unshareAnniversaries: CoupleHook = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Feature } from "../FeatureRegistry";
+
+export const registerAnniversaries: Feature = () => undefined;

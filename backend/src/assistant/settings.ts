@@ -1,0 +1,7 @@
+import type { Environment } from "../settings/readers";
+
+export type AssistantSettings = Record<never, never>;
+
+export function readAssistantSettings(_environment: Environment): AssistantSettings {
+  return {};
+}

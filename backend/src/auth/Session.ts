@@ -1,0 +1,5 @@
+/** An authenticated device. */
+export interface Session {
+  id: string;
+  userId: string;
+}

@@ -1,0 +1,1 @@
+export type AlbumTables = Record<never, never>;

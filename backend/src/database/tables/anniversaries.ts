@@ -1,0 +1,1 @@
+export type AnniversaryTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SquareTables = Record<never, never>;

@@ -1,0 +1,30 @@
+import { registerAccount } from "./account/feature";
+import { registerAlbums } from "./albums/feature";
+import { registerAnniversaries } from "./anniversaries/feature";
+import { registerAssistant } from "./assistant/feature";
+import { registerAuth } from "./auth/feature";
+import { registerChat } from "./chat/feature";
+import { registerMedia } from "./media/feature";
+import { registerMemories } from "./memories/feature";
+import { registerNotifications } from "./notifications/feature";
+import { registerOperations } from "./operations/feature";
+import { registerPairing } from "./pairing/feature";
+import { registerSquare } from "./square/feature";
+import { registerUsers } from "./users/feature";
+import type { Feature } from "./FeatureRegistry";
+
+export const features: Feature[] = [
+  registerAccount,
+  registerAlbums,
+  registerAnniversaries,
+  registerAssistant,
+  registerAuth,
+  registerChat,
+  registerMedia,
+  registerMemories,
+  registerNotifications,
+  registerOperations,
+  registerPairing,
+  registerSquare,
+  registerUsers,
+];

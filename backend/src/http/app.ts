@@ -1,0 +1,32 @@
+import cors from "@fastify/cors";
+import { HOUR_MS, SECOND_MS } from "@moonthread/core";
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+
+import type { ServerContext } from "../context";
+import { sendError } from "./errors";
+import { serveWebApp } from "./webApp";
+
+export async function createHttpApp(context: ServerContext): Promise<FastifyInstance> {
+  const app = fastify({
+    // Fastify's request lines are at level info and hold the URL, which can carry a link signature or search text.
+    loggerInstance: context.logger.child({}, { level: "error" }) as FastifyBaseLogger,
+    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+  });
+  app.setErrorHandler((error, _request, reply) => sendError(reply, error));
+
+  // Many HTTP clients send the JSON content type on requests without a body, which the default parser rejects.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  if (context.settings.webOrigins.length > 0) {
+    await app.register(cors, {
+      origin: context.settings.webOrigins,
+      methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+      maxAge: HOUR_MS / SECOND_MS,
+    });
+  }
+  await serveWebApp(app);
+  return app;
+}

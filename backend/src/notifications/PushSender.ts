@@ -1,0 +1,1 @@
+export type PushSender = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { PushSender } from "./PushSender";
+
+export const socketPushSender: PushSender = {};

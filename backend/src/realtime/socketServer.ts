@@ -1,0 +1,118 @@
+import type { Server } from "node:http";
+
+import { ApiError, clientIdSchema, SECOND_MS, SOCKET_CLOSE_UNAUTHENTICATED, SOCKET_PATH } from "@moonthread/core";
+import { WebSocket, WebSocketServer, type RawData } from "ws";
+
+import { findSession } from "../auth/sessions";
+import type { ServerContext } from "../context";
+import { convertToApiError } from "../http/errors";
+import { Connection } from "./Connection";
+import { SOCKET_CLOSE_RESTART } from "./SocketHub";
+
+const MAX_FRAME_BYTES = 512 * 1024;
+const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
+const CLOSE_TIMEOUT_MS = SECOND_MS;
+/** Reading pauses at this many unfinished frames, so a flooding client fills its own TCP buffer and not our heap. */
+const MAX_PENDING_FRAMES = 64;
+const SOCKET_CLOSE_POLICY_VIOLATION = 1008;
+const SOCKET_CLOSE_TRY_AGAIN = 1013;
+
+export type UncheckedFrame = { type: string } & Record<string, unknown>;
+export type FrameHandler = (connection: Connection, frame: UncheckedFrame) => void | Promise<void>;
+
+export interface SocketServer {
+  stop(): Promise<void>;
+}
+
+function parseFrame(data: RawData): UncheckedFrame | undefined {
+  try {
+    const frame = JSON.parse(data.toString()) as UncheckedFrame | null;
+    return typeof frame?.type === "string" ? frame : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Accepts sockets, authenticates each by its first frame, and dispatches later frames to `frameHandlers`. */
+export function startSocketServer(
+  context: ServerContext,
+  httpServer: Server,
+  frameHandlers: ReadonlyMap<string, FrameHandler>,
+): SocketServer {
+  // The token is in the first frame and never in a cookie, so any Origin is safe to accept.
+  const server = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
+  const socketsAwaitingPong = new WeakSet<WebSocket>();
+
+  async function dispatchFrame(connection: Connection, data: RawData): Promise<void> {
+    const frame = parseFrame(data);
+    try {
+      if (frame?.type === "ping") return connection.sendFrame({ type: "pong" });
+      const handler = frame && frameHandlers.get(frame.type);
+      if (!handler) throw new ApiError("invalid_input", "A frame must be a JSON object with a known type.");
+      await handler(connection, frame);
+    } catch (error) {
+      const { code, message } = convertToApiError(error, context.logger);
+      const clientId = clientIdSchema.isValidSync(frame?.clientId, { strict: true }) ? frame.clientId : undefined;
+      connection.sendFrame({ type: "error", clientId, error: { code, message } });
+    }
+  }
+
+  function serveConnection(connection: Connection): void {
+    const { socket } = connection;
+    let pendingFrameCount = 0;
+    socket.on("message", async (data) => {
+      // A revoked client can keep writing until the closing handshake times out.
+      if (socket.readyState !== WebSocket.OPEN) return;
+      if (++pendingFrameCount === MAX_PENDING_FRAMES) socket.pause();
+      await dispatchFrame(connection, data);
+      if (pendingFrameCount-- === MAX_PENDING_FRAMES) socket.resume();
+    });
+    socket.on("close", () => context.sockets.removeConnection(connection));
+    connection.sendFrame({ type: "ready" });
+    context.sockets.addConnection(connection);
+  }
+
+  async function authenticateSocket(socket: WebSocket, data: RawData): Promise<void> {
+    const frame = parseFrame(data);
+    if (frame?.type !== "auth" || typeof frame.token !== "string") return socket.close(SOCKET_CLOSE_POLICY_VIOLATION);
+    try {
+      const session = await findSession(context, frame.token);
+      if (!session || context.sockets.isRecentlyRevoked(session)) socket.close(SOCKET_CLOSE_UNAUTHENTICATED);
+      else if (socket.readyState === WebSocket.OPEN) serveConnection(new Connection(session, socket));
+    } catch (error) {
+      context.logger.warn({ err: error }, "socket authentication failed");
+      socket.close(SOCKET_CLOSE_TRY_AGAIN);
+    }
+  }
+
+  function acceptSocket(socket: WebSocket): void {
+    const authTimer = setTimeout(() => socket.close(SOCKET_CLOSE_POLICY_VIOLATION), AUTH_TIMEOUT_MS).unref();
+    socket.on("error", (error) => context.logger.debug({ err: error }, "socket protocol error"));
+    socket.on("pong", () => socketsAwaitingPong.delete(socket));
+    socket.once("message", (data) => {
+      clearTimeout(authTimer);
+      void authenticateSocket(socket, data);
+    });
+  }
+
+  httpServer.on("upgrade", (request, tcpSocket, head) => server.handleUpgrade(request, tcpSocket, head, acceptSocket));
+
+  const heartbeatTimer = setInterval(() => {
+    for (const socket of server.clients) {
+      if (socketsAwaitingPong.has(socket)) socket.terminate();
+      else socket.ping();
+      socketsAwaitingPong.add(socket);
+    }
+  }, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(heartbeatTimer);
+      for (const socket of server.clients) socket.close(SOCKET_CLOSE_RESTART);
+      const closeTimer = setTimeout(() => server.clients.forEach((socket) => socket.terminate()), CLOSE_TIMEOUT_MS);
+      await new Promise((resolve) => server.close(resolve));
+      clearTimeout(closeTimer);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** A misconfiguration that the operator can fix. Its message is one sentence, printed without a stack trace. */
+export class StartupError extends Error {}

@@ -1,0 +1,3 @@
+export const accountRoutes = {};
+
+export type AccountServerFrame = never;

@@ -1,0 +1,3 @@
+export const albumRoutes = {};
+
+export type AlbumServerFrame = never;

@@ -1,0 +1,3 @@
+export const anniversaryRoutes = {};
+
+export type AnniversaryServerFrame = never;

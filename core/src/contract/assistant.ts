@@ -1,0 +1,3 @@
+export const assistantRoutes = {};
+
+export type AssistantServerFrame = never;

@@ -1,0 +1,5 @@
+export const chatRoutes = {};
+
+export type ChatServerFrame = never;
+
+export type ChatClientFrame = never;

@@ -1,0 +1,3 @@
+export const memoryRoutes = {};
+
+export type MemoryServerFrame = never;

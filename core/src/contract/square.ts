@@ -1,0 +1,3 @@
+export const squareRoutes = {};
+
+export type SquareServerFrame = never;
