@@ -1,0 +1,17 @@
+import type { Page } from "@moonthread/core/base";
+import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
+
+export type PagedData<Item> = InfiniteData<Page<Item>, string | undefined>;
+
+/** Maps the items of every cached list under `queryKey`; an item mapped to null is removed. */
+export function updatePagedItems<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateItem: (item: Item) => Item | null,
+): void {
+  queryClient.setQueriesData<PagedData<Item>>({ queryKey }, (data) => {
+    if (!data?.pages) return undefined;
+    const pages = data.pages.map((page) => ({ ...page, items: page.items.flatMap((item) => updateItem(item) ?? []) }));
+    return { ...data, pages };
+  });
+}

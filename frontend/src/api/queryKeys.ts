@@ -1,0 +1,21 @@
+/** The root of every query key. A feature extends its root, so one prefix refreshes all of its queries. */
+export const queryKeys = {
+  me: ["me"],
+  couple: ["couple"],
+  pairRequests: ["pairRequests"],
+  albums: ["albums"],
+  anniversaries: ["anniversaries"],
+  assistant: ["assistant"],
+  blocks: ["blocks"],
+  chat: ["chat"],
+  comments: ["comments"],
+  devices: ["devices"],
+  likes: ["likes"],
+  media: ["media"],
+  memories: ["memories"],
+  notifications: ["notifications"],
+  notificationSettings: ["notificationSettings"],
+  people: ["people"],
+  reports: ["reports"],
+  storage: ["storage"],
+} as const;

@@ -1,0 +1,34 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { KeyboardProvider } from "@/components/ui/keyboard";
+import { ToastHost } from "@/components/ui/ToastHost";
+import { useAppDependencies } from "@/hooks/useAppDependencies";
+import { SessionManagerContext } from "@/hooks/useSession";
+import { SessionManager } from "@/services/session/SessionManager";
+import { SystemThemeProvider } from "@/theme/SystemThemeProvider";
+
+export function RootProviders({ children }: { children: ReactNode }): ReactNode {
+  const dependencies = useAppDependencies();
+  const [sessionManager] = useState(() => new SessionManager(dependencies));
+  useEffect(() => {
+    void sessionManager.restoreSession();
+    return () => void sessionManager.dispose();
+  }, [sessionManager]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <SystemThemeProvider>
+          <SessionManagerContext value={sessionManager}>{children}</SessionManagerContext>
+          <ToastHost />
+        </SystemThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

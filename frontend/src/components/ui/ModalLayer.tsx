@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { Modal, Platform } from "react-native";
+
+export interface ModalLayerProps {
+  visible: boolean;
+  /** Names the dialog for screen readers. */
+  label: string;
+  /** Android's Back and the Escape key. */
+  onClose(): void;
+  /** Runs once the layer is gone. iOS cannot present a picker or another layer before then. */
+  onDismissed?(): void;
+  children: ReactNode;
+}
+
+/** A full-screen layer above the app. Features use `Overlay` or `Sheet`, which add dialogs and toasts to it. */
+export function ModalLayer({ visible, label, onClose, onDismissed, children }: ModalLayerProps): ReactNode {
+  const wasVisible = useRef(false);
+  const reportDismissal = useEffectEvent(() => onDismissed?.());
+  useEffect(() => {
+    // Android has no `onDismiss`.
+    if (Platform.OS === "android" && wasVisible.current && !visible) reportDismissal();
+    wasVisible.current = visible;
+  }, [visible]);
+
+  return (
+    <Modal
+      aria-label={label}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      // A browser opens a file chooser or pop-up only shortly after the click, so the web layer closes at once.
+      animationType={Platform.OS === "web" ? "none" : "fade"}
+      onRequestClose={onClose}
+      onDismiss={onDismissed}
+    >
+      {children}
+    </Modal>
+  );
+}

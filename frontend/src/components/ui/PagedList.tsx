@@ -1,0 +1,92 @@
+import { LegendList, type LegendListProps, type LegendListRef } from "@legendapp/list/react-native";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
+
+import { ThreadLoader } from "@/components/brand/ThreadLoader";
+import { useIsOffline } from "@/hooks/useIsOffline";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { layout, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { Button } from "./Button";
+import { QueryFallback } from "./QueryFallback";
+
+type ListProps<Row> = Pick<
+  LegendListProps<Row>,
+  "estimatedItemSize" | "extraData" | "getItemType" | "onScroll" | "maintainVisibleContentPosition"
+>;
+
+interface Props<Row> extends ListProps<Row> {
+  query: PagedQuery<unknown>["query"];
+  /** Usually the query's items; it may add headings or unsent entries. */
+  rows: Row[];
+  getRowKey(row: Row): string;
+  /** A row re-renders when its object or `extraData` changes, not when this function does. */
+  renderRow(row: Row, index: number): ReactNode;
+  header?: ReactElement;
+  empty: ReactElement;
+  skeleton?: ReactNode;
+  rowGap?: number;
+  ref?: Ref<LegendListRef>;
+}
+
+/** A virtualized list with page margins, endless scrolling, pull to refresh and every query state. */
+export function PagedList<Row>(props: Props<Row>): ReactNode {
+  const { query, rows, getRowKey, renderRow, header, empty, skeleton, rowGap = spacing.md, ...listProps } = props;
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Fetching the next page would cancel a refetch in progress, and that one may be removing hidden items.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderFooter(): ReactNode {
+    if (rows.length === 0) return query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />;
+    if (query.isFetchingNextPage) return <ThreadLoader style={styles.loader} />;
+    return query.hasNextPage && !isOffline && <Button label="Show more" variant="plain" onPress={loadNextPage} />;
+  }
+
+  return (
+    <LegendList
+      {...listProps}
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={({ item, index }) => (
+        <View style={[styles.inset, { paddingBottom: rowGap }]}>{renderRow(item, index)}</View>
+      )}
+      recycleItems={false}
+      ListHeaderComponent={<View style={[styles.inset, styles.header]}>{header}</View>}
+      ListFooterComponent={<View style={[styles.inset, styles.footer]}>{renderFooter()}</View>}
+      onEndReached={() => void loadNextPage()}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && !isOffline}
+          onRefresh={() => void refresh()}
+          tintColor={colors.thread}
+          colors={[colors.thread]}
+        />
+      }
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  inset: { paddingHorizontal: spacing.page },
+  header: { paddingTop: spacing.sm },
+  footer: { paddingBottom: layout.floatingButtonClearance },
+  loader: { alignSelf: "center" },
+});

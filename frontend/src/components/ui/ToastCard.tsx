@@ -1,0 +1,63 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Moon from "lucide-react-native/icons/moon";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ToastConfigParams } from "react-native-toast-message";
+
+import type { ToastOptions } from "@/services/toasts";
+import { radius, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { Button } from "./Button";
+import { Typography } from "./Typography";
+
+const TONES = {
+  info: { Icon: Moon, color: "moon" },
+  success: { Icon: CircleCheck, color: "success" },
+  error: { Icon: CircleAlert, color: "accent" },
+} as const;
+
+export function ToastCard({ text1, props, hide, isVisible }: ToastConfigParams<ToastOptions | undefined>): ReactNode {
+  const { colors } = useTheme();
+  // The library only moves a hidden toast off screen, where its button could still be focused.
+  if (!isVisible) return null;
+  const { tone = "info", action } = props ?? {};
+  const { Icon, color } = TONES[tone];
+
+  function handleActionPress(): void {
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.card,
+        { backgroundColor: colors.raised, borderColor: colors.border, boxShadow: colors.floatingShadow },
+      ]}
+    >
+      <Icon size={20} color={colors[color]} />
+      <Typography variant="small" style={styles.message}>
+        {text1}
+      </Typography>
+      {action && <Button label={action.label} variant="plain" compact onPress={handleActionPress} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    maxWidth: 440,
+    minHeight: 48,
+    marginHorizontal: spacing.page,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,11 @@
+import { createContext } from "react";
+
+import type { Account } from "@/services/account/Account";
+
+import { useRequiredContext } from "./useRequiredContext";
+
+export const AccountContext = createContext<Account | null>(null);
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, "AccountContext");
+}

@@ -1,0 +1,18 @@
+import { getDateInZone, SECOND_MS, type CalendarDate } from "@moonthread/core/base";
+import { focusManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+
+import { combineCleanups, type Cleanup } from "@/utils/cleanup";
+import { convertToCalendarDate } from "@/utils/localDates";
+
+function subscribeToClock(listener: () => void): Cleanup {
+  const timer = setInterval(listener, 30 * SECOND_MS);
+  return combineCleanups(() => clearInterval(timer), focusManager.subscribe(listener));
+}
+
+/** Today's date in `timeZone` (default: the device's). It changes at midnight while the screen is open. */
+export function useToday(timeZone?: string): CalendarDate {
+  return useSyncExternalStore(subscribeToClock, () =>
+    timeZone ? getDateInZone(new Date(), timeZone) : convertToCalendarDate(new Date()),
+  );
+}

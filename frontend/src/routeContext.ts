@@ -1,0 +1,1 @@
+export const routeContext: ReturnType<typeof require.context> = require.context("./app", true, /\.tsx$/);

@@ -1,0 +1,3 @@
+import type { OutboxOperation } from "@/services/account/Account";
+
+export const anniversaryOperations: OutboxOperation[] = [];

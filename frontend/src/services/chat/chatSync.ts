@@ -1,0 +1,6 @@
+import type { Account } from "@/services/account/Account";
+import type { Cleanup } from "@/utils/cleanup";
+
+export function startChatSync(_account: Account): Cleanup {
+  return () => undefined;
+}

@@ -1,0 +1,112 @@
+import { api, SECOND_MS, type SignInResult, type User } from "@moonthread/core/base";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager, matchQuery, onlineManager } from "@tanstack/react-query";
+import { Image } from "expo-image";
+
+import { queryKeys } from "@/api/queryKeys";
+import type { AppDependencies } from "@/hooks/useAppDependencies";
+import type { Account } from "@/services/account/Account";
+import { openAccount, type AccountHandle } from "@/services/account/openAccount";
+import { accountServices } from "@/services/accountServices";
+import { fileTransfer } from "@/services/media/fileTransfer";
+import { outboxOperations } from "@/services/outboxOperations";
+import { showToast } from "@/services/toasts";
+import { combineCleanups, type Cleanup } from "@/utils/cleanup";
+import { createClientId } from "@/utils/clientId";
+import { ObservableValue } from "@/utils/ObservableValue";
+
+import { deleteSession, loadSession, saveSession, saveSessionUser } from "./storedSession";
+
+const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
+
+export type SessionState = { status: "loading" | "signedOut" } | { status: "signedIn"; account: Account };
+
+/** Owns the device's one session: restores, starts and ends it, with the account that belongs to it. */
+export class SessionManager {
+  readonly state = new ObservableValue<SessionState>({ status: "loading" });
+  private current: { token: string; handle: AccountHandle; stopServices: Cleanup } | undefined;
+  private pendingTeardown: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly dependencies: AppDependencies) {}
+
+  async restoreSession(): Promise<void> {
+    // An unreadable keystore leads to Sign-in; the user's outbox and drafts stay on the device.
+    const session = await loadSession().catch(() => undefined);
+    if (session) await this.activateSession(session);
+    else this.state.setValue({ status: "signedOut" });
+  }
+
+  async startSession(session: SignInResult): Promise<void> {
+    await this.pendingTeardown;
+    await saveSession(session);
+    await this.activateSession(session);
+  }
+
+  /** Deletes everything of this user from the device, and revokes the session if the server is reachable. */
+  async signOut(): Promise<void> {
+    const client = this.current?.handle.account.client;
+    const revocation = client?.call(api.signOut, { timeoutMs: SIGN_OUT_TIMEOUT_MS });
+    this.endSession({ keepsUnsentData: false });
+    await Promise.allSettled([revocation, this.pendingTeardown]);
+  }
+
+  /** Releases the socket and listeners when the root unmounts; the stored session stays. */
+  async dispose(): Promise<void> {
+    const { current } = this;
+    this.current = undefined;
+    current?.stopServices();
+    await current?.handle.close();
+  }
+
+  private async activateSession({ token, user }: SignInResult): Promise<void> {
+    const handle = await openAccount({
+      user,
+      credentials: { token, onRefused: () => this.handleRefusedToken(token) },
+      network: this.dependencies.network,
+      storage: AsyncStorage,
+      outbox: { operations: outboxOperations, fileTransfer, createClientId },
+      showNotice: showToast,
+    });
+    const { account } = handle;
+    const { socket, queryClient } = account;
+    const stopServices = combineCleanups(
+      ...accountServices.map((startService) => startService(account, this.dependencies)),
+      onlineManager.subscribe((isOnline) => (isOnline ? socket.connect() : socket.disconnect())),
+      focusManager.subscribe((isFocused) => {
+        if (!isFocused) void handle.flushStore();
+        else if (onlineManager.isOnline()) socket.connect();
+      }),
+      queryClient.getQueryCache().subscribe((event) => {
+        const isSuccess = event.type === "updated" && event.action.type === "success";
+        if (!isSuccess || !matchQuery({ queryKey: queryKeys.me, exact: true }, event.query)) return;
+        // The previous record stays stored when this write fails.
+        saveSessionUser(event.query.state.data as User).catch(() => undefined);
+      }),
+    );
+    this.current = { token, handle, stopServices };
+    socket.connect();
+    this.state.setValue({ status: "signedIn", account });
+  }
+
+  private handleRefusedToken(token: string): void {
+    // A late response for an earlier session must not end the current one.
+    if (this.current?.token !== token) return;
+    this.endSession({ keepsUnsentData: true });
+    showToast("You've been signed out. Sign in again to carry on.");
+  }
+
+  private endSession({ keepsUnsentData }: { keepsUnsentData: boolean }): void {
+    const handle = this.current?.handle;
+    if (!handle) return;
+    this.state.setValue({ status: "signedOut" });
+    this.pendingTeardown = this.dispose().then(() =>
+      Promise.allSettled([
+        deleteSession(),
+        handle.deleteCache(),
+        keepsUnsentData ? undefined : handle.deleteUnsentData(),
+        Image.clearMemoryCache(),
+        Image.clearDiskCache(),
+      ]),
+    );
+  }
+}

@@ -1,0 +1,12 @@
+import * as SecureStore from "expo-secure-store";
+
+import type { KeyValueStorage } from "@/store/KeyValueStorage";
+
+// The background check runs while the phone is locked, when the default accessibility level denies reads.
+const OPTIONS: SecureStore.SecureStoreOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStorage: KeyValueStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

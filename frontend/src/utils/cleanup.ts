@@ -1,0 +1,7 @@
+export type Cleanup = () => void;
+
+export function combineCleanups(...cleanups: Cleanup[]): Cleanup {
+  return () => {
+    for (const cleanup of cleanups) cleanup();
+  };
+}
