@@ -1,0 +1,3 @@
+import type { PushService } from "@/services/notifications/PushService";
+
+export const localPushService: PushService = {};

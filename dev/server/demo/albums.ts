@@ -1,0 +1,3 @@
+import type { DemoSeeder } from "./DemoSeeder";
+
+export const seedAlbums: DemoSeeder = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { DemoSeeder } from "./DemoSeeder";
+
+export const seedAnniversaries: DemoSeeder = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { DemoSeeder } from "./DemoSeeder";
+
+export const seedMemories: DemoSeeder = () => Promise.resolve();

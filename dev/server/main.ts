@@ -1,0 +1,86 @@
+// The dev entry: the real server on real PostgreSQL, with stand-ins for outside services, and Expo's dev server.
+import { spawn, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import { createRequire } from "node:module";
+import { join } from "node:path";
+
+import { createAssistantProvider } from "@moonthread/backend/assistant/provider";
+import { createLogger } from "@moonthread/backend/logger";
+import { createSmtpMailer } from "@moonthread/backend/mail/mailer";
+import { socketPushSender } from "@moonthread/backend/notifications/socketPushSender";
+import { startServer } from "@moonthread/backend/server";
+import { readSettings } from "@moonthread/backend/settings/settings";
+import { StartupError } from "@moonthread/backend/settings/StartupError";
+import { TestClock } from "@moonthread/backend/test/support/TestClock";
+
+import { appUrl, findLanAddress, ports, toolsPageUrl } from "./addresses";
+import { DEMO_PEOPLE } from "./demo/people";
+import { seedDemo } from "./demo/seedDemo";
+import { DATA_DIRECTORY, loadMasterKey, prepareDatabase } from "./localState";
+import { startMailInbox } from "./mailInbox";
+import { startToolsPage } from "./toolsPage";
+
+function startExpo(): ChildProcess {
+  const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
+  return spawn(process.execPath, [expoCli, "start", "--port", String(ports.app)], {
+    cwd: join(import.meta.dirname, ".."),
+    // Without standard input Expo leaves the terminal alone, so Ctrl-C reaches every process.
+    stdio: ["ignore", "inherit", "inherit"],
+    env: {
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+      ...process.env,
+      EXPO_PUBLIC_API_PORT: String(ports.api),
+    },
+  });
+}
+
+async function runDevEnvironment(): Promise<void> {
+  const settings = readSettings({
+    PUBLIC_URL: `http://localhost:${ports.api}`,
+    WEB_ORIGINS: appUrl,
+    // A phone on the same network must reach the API.
+    HOST: "0.0.0.0",
+    MASTER_KEY: loadMasterKey(),
+    MEDIA_DIR: join(DATA_DIRECTORY, "media"),
+    SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
+    MAIL_FROM: "Moonthread <hello@example.com>",
+    MODERATOR_EMAILS: DEMO_PEOPLE.ana.email,
+    ...process.env,
+    DATABASE_URL: await prepareDatabase(),
+  });
+  const inbox = await startMailInbox(ports.smtp);
+  await startToolsPage(ports.toolsPage, inbox);
+  const clock = new TestClock();
+  const server = await startServer(settings, {
+    clock,
+    logger: createLogger("warn"),
+    mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    pushSender: socketPushSender,
+    assistantProvider: createAssistantProvider(settings.assistant),
+  });
+  await seedDemo(server, clock);
+
+  const expo = startExpo();
+  for (const signal of ["SIGINT", "SIGTERM", "exit"]) process.on(signal, () => expo.kill());
+  const lanAddress = findLanAddress();
+  console.log(`
+Moonthread is running. Ctrl-C stops it.
+  App in the browser      ${appUrl}
+  Test logins and inbox   ${toolsPageUrl}
+  Phone, with Expo Go     ${lanAddress ? `exp://${lanAddress}:${ports.app}` : "connect this computer to a network"}
+`);
+  await once(expo, "exit");
+  await server.stop();
+  process.exitCode = expo.exitCode ?? 0;
+}
+
+try {
+  await runDevEnvironment();
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exitCode = 1;
+}
+// The stand-ins hold no state, so exiting is their shutdown.
+process.exit();

@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumLaunchOptions } from "./support/chromium";
+
+export default defineConfig({
+  testDir: "browser",
+  outputDir: ".output/results",
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  reporter: "list",
+  use: { launchOptions: chromiumLaunchOptions, actionTimeout: 20_000 },
+});
