@@ -14,6 +14,7 @@ import { startServer } from "../../src/server";
 import { readSettings } from "../../src/settings/settings";
 import { createTestDatabase } from "./database";
 import { findFreePort } from "./freePort";
+import { pairUsers } from "./pairUsers";
 import { TestClient } from "./TestClient";
 import { TestClock } from "./TestClock";
 import { waitUntil } from "./waitUntil";
@@ -79,12 +80,6 @@ export async function startTestServer({ clock = new TestClock(), ...options }: T
     const user = await signIn(email, timeZone);
     await user.call(api.updateMe, { body: { nickname } });
     return user;
-  }
-
-  async function pairUsers(sender: TestClient, recipient: TestClient, startDate?: string) {
-    const { inviteCode } = await recipient.call(api.getMe);
-    const { id } = await sender.call(api.createPairRequest, { body: { inviteCode, startDate } });
-    return recipient.call(api.acceptPairRequest, { params: { id }, body: {} });
   }
 
   async function createCouple(startDate?: string) {

@@ -1,5 +1,6 @@
 import { createSession } from "@moonthread/backend/auth/sessions";
 import type { RunningServer } from "@moonthread/backend/server";
+import { pairUsers } from "@moonthread/backend/test/support/pairUsers";
 import { TestClient } from "@moonthread/backend/test/support/TestClient";
 import type { TestClock } from "@moonthread/backend/test/support/TestClock";
 import { findOrCreateUser } from "@moonthread/backend/users/registration";
@@ -37,9 +38,7 @@ export async function seedDemo(server: RunningServer, clock: TestClock): Promise
     ana: await createDemoUser(server, "ana"),
     theo: await createDemoUser(server, "theo"),
   };
-  const { inviteCode } = await users.jun.call(api.getMe);
-  const request = await users.mei.call(api.createPairRequest, { body: { inviteCode, startDate } });
-  await users.jun.call(api.acceptPairRequest, { params: { id: request.id }, body: {} });
+  await pairUsers(users.mei, users.jun, startDate);
 
   for (const seedFeature of demoSeeders) {
     setRecordAge(0);
