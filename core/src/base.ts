@@ -7,6 +7,7 @@ export * from "./contract/api";
 export * from "./contract/assistant";
 export * from "./contract/auth";
 export * from "./contract/chat";
+export * from "./contract/chatFrames";
 export * from "./contract/media";
 export * from "./contract/memories";
 export * from "./contract/notifications";

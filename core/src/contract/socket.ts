@@ -3,7 +3,7 @@ import type { AccountServerFrame } from "./account";
 import type { AlbumServerFrame } from "./albums";
 import type { AnniversaryServerFrame } from "./anniversaries";
 import type { AssistantServerFrame } from "./assistant";
-import type { ChatClientFrame, ChatServerFrame } from "./chat";
+import type { ChatClientFrame, ChatServerFrame } from "./chatFrames";
 import type { MediaServerFrame } from "./media";
 import type { MemoryServerFrame } from "./memories";
 import type { NotificationServerFrame } from "./notifications";
