@@ -55,3 +55,8 @@ CREATE TABLE follows (
   CHECK (follower_id <> followee_id)
 );
 CREATE INDEX follows_followee ON follows (followee_id, follower_id);
+
+CREATE TABLE job_worker_heartbeats (
+  worker_pool_id text PRIMARY KEY,
+  seen_at timestamptz(3) NOT NULL
+);

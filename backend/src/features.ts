@@ -14,6 +14,8 @@ import { registerUsers } from "./users/feature";
 import type { Feature } from "./FeatureRegistry";
 
 export const features: Feature[] = [
+  // First, so that its request hooks apply to plugins that later features register.
+  registerOperations,
   registerAccount,
   registerAlbums,
   registerAnniversaries,
@@ -23,7 +25,6 @@ export const features: Feature[] = [
   registerMedia,
   registerMemories,
   registerNotifications,
-  registerOperations,
   registerPairing,
   registerSquare,
   registerUsers,

@@ -9,7 +9,7 @@ import { StartupError } from "./settings/StartupError";
 
 try {
   const settings = readSettings(process.env);
-  const logger = createLogger("info");
+  const logger = createLogger(settings.operations.logLevel);
   const server = await startServer(settings, {
     clock: systemClock,
     logger,

@@ -4,15 +4,30 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 
 import type { ServerContext } from "../context";
 import { sendError } from "./errors";
+import { addSecurityHeaders } from "./securityHeaders";
 import { serveWebApp } from "./webApp";
 
 export async function createHttpApp(context: ServerContext): Promise<FastifyInstance> {
+  const { trustedProxies } = context.settings.operations;
   const app = fastify({
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Fastify's request lines are at level info and hold the URL, which can carry a link signature or search text.
     loggerInstance: context.logger.child({}, { level: "error" }) as FastifyBaseLogger,
     frameworkErrors: (error, _request, reply) => sendError(reply, error),
   });
   app.setErrorHandler((error, _request, reply) => sendError(reply, error));
+  app.addHook("onResponse", (request, reply, done) => {
+    const { statusCode, elapsedTime } = reply;
+    const fields = {
+      method: request.method,
+      route: request.routeOptions.url,
+      statusCode,
+      durationMs: Math.round(elapsedTime),
+    };
+    context.logger[statusCode >= 500 ? "warn" : "debug"](fields, "request completed");
+    done();
+  });
+  await addSecurityHeaders(app, context.settings.publicUrl);
 
   // Many HTTP clients send the JSON content type on requests without a body, which the default parser rejects.
   const parseJson = app.getDefaultJsonParser("error", "error");

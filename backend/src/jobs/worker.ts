@@ -1,6 +1,9 @@
-import { Logger as WorkerLogger, parseCronItems, run, type Runner, type TaskList } from "graphile-worker";
+import { EventEmitter } from "node:events";
+
+import { Logger as WorkerLogger, parseCronItems, run, type TaskList, type WorkerEvents } from "graphile-worker";
 
 import type { ServerContext } from "../context";
+import { startCrashRecovery } from "./crashRecovery";
 
 const JOB_CONCURRENCY = 4;
 
@@ -15,11 +18,11 @@ export interface JobWorkerOptions {
   schedulesRecurringJobs: boolean;
 }
 
-export function startJobWorker(
+export async function startJobWorker(
   context: ServerContext,
   handlers: ReadonlyMap<string, JobHandler>,
   { schedulesRecurringJobs }: JobWorkerOptions,
-): Promise<Runner> {
+): Promise<{ stop(): Promise<void> }> {
   const taskList: TaskList = {};
   for (const [name, handler] of handlers) taskList[name] = (payload) => handler.run(payload);
   const cronItems = [...handlers].flatMap(([task, { cronPattern }]) =>
@@ -31,7 +34,13 @@ export function startJobWorker(
     if (level === "error") context.logger.error(message);
     else context.logger.debug(message);
   });
-  return run({
+  const events: WorkerEvents = new EventEmitter();
+  let stopCrashRecovery: (() => Promise<void>) | undefined;
+  events.once("pool:create", ({ workerPool }) => {
+    stopCrashRecovery = startCrashRecovery(context, workerPool.id);
+  });
+  const runner = await run({
+    events,
     pgPool: context.pool,
     taskList,
     parsedCronItems: parseCronItems(cronItems),
@@ -39,4 +48,10 @@ export function startJobWorker(
     noHandleSignals: true,
     logger,
   });
+  return {
+    async stop() {
+      await runner.stop();
+      await stopCrashRecovery?.();
+    },
+  };
 }

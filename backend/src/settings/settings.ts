@@ -3,6 +3,7 @@ import { GIBIBYTE, normalizeEmail } from "@moonthread/core";
 import { readMediaSettings, type MediaSettings } from "../media/settings";
 import { readAssistantSettings, type AssistantSettings } from "../assistant/settings";
 import { readAccountSettings, type AccountSettings } from "../account/settings";
+import { readOperationsSettings, type OperationsSettings } from "../operations/settings";
 import { readList, readNumber, readOptional, readPositiveNumber, readRequired, readUrl } from "./readers";
 import type { Environment } from "./readers";
 
@@ -23,6 +24,7 @@ export interface Settings {
   account: AccountSettings;
   assistant: AssistantSettings;
   media: MediaSettings;
+  operations: OperationsSettings;
 }
 
 const MASTER_KEY_BYTES = 32;
@@ -58,5 +60,6 @@ export function readSettings(environment: Environment): Settings {
     account: readAccountSettings(environment),
     assistant: readAssistantSettings(environment),
     media: readMediaSettings(environment),
+    operations: readOperationsSettings(environment),
   };
 }
