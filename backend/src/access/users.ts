@@ -1,10 +1,10 @@
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
 
 import type { Database, Tables, Transaction } from "../database/schema";
 import type { Settings } from "../settings/settings";
 
 /** True when neither the viewer nor the user in `userIdColumn` has blocked the other. */
-export function isNotBlocked(viewerId: string, userIdColumn: string): RawBuilder<SqlBool> {
+export function isNotBlocked(viewerId: string | Expression<string>, userIdColumn: string): RawBuilder<SqlBool> {
   // An uncorrelated NOT IN is hashed once per query, whatever the number of rows tested.
   return sql<SqlBool>`${sql.ref(userIdColumn)} NOT IN (
     SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}

@@ -1,3 +1,11 @@
-export const squareRoutes = {};
+import { engagementRoutes, type EngagementServerFrame } from "./engagement";
+import { moderationRoutes } from "./moderation";
+import { peopleRoutes, type PeopleServerFrame } from "./people";
 
-export type SquareServerFrame = never;
+export * from "./engagement";
+export * from "./moderation";
+export * from "./people";
+
+export const squareRoutes = { ...engagementRoutes, ...moderationRoutes, ...peopleRoutes };
+
+export type SquareServerFrame = EngagementServerFrame | PeopleServerFrame;
