@@ -1,0 +1,33 @@
+import type { AlbumServerFrame } from "@moonthread/core";
+
+import { selectAlbumMembersUnfiltered } from "../access/albums";
+import type { ServerContext } from "../context";
+import type { Row, Transaction } from "../database/schema";
+import { runAfterCommit } from "../database/transaction";
+
+export async function listMemberIds(transaction: Transaction, albumId: string): Promise<string[]> {
+  const members = await selectAlbumMembersUnfiltered(transaction)
+    .select("user_id")
+    .where("album_id", "=", albumId)
+    .execute();
+  return members.map((member) => member.user_id);
+}
+
+/** Sends `frame` to the owner and the current members once `transaction` has committed. */
+export async function sendToMembers(
+  context: ServerContext,
+  transaction: Transaction,
+  album: Row<"albums">,
+  frame: AlbumServerFrame = { type: "album.changed", albumId: album.id },
+): Promise<void> {
+  const userIds = [album.owner_id, ...(await listMemberIds(transaction, album.id))];
+  runAfterCommit(transaction, () => context.sockets.sendToUsers(userIds, frame));
+}
+
+/** `album` is the row before the change. Anyone may have a public album on screen, so everyone is told. */
+export function announcePublicNarrowing(context: ServerContext, transaction: Transaction, album: Row<"albums">): void {
+  if (album.visibility !== "public" || album.deleted_at) return;
+  runAfterCommit(transaction, () =>
+    context.sockets.broadcastFrame({ type: "publicAlbum.narrowed", albumId: album.id }),
+  );
+}
