@@ -1,0 +1,26 @@
+import type { MediaVariant } from "@moonthread/core";
+
+import type { Row } from "../database/schema";
+import { THUMBNAIL_CONTENT_TYPE } from "./contentTypes";
+
+export type VariantSource = Pick<
+  Row<"media_files">,
+  "uploader_id" | "status" | "original_content_type" | "view_content_type"
+>;
+
+export interface ServedVariant {
+  variant: MediaVariant;
+  contentType: string;
+}
+
+/** Decides which stored variant answers a request. This is the only rule that lets an original, with its metadata, out. */
+export function resolveVariant(file: VariantSource, viewerId: string, requested: MediaVariant): ServedVariant {
+  if (requested === "thumbnail" || requested === "tile") {
+    return { variant: requested, contentType: THUMBNAIL_CONTENT_TYPE };
+  }
+  const prefersOriginal = requested === "original" || file.status === "converting";
+  if (prefersOriginal && file.uploader_id === viewerId && file.original_content_type !== null) {
+    return { variant: "original", contentType: file.original_content_type };
+  }
+  return { variant: "view", contentType: file.view_content_type };
+}
