@@ -1,1 +1,4 @@
-export {};
+export * from "./CalendarSystem";
+export * from "./occurrences";
+export * from "./reminders";
+export * from "./solarCalendar";
