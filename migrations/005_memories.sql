@@ -2,8 +2,9 @@ CREATE TABLE memories (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   client_id text NOT NULL,
-  -- The author's couple when the memory was created or last shared with the partner.
-  couple_id uuid REFERENCES couples ON DELETE SET NULL,
+  -- The author's couple when the memory was created or last shared with the partner. It has no foreign key: the id
+  -- must still mark an ended couple after the former partner's account and the couples row are purged.
+  couple_id uuid,
   text text NOT NULL,
   visibility text NOT NULL CHECK (visibility IN ('private', 'partner', 'public')),
   date date NOT NULL,
@@ -19,7 +20,6 @@ CREATE TABLE memories (
   CHECK (visibility <> 'public' OR (published_at IS NOT NULL AND taken_down_at IS NULL))
 );
 CREATE INDEX memories_timeline ON memories (author_id, date, created_at, id) WHERE deleted_at IS NULL;
-CREATE INDEX memories_couple ON memories (couple_id);
 CREATE INDEX memories_square ON memories (published_at, id) WHERE visibility = 'public' AND deleted_at IS NULL;
 CREATE INDEX memories_profile ON memories (author_id, published_at, id)
   WHERE visibility = 'public' AND deleted_at IS NULL;

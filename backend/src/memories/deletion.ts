@@ -1,0 +1,65 @@
+import { createNotFoundError, MAX_MEMORIES_PER_CHANGE } from "@moonthread/core";
+
+import { selectOwnMemories, selectUnfilteredMemories, type MemoryQuery } from "../access/memories";
+import { getRetentionCutoff } from "../clock";
+import type { ServerContext } from "../context";
+import type { Row, Transaction } from "../database/schema";
+import { runTransaction } from "../database/transaction";
+import { releaseMedia } from "../media/attachments";
+import { announceWithdrawal } from "./withdrawals";
+
+/** The ids of one batch must fit in a NOTIFY payload. */
+const BATCH_SIZE = MAX_MEMORIES_PER_CHANGE;
+
+/** Removes up to `BATCH_SIZE` rows of `query` with their files, and returns them. Likes and comments cascade. */
+async function purgeBatch(
+  context: ServerContext,
+  transaction: Transaction,
+  query: MemoryQuery,
+): Promise<Pick<Row<"memories">, "id" | "visibility" | "deleted_at">[]> {
+  const rows = await query
+    .select(["memories.id", "memories.visibility", "memories.deleted_at"])
+    .limit(BATCH_SIZE)
+    .forUpdate()
+    .execute();
+  if (rows.length === 0) return rows;
+  const memoryIds = rows.map((row) => row.id);
+  await releaseMedia(context, transaction, "memory", memoryIds);
+  await transaction.deleteFrom("memories").where("id", "in", memoryIds).execute();
+  return rows;
+}
+
+export async function purgeMemory(context: ServerContext, userId: string, memoryId: string): Promise<void> {
+  const rows = await runTransaction(context.database, (transaction) => {
+    const query = selectOwnMemories(transaction, userId)
+      .where("memories.id", "=", memoryId)
+      .where("memories.deleted_at", "is not", null);
+    return purgeBatch(context, transaction, query);
+  });
+  if (rows.length === 0) throw createNotFoundError();
+  context.sockets.sendToUsers([userId], { type: "memories.changed" });
+}
+
+export async function purgeExpiredMemories(context: ServerContext): Promise<void> {
+  const cutoff = getRetentionCutoff(context.clock.now());
+  for (;;) {
+    const rows = await runTransaction(context.database, (transaction) =>
+      purgeBatch(
+        context,
+        transaction,
+        selectUnfilteredMemories(transaction).where("memories.deleted_at", "<=", cutoff),
+      ),
+    );
+    if (rows.length === 0) return;
+  }
+}
+
+export async function deleteUserData(context: ServerContext, transaction: Transaction, userId: string): Promise<void> {
+  for (;;) {
+    const rows = await purgeBatch(context, transaction, selectOwnMemories(transaction, userId));
+    if (rows.length === 0) return;
+    const memoryIds = rows.filter((row) => row.visibility === "public" && !row.deleted_at).map((row) => row.id);
+    if (memoryIds.length === 0) continue;
+    await announceWithdrawal(context, transaction, { authorId: userId, insiderIds: [userId], memoryIds });
+  }
+}

@@ -1,0 +1,16 @@
+import { ApiError, getDateInZone, type CalendarDate } from "@moonthread/core";
+
+import type { Clock } from "../clock";
+
+/** UTC+14. The stored zone of a user who has just travelled can lag behind their device's. */
+const EASTERNMOST_TIME_ZONE = "Pacific/Kiritimati";
+
+export function checkMemoryDate(clock: Clock, date: CalendarDate | undefined): void {
+  if (date && date > getDateInZone(clock.now(), EASTERNMOST_TIME_ZONE)) {
+    throw new ApiError("invalid_input", "A memory's date can't be in the future.");
+  }
+}
+
+export function checkHasContent(text: string, fileCount: number): void {
+  if (text === "" && fileCount === 0) throw new ApiError("invalid_input", "Write a few words or add a photo.");
+}
