@@ -1,3 +1,13 @@
+import { useSyncExternalStore } from "react";
+
+import { useAccount } from "@/hooks/useAccount";
+import { getChatReplica } from "@/services/chat/ChatReplica";
+import { countUnreadMessages } from "@/services/chat/chatState";
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const { state } = getChatReplica(useAccount());
+  return useSyncExternalStore(state.subscribe, () => {
+    const chatState = state.getValue();
+    return chatState ? countUnreadMessages(chatState) : 0;
+  });
 }

@@ -1,3 +1,6 @@
 import type { OutboxOperation } from "@/services/account/Account";
 
-export const chatOperations: OutboxOperation[] = [];
+import { changeMessageOperation } from "./changeMessage";
+import { sendMessageOperation } from "./sendMessage";
+
+export const chatOperations: OutboxOperation[] = [sendMessageOperation, changeMessageOperation];

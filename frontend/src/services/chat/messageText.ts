@@ -1,0 +1,29 @@
+import { countCharacters } from "@moonthread/core/base";
+import { LinkifyIt } from "linkify-it";
+
+const MAX_LARGE_EMOJI_COUNT = 3;
+/** Pictographs, flags, skin tones, the zero-width joiner and the emoji variation selector. */
+const EMOJI_ONLY_PATTERN =
+  /^(?:\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}]|[\u{1f3fb}-\u{1f3ff}]|\u200d|\ufe0f)+$/u;
+
+const linkFinder = new LinkifyIt({ fuzzyLink: true }).add("ftp:", null).add("//", null);
+
+export interface TextSegment {
+  text: string;
+  /** Always http, https or mailto. */
+  url?: string;
+}
+
+export function isLargeEmojiText(text: string): boolean {
+  return EMOJI_ONLY_PATTERN.test(text) && countCharacters(text) <= MAX_LARGE_EMOJI_COUNT;
+}
+
+export function splitLinks(text: string): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  for (const { index, lastIndex, raw, url } of linkFinder.match(text) ?? []) {
+    segments.push({ text: text.slice(offset, index) }, { text: raw, url });
+    offset = lastIndex;
+  }
+  return [...segments, { text: text.slice(offset) }].filter((segment) => segment.text !== "");
+}
