@@ -26,3 +26,8 @@ export function selectVisibleComments(
 export function selectOwnComments(database: Database, userId: string): SelectQueryBuilder<Tables, "comments", object> {
   return database.selectFrom("comments").where("comments.author_id", "=", userId);
 }
+
+/** For a row of `selectVisibleComments`. */
+export function canDeleteComment(viewerId: string): RawBuilder<boolean> {
+  return sql`${viewerId} IN (comments.author_id, memories.author_id)`;
+}

@@ -1,3 +1,4 @@
+import { createNotFoundError } from "@moonthread/core";
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
 
 import type { Database, Tables, Transaction } from "../database/schema";
@@ -15,6 +16,14 @@ export function isNotBlocked(viewerId: string | Expression<string>, userIdColumn
 /** The users whose profile `viewerId` may see. */
 export function selectVisibleUsers(database: Database, viewerId: string): SelectQueryBuilder<Tables, "users", object> {
   return database.selectFrom("users").where("users.deleted_at", "is", null).where(isNotBlocked(viewerId, "users.id"));
+}
+
+/** Throws `not_found` unless `viewerId` may see the profile of `userId`. */
+export async function checkUserIsVisible(database: Database, viewerId: string, userId: string): Promise<void> {
+  await selectVisibleUsers(database, viewerId)
+    .select("users.id")
+    .where("users.id", "=", userId)
+    .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 /**

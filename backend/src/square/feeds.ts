@@ -1,0 +1,84 @@
+import { PAGE_SIZE } from "@moonthread/core";
+import type { api, Feed, FeedUpdates, Memory, Page, RouteQuery } from "@moonthread/core";
+import { sql } from "kysely";
+
+import { selectVisibleMemories, type MemoryQuery } from "../access/memories";
+import { checkUserIsVisible } from "../access/users";
+import type { Session } from "../auth/Session";
+import type { ServerContext } from "../context";
+import { buildPage } from "../database/pagination";
+import type { Database } from "../database/schema";
+import { presentMemories } from "../memories/presenter";
+import { presentUserSummary } from "../users/summaries";
+import { pageNewestFirst } from "./keyset";
+
+const MAX_UPDATE_AUTHORS = 3;
+
+function selectPublicPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
+  const publicMemories = selectVisibleMemories(database, viewerId).where("memories.visibility", "=", "public");
+  return pageNewestFirst(publicMemories, ["memories.published_at", "memories.id"], cursor);
+}
+
+/**
+ * A page of N memories can only come from the N followees who posted most recently. Finding those costs one index
+ * lookup per followee, so the query's cost does not depend on how many memories are stored.
+ */
+function selectFollowingPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
+  const selectAuthorPage = (authorIdColumn: string): MemoryQuery =>
+    selectPublicPage(database, viewerId, cursor).where("memories.author_id", "=", sql.ref<string>(authorIdColumn));
+  const latestMemory = selectAuthorPage("follows.followee_id")
+    .select(["memories.id", "memories.published_at"])
+    .limit(1);
+  const authorPage = selectAuthorPage("recent_authors.followee_id").select(["memories.id", "memories.published_at"]);
+  const pageIds = sql<string>`ANY(ARRAY(
+    SELECT candidate.id
+    FROM (
+      SELECT followee_id FROM follows, LATERAL ${latestMemory} AS latest
+      WHERE follower_id = ${viewerId}
+      ORDER BY latest.published_at DESC, latest.id DESC LIMIT ${PAGE_SIZE + 1}
+    ) AS recent_authors, LATERAL ${authorPage} AS candidate
+    ORDER BY candidate.published_at DESC, candidate.id DESC LIMIT ${PAGE_SIZE + 1}))`;
+  return selectPublicPage(database, viewerId).where("memories.id", "=", pageIds);
+}
+
+const FEED_QUERIES: Record<Feed, typeof selectPublicPage> = { all: selectPublicPage, following: selectFollowingPage };
+
+async function loadMemoryPage(context: ServerContext, session: Session, query: MemoryQuery): Promise<Page<Memory>> {
+  const rows = await query.selectAll("memories").$narrowType<{ published_at: Date }>().execute();
+  const { items, nextCursor } = buildPage(rows, (row) => [row.published_at, row.id]);
+  return { items: await presentMemories(context, session, items), nextCursor };
+}
+
+export function listSquare(
+  context: ServerContext,
+  session: Session,
+  { feed = "all", cursor }: RouteQuery<typeof api.listSquare>,
+): Promise<Page<Memory>> {
+  return loadMemoryPage(context, session, FEED_QUERIES[feed](context.database, session.userId, cursor));
+}
+
+export async function getFeedUpdates(
+  context: ServerContext,
+  session: Session,
+  { feed = "all", since }: RouteQuery<typeof api.getFeedUpdates>,
+): Promise<FeedUpdates> {
+  const rows = await FEED_QUERIES[feed](context.database, session.userId)
+    .innerJoin("users", "users.id", "memories.author_id")
+    .select(["users.id", "users.nickname", "users.avatar_key"])
+    .where("memories.published_at", ">", new Date(since ?? 0))
+    .limit(PAGE_SIZE)
+    .execute();
+  const authors = [...new Map(rows.map((row) => [row.id, row])).values()].slice(0, MAX_UPDATE_AUTHORS);
+  return { memoryCount: rows.length, authors: authors.map((row) => presentUserSummary(context, session, row)) };
+}
+
+export async function listUserMemories(
+  context: ServerContext,
+  session: Session,
+  authorId: string,
+  cursor?: string,
+): Promise<Page<Memory>> {
+  await checkUserIsVisible(context.database, session.userId, authorId);
+  const query = selectPublicPage(context.database, session.userId, cursor).where("memories.author_id", "=", authorId);
+  return loadMemoryPage(context, session, query);
+}
