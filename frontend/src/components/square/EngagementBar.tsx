@@ -1,0 +1,84 @@
+import type { Memory } from "@moonthread/core/base";
+import { router } from "expo-router";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable } from "@/components/ui/motion/Touchable";
+import { Typography } from "@/components/ui/Typography";
+import { useLike } from "@/hooks/square/useLike";
+import { layout, radius, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { formatCount, formatNumber } from "@/utils/format";
+import { playTapHaptic } from "@/utils/haptics";
+
+import { LikeHeart } from "./LikeHeart";
+
+export function EngagementBar({ memory }: { memory: Memory }): ReactNode {
+  const { colors } = useTheme();
+  const { isLiked, likeCount, toggleLike } = useLike(memory);
+  if (!memory.canLike) return null;
+
+  function handleLikePress(): void {
+    playTapHaptic();
+    toggleLike();
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        aria-label={`${isLiked ? "Unlike" : "Like"}, ${formatCount(likeCount, "like")}`}
+        onPress={handleLikePress}
+        style={styles.action}
+      >
+        <LikeHeart isLiked={isLiked} />
+        <Typography variant="smallStrong" color={isLiked ? "accent" : "textSecond"}>
+          {likeCount > 0 ? formatNumber(likeCount) : "Like"}
+        </Typography>
+      </Touchable>
+      {memory.canComment && (
+        <Touchable
+          aria-label={formatCount(memory.commentCount, "comment")}
+          onPress={() => router.navigate(`/memories/${memory.id}`)}
+          style={styles.action}
+        >
+          <MessageCircle size={21} color={colors.textSecond} />
+          <Typography variant="smallStrong" color="textSecond">
+            {memory.commentCount > 0 ? formatNumber(memory.commentCount) : "Comment"}
+          </Typography>
+        </Touchable>
+      )}
+      {likeCount > 0 && (
+        <Touchable
+          onPress={() => router.push(`/memories/${memory.id}/likes`)}
+          style={[styles.action, styles.trailingAction]}
+        >
+          <Typography variant="small" color="textSecond">
+            Who liked
+          </Typography>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins align the icons with the card's content while the targets stay 44 px.
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.xs,
+    marginHorizontal: -spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minWidth: layout.minTargetSize,
+    minHeight: layout.minTargetSize,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  trailingAction: { marginLeft: "auto" },
+});

@@ -1,0 +1,26 @@
+import { api, REPORT_REASONS, type ReportReason, type ReportTarget } from "@moonthread/core/base";
+
+import type { Account } from "@/services/account/Account";
+import { chooseOption } from "@/services/dialogs";
+import { showErrorToast, showToast } from "@/services/toasts";
+
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+  harassment: "Harassment or hate",
+  privacy: "Shared without consent",
+  explicit: "Sexual or violent content",
+  spam: "Spam or a scam",
+  other: "Something else",
+};
+
+/** Asks for a reason, sends the report and shows the outcome. */
+export async function reportContent({ client }: Account, target: ReportTarget): Promise<void> {
+  const options = REPORT_REASONS.map((value) => ({ value, title: REPORT_REASON_LABELS[value] }));
+  const reason = await chooseOption(`Why are you reporting this ${target.targetType}?`, options);
+  if (!reason) return;
+  try {
+    await client.call(api.createReport, { body: { ...target, reason } });
+    showToast("Thank you. A moderator will take a look. Your name isn't shown to anyone.");
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
