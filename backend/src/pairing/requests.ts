@@ -10,6 +10,7 @@ import type { ServerContext } from "../context";
 import type { Database, Row } from "../database/schema";
 import { runAfterCommit, runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
+import { createNotifications } from "../notifications/create";
 import { presentUserSummary } from "../users/summaries";
 import { getUserTimeZone } from "../users/timeZone";
 import { checkStartDate } from "./couple";
@@ -82,6 +83,13 @@ export async function createPairRequest(
       .onConflict((conflict) => conflict.columns(["sender_id", "recipient_id"]).doUpdateSet(proposal))
       .returning("id")
       .executeTakeFirstOrThrow();
+    await createNotifications(context, transaction, {
+      userIds: [recipientId],
+      type: "pairRequest",
+      actorId: userId,
+      targetId: id,
+      dedupeKey: `pairRequest:${id}`,
+    });
     runAfterCommit(transaction, () =>
       context.sockets.sendToUsers([userId, recipientId], { type: "pairRequests.changed" }),
     );

@@ -4,6 +4,8 @@ import type { CalendarSystem, DateRule } from "./CalendarSystem";
 const LISTED_OCCURRENCE_COUNT = 6;
 /** At any instant, the dates in two time zones differ by at most this many days. */
 const MAX_ZONE_DIFFERENCE_DAYS = 2;
+/** More days than any date in the supported years can have left. */
+const FIRST_PAST_RANK = 100_000;
 
 /**
  * The first `count` occurrences on or after both `fromDate` and the original date. A rule that does not repeat has one
@@ -31,4 +33,9 @@ export function getEarliestDateWorldwide(today: CalendarDate): CalendarDate {
 /** Picks from the result of `listOccurrences`, so it needs no calendar: the first date not past, or else the last. */
 export function pickNextOccurrence(occurrences: CalendarDate[], today: CalendarDate): CalendarDate {
   return occurrences.find((date) => date >= today) ?? occurrences.at(-1) ?? today;
+}
+
+/** A non-negative sort key: coming dates by days left, then past dates from the most recent. */
+export function getCountdownRank(daysLeft: number): number {
+  return daysLeft >= 0 ? daysLeft : FIRST_PAST_RANK - daysLeft;
 }

@@ -1,4 +1,5 @@
 import { addToDate, type CalendarDate } from "../dates";
+import type { Visibility } from "../visibility";
 
 export const REMINDER_HOUR = 9;
 
@@ -35,4 +36,22 @@ export function listReminders(
 /** The server and each device derive the same id, which is how a reminder that both know of is shown once. */
 export function getReminderAlertId(anniversaryId: string, dueDate: CalendarDate): string {
   return `reminder:${anniversaryId}:${dueDate}`;
+}
+
+/** Completes a sentence about a date, such as "is in 3 days". */
+export function describeDaysLeft(daysLeft: number): string {
+  if (daysLeft === 0) return "is today";
+  if (daysLeft === 1) return "is tomorrow";
+  if (daysLeft === -1) return "was yesterday";
+  return daysLeft > 0 ? `is in ${daysLeft} days` : `was ${-daysLeft} days ago`;
+}
+
+/** An alert can be read on a locked screen, so that of a private anniversary leaves out the title. */
+export function describeReminderAlert(
+  { title, visibility }: { title: string; visibility: Visibility },
+  daysLeft: number,
+): { title: string; body: string } {
+  return visibility === "private"
+    ? { title: `A date you saved ${describeDaysLeft(daysLeft)}`, body: "Open Moonthread to see which." }
+    : { title: `${title} ${describeDaysLeft(daysLeft)}`, body: "A day for the two of you." };
 }

@@ -62,7 +62,7 @@ function createRangeSchema(name: string, min: number, max: number): ReturnType<t
 }
 
 const fields = {
-  coupleId: idSchema.nullable().optional(),
+  coupleId: idSchema.optional(),
   title: anniversaryTitleSchema.optional(),
   calendar: string().oneOf(CALENDAR_TYPES),
   year: createRangeSchema("year", MIN_CALENDAR_YEAR, MAX_CALENDAR_YEAR),

@@ -51,12 +51,16 @@ export interface Notification {
   id: string;
   userId: string;
   type: NotificationType;
-  /** What a tap opens. For a like, comment or reply it is the memory. */
+  /** For a like, comment or reply it is the memory. */
   targetId: string;
   commentId: string | null;
   actor: UserSummary | null;
-  /** The start of the comment or memory, or the name of the album or anniversary. Null in a push. */
+  /** Follows the actor's name, as in "liked your memory". Without an actor it stands alone. */
+  message: string;
+  /** The start of the comment or memory, or the name of the album or anniversary. */
   preview: string | null;
+  /** The screen that a tap opens. */
+  path: string;
   /** For a reminder, the date that it announces. */
   occurrenceDate: CalendarDate | null;
   read: boolean;

@@ -1,0 +1,54 @@
+import { countDaysBetween, getCountdownRank, nextOccurrence, PAGE_SIZE } from "@moonthread/core";
+import type { Anniversary, api, DeletedAnniversary, Page, RouteQuery } from "@moonthread/core";
+import { sql, type SqlBool } from "kysely";
+
+import { selectOwnAnniversaries, selectVisibleAnniversaries } from "../access/anniversaries";
+import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
+import type { ServerContext } from "../context";
+import { buildPage, decodeCursor } from "../database/pagination";
+import { readDateRule } from "./dateRule";
+import { getUserToday, loadViewerRows, presentAnniversary } from "./presenter";
+
+/** The order depends on the viewer's date, so it is computed here. `MAX_ANNIVERSARIES_PER_USER` bounds the work. */
+export async function listAnniversaries(
+  context: ServerContext,
+  viewerId: string,
+  { cursor, pageSize }: RouteQuery<typeof api.listAnniversaries>,
+): Promise<Page<Anniversary>> {
+  const [afterRank, afterId] = cursor ? decodeCursor(cursor, ["integer", "uuid"]) : ["0", ""];
+  const [rows, today] = await Promise.all([
+    loadViewerRows(selectVisibleAnniversaries(context.database, viewerId).orderBy("anniversaries.id"), viewerId),
+    getUserToday(context, viewerId),
+  ]);
+  const rankedRows = rows
+    .map((row) => ({ row, rank: getCountdownRank(countDaysBetween(today, nextOccurrence(readDateRule(row), today))) }))
+    .filter(({ row, rank }) => rank > Number(afterRank) || (rank === Number(afterRank) && row.id > afterId))
+    // The sort is stable, so equal ranks stay in id order.
+    .sort((left, right) => left.rank - right.rank);
+  const page = buildPage(rankedRows, ({ row, rank }) => [rank, row.id], pageSize);
+  return { ...page, items: page.items.map(({ row }) => presentAnniversary(row, viewerId, today)) };
+}
+
+export async function listDeletedAnniversaries(
+  context: ServerContext,
+  ownerId: string,
+  cursor: string | undefined,
+): Promise<Page<DeletedAnniversary>> {
+  const now = context.clock.now();
+  let query = selectOwnAnniversaries(context.database, ownerId)
+    .where("anniversaries.deleted_at", ">", getRetentionCutoff(now))
+    .orderBy("anniversaries.deleted_at", "desc")
+    .orderBy("anniversaries.id", "desc")
+    .limit(PAGE_SIZE + 1);
+  if (cursor) {
+    const [deletedAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
+    query = query.where(sql<SqlBool>`(anniversaries.deleted_at, anniversaries.id) < (${deletedAt}, ${id})`);
+  }
+  const [rows, today] = await Promise.all([loadViewerRows(query, ownerId), getUserToday(context, ownerId)]);
+  const page = buildPage(rows, (row) => [row.deleted_at ?? now, row.id]);
+  const items = page.items.map((row) => ({
+    ...presentAnniversary(row, ownerId, today),
+    retentionDaysLeft: countRetentionDaysLeft(row.deleted_at ?? now, now),
+  }));
+  return { ...page, items };
+}

@@ -1,0 +1,73 @@
+import { MAX_UNREAD_NOTIFICATION_COUNT, PAGE_SIZE, truncateText } from "@moonthread/core";
+import type { Notification, Page } from "@moonthread/core";
+import { sql, type SqlBool } from "kysely";
+
+import { selectVisibleNotifications } from "../access/notifications";
+import type { Session } from "../auth/Session";
+import type { ServerContext } from "../context";
+import { buildPage, decodeCursor } from "../database/pagination";
+import type { Database } from "../database/schema";
+import { presentUserSummary } from "../users/summaries";
+import { describeNotification } from "./wording";
+
+const MAX_PREVIEW_CHARACTERS = 80;
+
+export async function listNotifications(
+  context: ServerContext,
+  session: Session,
+  cursor: string | undefined,
+): Promise<Page<Notification>> {
+  let query = selectVisibleNotifications(context.database, session.userId);
+  if (cursor) {
+    const [createdAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
+    query = query.where(sql<SqlBool>`(notifications.created_at, notifications.id) < (${createdAt}, ${id})`);
+  }
+  const rows = await query
+    .leftJoin("users", "users.id", "notifications.actor_id")
+    .selectAll("notifications")
+    .select(["target.text", "users.nickname", "users.avatar_key"])
+    .orderBy("notifications.created_at", "desc")
+    .orderBy("notifications.id", "desc")
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const page = buildPage(rows, (row) => [row.created_at, row.id]);
+  const items = page.items.map<Notification>((row) => ({
+    id: row.id,
+    userId: row.user_id,
+    type: row.type,
+    targetId: row.target_id,
+    commentId: row.comment_id,
+    actor: row.actor_id
+      ? presentUserSummary(context, session, { ...row, id: row.actor_id, nickname: row.nickname ?? "" })
+      : null,
+    ...describeNotification(row),
+    preview: truncateText(row.text, MAX_PREVIEW_CHARACTERS) || null,
+    occurrenceDate: row.occurrence_date,
+    read: row.is_read,
+    createdAt: row.created_at.toISOString(),
+  }));
+  return { items, nextCursor: page.nextCursor };
+}
+
+export function countUnreadNotifications(database: Database, userId: string): Promise<{ count: number }> {
+  const unread = selectVisibleNotifications(database, userId)
+    .select("notifications.id")
+    .where(sql<SqlBool>`NOT notifications.is_read`)
+    .limit(MAX_UNREAD_NOTIFICATION_COUNT);
+  return database
+    .selectFrom(unread.as("unread"))
+    .select((builder) => builder.fn.countAll<number>().as("count"))
+    .executeTakeFirstOrThrow();
+}
+
+/** Without `ids`, marks all of the user's notifications. */
+export async function markNotificationsRead(context: ServerContext, userId: string, ids?: string[]): Promise<void> {
+  await context.database
+    .updateTable("notifications")
+    .set({ is_read: true })
+    .where("user_id", "=", userId)
+    .where(sql<SqlBool>`NOT is_read`)
+    .$if(ids !== undefined, (query) => query.where(sql<SqlBool>`id = ANY(${ids})`))
+    .execute();
+  context.sockets.sendToUsers([userId], { type: "notifications.changed" });
+}

@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+import { AUDIENCES } from "@/components/audience/audiences";
+import { Touchable } from "@/components/ui/motion/Touchable";
+import { describeOccurrence, formatCountdown } from "@/services/anniversaries/anniversaryText";
+import type { LocalAnniversary } from "@/services/anniversaries/localAnniversaries";
+import { radius } from "@/theme/tokens";
+
+interface Props {
+  anniversary: LocalAnniversary;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Makes a card open its anniversary, and reads the card to a screen reader as one sentence. */
+export function AnniversaryLink({ anniversary, children, style }: Props): ReactNode {
+  const { id, title, daysLeft, visibility } = anniversary;
+  const label = [title, formatCountdown(daysLeft), describeOccurrence(anniversary), AUDIENCES[visibility].label];
+  return (
+    <Touchable
+      aria-label={label.join(", ")}
+      onPress={() => router.push(`/anniversaries/${id}`)}
+      style={[styles.target, style]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: radius.card },
+});

@@ -1,0 +1,31 @@
+import type { CalendarType } from "@moonthread/core/base";
+import type { LucideIcon } from "lucide-react-native";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Typography } from "@/components/ui/Typography";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+export const CALENDAR_ICONS: Record<CalendarType, LucideIcon> = { solar: Sun, lunar: Moon };
+
+export function DateCaption({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <View>
+        <Icon size={12} color={colors.textSecond} />
+      </View>
+      <Typography variant="caption" color="textSecond" style={styles.text}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import { formatDate } from "@moonthread/core/base";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { AUDIENCES } from "@/components/audience/audiences";
+import { Card } from "@/components/ui/Card";
+import { Typography } from "@/components/ui/Typography";
+import { splitCountdown } from "@/services/anniversaries/anniversaryText";
+import type { LocalAnniversary } from "@/services/anniversaries/localAnniversaries";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { AnniversaryLink } from "./AnniversaryLink";
+import { CALENDAR_ICONS, DateCaption } from "./DateCaption";
+
+const MIN_TILE_WIDTH = 84;
+
+export function UpcomingTile({ anniversary }: { anniversary: LocalAnniversary }): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { amount, unit } = splitCountdown(anniversary.daysLeft);
+  const isToday = anniversary.daysLeft === 0;
+  const icon = anniversary.visibility === "private" ? AUDIENCES.private.icon : CALENDAR_ICONS[anniversary.calendar];
+  return (
+    <AnniversaryLink anniversary={anniversary} style={[styles.target, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+      <Card style={[styles.card, isToday && { borderColor: colors.thread }]}>
+        <Typography variant="serifTitle" color={isToday ? "accent" : "textMain"}>
+          {amount}
+          <Typography variant="caption" color="textSecond">
+            {unit && ` ${unit}`}
+          </Typography>
+        </Typography>
+        <Typography variant="smallStrong" numberOfLines={2} style={styles.title}>
+          {anniversary.title}
+        </Typography>
+        <DateCaption icon={icon} text={formatDate(anniversary.nextOccurrence, "D MMM")} />
+      </Card>
+    </AnniversaryLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, minWidth: "auto", maxWidth: "100%" },
+  card: { flexGrow: 1, padding: spacing.md, gap: spacing.xs },
+  title: { flexGrow: 1 },
+});
