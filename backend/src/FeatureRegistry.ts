@@ -33,7 +33,12 @@ export class FeatureRegistry {
     schema: FrameSchema,
     handler: (connection: Connection, frame: InferType<FrameSchema>) => void | Promise<void>,
   ): void {
-    this.frameHandlers.set(type, (connection, frame) => handler(connection, parseInput(schema, frame)));
+    this.addUncheckedFrameHandler(type, (connection, frame) => handler(connection, parseInput(schema, frame)));
+  }
+
+  /** For a hot path: `handler` must validate the frame itself. */
+  addUncheckedFrameHandler(type: ClientFrame["type"], handler: FrameHandler): void {
+    this.frameHandlers.set(type, handler);
   }
 
   addJob<Payload>(jobType: JobType<Payload>, handler: (payload: Payload) => Promise<void>): void {

@@ -6,6 +6,8 @@ import { SECOND_MS } from "@moonthread/core";
 import pg from "pg";
 import type { Logger } from "pino";
 
+import { holdProcessLock } from "./processLock";
+
 const CHANNEL = "moonthread";
 /** PostgreSQL rejects a NOTIFY payload of 8,000 bytes or more; the remainder is for the envelope. */
 const MAX_BATCH_BYTES = 7800;
@@ -25,6 +27,7 @@ interface Envelope {
 /** Sends small events (ids, never content) to the other server processes through batched LISTEN/NOTIFY. */
 export class ProcessBus {
   readonly processId: string = randomUUID();
+  private readonly envelopePrefix = `{"origin":"${this.processId}"`;
   private readonly subscriptions = new EventEmitter();
   private readonly reconnectListeners: (() => void)[] = [];
   private pendingEvents: string[] = [];
@@ -72,8 +75,9 @@ export class ProcessBus {
     });
     this.listenClient = client;
     client.on("error", (error) => this.logger.warn({ reason: error.message }, "LISTEN connection failed"));
-    client.on("notification", ({ payload }) => this.dispatchEnvelope(JSON.parse(payload ?? "") as Envelope));
+    client.on("notification", ({ payload = "" }) => this.dispatchEnvelope(payload));
     await client.connect();
+    await holdProcessLock(client, this.processId);
     await client.query(`LISTEN ${CHANNEL}`);
     client.once("end", () => void this.reconnect());
   }
@@ -84,8 +88,10 @@ export class ProcessBus {
     await this.listenClient?.end();
   }
 
-  private dispatchEnvelope({ origin, events }: Envelope): void {
-    if (origin === this.processId) return;
+  private dispatchEnvelope(envelope: string): void {
+    // PostgreSQL also notifies the publisher; its own envelopes are dropped unparsed.
+    if (envelope.startsWith(this.envelopePrefix)) return;
+    const { events } = JSON.parse(envelope) as Envelope;
     for (const [topicName, payload] of events) this.subscriptions.emit(topicName, payload);
   }
 
@@ -136,6 +142,6 @@ export class ProcessBus {
       batch.push(event);
       batchBytes += eventBytes;
     }
-    return batches.map((batchEvents) => `{"origin":"${this.processId}","events":[${batchEvents.join()}]}`);
+    return batches.map((batchEvents) => `${this.envelopePrefix},"events":[${batchEvents.join()}]}`);
   }
 }

@@ -129,6 +129,8 @@ const emojiSchema = createStringSchema(32).test(
   testIfPresent((value) => countCharacters(value) === 1 && EMOJI_PATTERN.test(value)),
 );
 
+const counterSchema = number().integer().min(0).max(1e14);
+
 /** Without `chatId`, a route reads the open chat, and answers 404 when there is none. */
 const chatQueryShape = { chatId: idSchema.optional() };
 
@@ -146,7 +148,7 @@ export const chatRoutes = {
     summary: "List up to 200 messages that were created or changed after `afterRev`.",
     query: createObjectSchema({
       ...chatQueryShape,
-      afterRev: number().defined().integer().min(0).max(Number.MAX_SAFE_INTEGER),
+      afterRev: counterSchema.defined(),
     }),
     response: declareResponse<ChatChanges>(),
   }),
@@ -167,11 +169,14 @@ export const chatRoutes = {
     method: "GET",
     path: "/messages",
     summary:
-      "List messages, newest first: from `cursor`, else around the message `aroundId`, else around the first message " +
-      "on or after `date` in the user's time zone, else the latest. The list is empty for an unpaired user.",
+      "List messages, newest first: from `cursor`, just before `beforeSeq`, just after `afterSeq`, around the " +
+      "message `aroundId`, or around the first message on or after `date` in the user's time zone. With none of " +
+      "these it lists the latest, and is empty for an unpaired user.",
     query: createObjectSchema({
       ...chatQueryShape,
       ...pageQueryShape,
+      beforeSeq: counterSchema,
+      afterSeq: counterSchema,
       aroundId: idSchema.optional(),
       date: calendarDateSchema.optional(),
       limit: number().integer().min(2).max(100).optional(),

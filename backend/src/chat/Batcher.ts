@@ -1,0 +1,44 @@
+import { setImmediate as waitForNextTurn } from "node:timers/promises";
+
+const MAX_BATCH_SIZE = 128;
+
+interface PendingItem<Item, Result> {
+  item: Item;
+  resolve(result: Result | undefined): void;
+  reject(error: unknown): void;
+}
+
+/** Group commit with no timer: the items submitted while one batch is in flight form the next batch. */
+export class Batcher<Item, Result = never> {
+  private readonly pendingItems: PendingItem<Item, Result>[] = [];
+  private flushPromise: Promise<void> | undefined;
+
+  /** `processBatch` may return results, each at the index of its item. */
+  constructor(private readonly processBatch: (items: Item[]) => Promise<(Result | undefined)[] | void>) {}
+
+  submitItem(item: Item): Promise<Result | undefined> {
+    return new Promise((resolve, reject) => {
+      this.pendingItems.push({ item, resolve, reject });
+      this.flushPromise ??= this.flushPendingItems();
+    });
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.flushPromise;
+  }
+
+  private async flushPendingItems(): Promise<void> {
+    await waitForNextTurn();
+    while (this.pendingItems.length > 0) {
+      const batch = this.pendingItems.splice(0, MAX_BATCH_SIZE);
+      try {
+        const results = await this.processBatch(batch.map(({ item }) => item));
+        // Deferred, so that the database works on the next batch while the callers handle these results.
+        setImmediate(() => batch.forEach(({ resolve }, index) => resolve(results?.[index])));
+      } catch (error) {
+        for (const { reject } of batch) reject(error);
+      }
+    }
+    this.flushPromise = undefined;
+  }
+}
