@@ -160,6 +160,12 @@ export const albumRoutes = {
     body: itemIdsSchema,
     response: declareResponse(),
   }),
+  restoreAlbumBin: defineRoute({
+    method: "POST",
+    path: "/albums/:id/bin/restore-all",
+    summary: "Restore every item in the recycle bin.",
+    response: declareResponse(),
+  }),
   purgeAlbumItems: defineRoute({
     method: "POST",
     path: "/albums/:id/bin/purge",

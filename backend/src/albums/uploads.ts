@@ -1,0 +1,123 @@
+import { randomUUID } from "node:crypto";
+
+import { hasErrorCode, type AddedAlbumItem, type api, type RouteBody } from "@moonthread/core";
+
+import {
+  buildRoleExpression,
+  selectVisibleAlbumItems,
+  selectVisibleAlbums,
+  type AlbumWithRole,
+} from "../access/albums";
+import type { Session } from "../auth/Session";
+import type { ServerContext } from "../context";
+import type { Row, Transaction } from "../database/schema";
+import { runTransaction } from "../database/transaction";
+import { attachMedia, releaseMedia } from "../media/attachments";
+import { deleteFiles } from "../media/deletion";
+import { checkIsNotBarred } from "../square/publicPosting";
+import { sendToMembers } from "./frames";
+import { getAlbumItem } from "./itemLists";
+import { runAlbumWrite } from "./permissions";
+
+type NewItem = RouteBody<typeof api.addAlbumItem>;
+type UploadResult = Pick<Row<"album_uploads">, "item_id" | "is_duplicate">;
+
+/** A file that the album already holds is not stored again; if it is in the recycle bin, it is restored. */
+async function storeUpload(
+  context: ServerContext,
+  transaction: Transaction,
+  album: AlbumWithRole,
+  uploaderId: string,
+  { objectKey, seenVisibility }: NewItem,
+): Promise<UploadResult> {
+  const itemId = randomUUID();
+  const [file] = await attachMedia(context, transaction, uploaderId, { type: "album_item", id: itemId }, [objectKey]);
+  if (!file) throw new Error(`attachMedia returned no file for objectKey ${objectKey}`);
+
+  const existingItem = await selectVisibleAlbumItems(transaction, uploaderId)
+    .select(["id", "deleted_at"])
+    .where("album_id", "=", album.id)
+    .where("content_hash", "=", file.content_hash)
+    .executeTakeFirst();
+  if (existingItem) {
+    await releaseMedia(context, transaction, "album_item", [itemId]);
+    await transaction.updateTable("album_items").set({ deleted_at: null }).where("id", "=", existingItem.id).execute();
+    return { item_id: existingItem.id, is_duplicate: existingItem.deleted_at === null };
+  }
+
+  const now = context.clock.now();
+  await transaction
+    .insertInto("album_items")
+    .values({
+      id: itemId,
+      album_id: album.id,
+      uploader_id: uploaderId,
+      content_hash: file.content_hash,
+      is_members_only: album.role !== "owner" && (album.visibility === "private" || seenVisibility === "private"),
+      taken_at: file.taken_at ?? now,
+      created_at: now,
+    })
+    .execute();
+  return { item_id: itemId, is_duplicate: false };
+}
+
+function recordUpload(
+  context: ServerContext,
+  session: Session,
+  albumId: string,
+  newItem: NewItem,
+): Promise<UploadResult> {
+  const uploaderId = session.userId;
+  return runAlbumWrite(context, session, albumId, "canUpload", async (transaction, album) => {
+    const firstResult = await transaction
+      .selectFrom("album_uploads")
+      .select(["item_id", "is_duplicate"])
+      .where("uploader_id", "=", uploaderId)
+      .where("client_id", "=", newItem.clientId)
+      .executeTakeFirst();
+    if (firstResult) return firstResult;
+    if (album.visibility === "public") await checkIsNotBarred(transaction, uploaderId);
+
+    const result = await storeUpload(context, transaction, album, uploaderId, newItem);
+    await transaction
+      .insertInto("album_uploads")
+      .values({ uploader_id: uploaderId, client_id: newItem.clientId, ...result })
+      .execute();
+    await sendToMembers(context, transaction, album);
+    return result;
+  });
+}
+
+/** Someone who was removed in the middle of an upload is not charged for it. */
+async function releaseUploadOfNonMember(
+  { database }: ServerContext,
+  userId: string,
+  albumId: string,
+  objectKey: string,
+): Promise<void> {
+  const album = await selectVisibleAlbums(database, userId)
+    .select(buildRoleExpression(userId).as("role"))
+    .where("id", "=", albumId)
+    .executeTakeFirst();
+  if (album?.role) return;
+  await runTransaction(database, (transaction) =>
+    deleteFiles(transaction, (builder) =>
+      builder("id", "=", objectKey).and("uploader_id", "=", userId).and("owner_id", "is", null),
+    ),
+  );
+}
+
+export async function addAlbumItem(
+  context: ServerContext,
+  session: Session,
+  albumId: string,
+  newItem: NewItem,
+): Promise<AddedAlbumItem> {
+  const result = await recordUpload(context, session, albumId, newItem).catch(async (error: unknown) => {
+    if (hasErrorCode(error, "not_found", "forbidden")) {
+      await releaseUploadOfNonMember(context, session.userId, albumId, newItem.objectKey);
+    }
+    throw error;
+  });
+  return { ...(await getAlbumItem(context, session, albumId, result.item_id)), isDuplicate: result.is_duplicate };
+}

@@ -1,0 +1,68 @@
+import type { Album } from "@moonthread/core/base";
+
+import type { Account } from "@/services/account/Account";
+import { confirmAction } from "@/services/dialogs";
+import type { LocalFile } from "@/services/media/LocalFile";
+import { selectOutboxEntries } from "@/store/store";
+import { formatCount } from "@/utils/format";
+
+import { chooseAlbum } from "./chooseAlbum";
+import { uploadOperation, type AlbumUpload } from "./operations";
+import { getUploadResults } from "./uploadResults";
+
+/** Browsers open six connections to a host. Two photo queues and one video queue leave three for everything else. */
+const PHOTO_QUEUE_COUNT = 2;
+
+export const ALBUM_PICK_REQUEST = { purpose: "album", kinds: ["image", "video"], maxCount: 1000 } as const;
+
+let enqueuedFileCount = 0;
+
+function chooseQueueKey(file: LocalFile): string {
+  enqueuedFileCount += 1;
+  return file.kind === "video" ? "albumVideos" : `albumPhotos:${enqueuedFileCount % PHOTO_QUEUE_COUNT}`;
+}
+
+/** One outbox entry for each file, so that a refused file stops no other. */
+export function enqueueUploads(account: Account, album: Album, files: LocalFile[]): void {
+  const isBatchRunning = selectOutboxEntries(account.store.getState()).some(
+    (entry) => entry.operationName === uploadOperation.name && entry.status === "sending",
+  );
+  if (!isBatchRunning) {
+    const results = getUploadResults(account);
+    results.setValue(results.getValue().filter((item) => item.isDuplicate));
+  }
+
+  const payload = { albumId: album.id, albumName: album.name, seenVisibility: album.visibility };
+  for (const file of files) {
+    account.outbox.enqueueEntry(uploadOperation, payload, { files: [file], queueKey: chooseQueueKey(file) });
+  }
+}
+
+export function retryUploads({ outbox }: Account, uploads: AlbumUpload[]): void {
+  for (const { clientId } of uploads) outbox.retryEntry(clientId);
+}
+
+export async function cancelUploads({ outbox }: Account, uploads: AlbumUpload[]): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: `Cancel ${formatCount(uploads.length, "upload")}?`,
+    message: "What has already been added stays in the album, and nothing is removed from your photo library.",
+    confirmLabel: "Cancel uploads",
+    cancelLabel: "Keep them",
+  });
+  // Last first: removing the entry in progress starts the next one in its queue.
+  if (isConfirmed) for (const { clientId } of [...uploads].reverse()) outbox.removeEntry(clientId);
+}
+
+export async function redirectUploads(account: Account, uploads: AlbumUpload[]): Promise<void> {
+  const album = await chooseAlbum(account, "Add to another album");
+  if (!album) return;
+  for (const { clientId, files } of uploads) {
+    // The server released the refused upload, so its object key cannot be resumed.
+    enqueueUploads(
+      account,
+      album,
+      files.map(({ objectKey: _released, ...file }) => file),
+    );
+    account.outbox.removeEntry(clientId, { keepFiles: true });
+  }
+}
