@@ -1,0 +1,38 @@
+import { Image, type ImageContentFit } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { MediaSource } from "@/hooks/media/useMediaSource";
+import { motion } from "@/theme/tokens";
+
+interface Props {
+  source: MediaSource;
+  thumbhash?: string | null;
+  contentFit?: ImageContentFit;
+  /** Decodes at full resolution instead of at the size of the view. */
+  isZoomable?: boolean;
+}
+
+/** Fills its parent. Decorative: the enclosing control has the label. */
+export function MediaImage({ source, thumbhash, contentFit = "cover", isZoomable }: Props): ReactNode {
+  const { uri, cacheKey, handleError } = source;
+  const prefersReducedMotion = useReducedMotion();
+  if (!uri && !thumbhash) return null;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={uri ? { uri, cacheKey } : null}
+      recyclingKey={cacheKey}
+      cachePolicy="memory-disk"
+      placeholder={thumbhash ? { thumbhash } : null}
+      contentFit={contentFit}
+      placeholderContentFit="cover"
+      transition={prefersReducedMotion ? 0 : motion.fadeMs}
+      allowDownscaling={!isZoomable}
+      draggable={false}
+      onError={handleError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Typography } from "@/components/ui/Typography";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { formatNumber } from "@/utils/format";
+
+import type { ViewerCaption } from "./ViewerProps";
+
+interface Props {
+  caption: ViewerCaption;
+  index: number;
+  itemCount: number;
+  onClose(): void;
+}
+
+export function ViewerHeader({ caption, index, itemCount, onClose }: Props): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.sm, backgroundColor: colors.scrim }]}>
+      <IconButton icon={X} label="Close" color="onButton" onPress={onClose} />
+      <View style={styles.titles}>
+        {caption.title ? (
+          <Typography variant="bodyStrong" color="onButton" numberOfLines={1}>
+            {caption.title}
+          </Typography>
+        ) : null}
+        {caption.subtitle ? (
+          <Typography variant="caption" numberOfLines={1}>
+            {caption.subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {itemCount > 1 && (
+        <Typography variant="smallStrong" color="onButton" aria-live="polite">
+          {`${formatNumber(index + 1)} of ${formatNumber(itemCount)}`}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.page,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import type { LucideIcon } from "lucide-react-native";
+
+import type { DisplayMedia } from "@/services/media/LocalFile";
+
+export interface ViewerAction {
+  label: string;
+  icon: LucideIcon;
+  destructive?: boolean;
+  onPress(): void;
+}
+
+export interface ViewerCaption {
+  title?: string;
+  subtitle?: string;
+  text?: string | null;
+}
+
+export interface ViewerProps {
+  items: DisplayMedia[];
+  onClose(): void;
+  /** Shown after the built-in "Save to device". */
+  actions?(index: number): ViewerAction[];
+  getCaption?(index: number): ViewerCaption;
+  onIndexChange?(index: number): void;
+}

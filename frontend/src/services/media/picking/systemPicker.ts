@@ -1,0 +1,96 @@
+import { SECOND_MS } from "@moonthread/core/base";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { File } from "expo-file-system";
+import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
+
+import { chooseOption } from "@/services/dialogs";
+
+import { inferContentType } from "../localFileNames";
+import { explainDeniedPermission } from "../permissions";
+import { findDateTaken } from "./exifDates";
+import { getMaxVideoDurationSec } from "./limits";
+import type { ImportRequest, PickedAsset, PickRequest, VisualKind } from "./PickedAsset";
+
+/** Holds the target of the open picker, in case Android destroys the app before the picker returns. */
+const PENDING_TARGET_KEY = "moonthread:pendingPickTarget";
+
+function formatTarget(userId: string, { purpose, targetId = "" }: ImportRequest): string {
+  return `${userId}/${purpose}/${targetId}`;
+}
+
+function createPickerOptions({ purpose, kinds, maxCount }: ImportRequest): ImagePicker.ImagePickerOptions {
+  const { Compatible, Current } = ImagePicker.UIImagePickerPreferredAssetRepresentationMode;
+  const { H264_1280x720, Passthrough } = ImagePicker.VideoExportPreset;
+  const keepsOriginal = purpose === "album";
+  return {
+    mediaTypes: kinds.map((kind) => `${kind}s` as const),
+    allowsMultipleSelection: maxCount > 1,
+    // 0 is the system's maximum. Android's picker throws when asked for more than that.
+    selectionLimit: keepsOriginal ? 0 : maxCount,
+    // Any lower quality makes the picker re-encode the photo.
+    quality: 1,
+    exif: true,
+    preferredAssetRepresentationMode: keepsOriginal ? Current : Compatible,
+    videoExportPreset: keepsOriginal ? Passthrough : H264_1280x720,
+    videoMaxDuration: getMaxVideoDurationSec(purpose) ?? 0,
+    shouldDownloadFromNetwork: true,
+  };
+}
+
+function convertAsset(asset: ImagePicker.ImagePickerAsset): PickedAsset {
+  return {
+    uri: asset.uri,
+    fileName: asset.fileName ?? undefined,
+    contentType: asset.mimeType ?? inferContentType(asset.uri),
+    // `asset.fileSize` can be missing, and on Android it describes the original instead of this copy.
+    sizeBytes: new File(asset.uri).size,
+    // The picker reports 0 for a value that it could not read.
+    width: asset.width || undefined,
+    height: asset.height || undefined,
+    durationSec: asset.duration ? asset.duration / SECOND_MS : undefined,
+    takenAt: findDateTaken(String(asset.exif?.DateTimeOriginal ?? "")),
+  };
+}
+
+/** Android's camera intent takes either a photo or a video; the iOS camera has a switch. */
+async function chooseCameraKinds(kinds: readonly VisualKind[]): Promise<readonly VisualKind[]> {
+  if (Platform.OS !== "android" || kinds.length === 1) return kinds;
+  const kind = await chooseOption("Camera", [
+    { value: "image", title: "Take a photo" },
+    { value: "video", title: "Record a video" },
+  ]);
+  return kind ? [kind] : [];
+}
+
+async function openCamera(request: ImportRequest): Promise<ImagePicker.ImagePickerResult | undefined> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) {
+    await explainDeniedPermission("Camera");
+    return undefined;
+  }
+  const kinds = await chooseCameraKinds(request.kinds);
+  if (kinds.length === 0) return undefined;
+  return ImagePicker.launchCameraAsync(createPickerOptions({ ...request, kinds, maxCount: 1 }));
+}
+
+export async function openSystemPicker(userId: string, request: PickRequest): Promise<PickedAsset[]> {
+  await AsyncStorage.setItem(PENDING_TARGET_KEY, formatTarget(userId, request));
+  try {
+    const result =
+      request.source === "camera"
+        ? await openCamera(request)
+        : await ImagePicker.launchImageLibraryAsync(createPickerOptions(request));
+    return result?.assets?.map(convertAsset) ?? [];
+  } finally {
+    await AsyncStorage.removeItem(PENDING_TARGET_KEY);
+  }
+}
+
+/** Returns what was picked for `request` while Android had destroyed the app. */
+export async function takePendingAssets(userId: string, request: ImportRequest): Promise<PickedAsset[]> {
+  if ((await AsyncStorage.getItem(PENDING_TARGET_KEY)) !== formatTarget(userId, request)) return [];
+  await AsyncStorage.removeItem(PENDING_TARGET_KEY);
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && "assets" in result ? (result.assets?.map(convertAsset) ?? []) : [];
+}
