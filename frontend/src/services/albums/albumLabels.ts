@@ -1,4 +1,4 @@
-import type { Album, AlbumRole } from "@moonthread/core/base";
+import { formatInstant, type Album, type AlbumItem, type AlbumRole } from "@moonthread/core/base";
 import type { LucideIcon } from "lucide-react-native";
 import Globe from "lucide-react-native/icons/globe";
 import Lock from "lucide-react-native/icons/lock";
@@ -38,4 +38,9 @@ export function describeAlbumAudience(album: Album): string {
 
 export function describeDaysLeft(daysLeft: number): string {
   return daysLeft === 0 ? "Last day" : `${formatCount(daysLeft, "day")} left`;
+}
+
+/** The accessibility label of an item's tile. */
+export function describeItem({ media, takenAt }: AlbumItem): string {
+  return `${media.kind === "video" ? "Video" : "Photo"}, ${formatInstant(takenAt, "D MMMM YYYY, h:mm a")}`;
 }

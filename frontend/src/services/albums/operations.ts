@@ -16,9 +16,12 @@ interface AlbumPayload {
 export type AlbumUpload = OutboxEntry<AlbumPayload & { seenVisibility: AlbumVisibility }>;
 export type AlbumChanges = RouteBody<typeof api.updateAlbum>;
 
+export function hasLostAccess({ error }: AlbumUpload): boolean {
+  return error?.code === "not_found" || error?.code === "forbidden";
+}
+
 export function describeUploadFailure({ error, payload }: AlbumUpload): string {
-  const hasLostAccess = error?.code === "not_found" || error?.code === "forbidden";
-  return hasLostAccess ? `You can no longer add to “${payload.albumName}”.` : (error?.message ?? "");
+  return error?.code === "not_found" ? `You can no longer add to “${payload.albumName}”.` : (error?.message ?? "");
 }
 
 /** For a write that holds no content: the screen goes back to the server's state. */

@@ -1,0 +1,1 @@
+export { RecycleBinScreen as default } from "@/components/albums/bin/RecycleBinScreen";

@@ -1,0 +1,1 @@
+export { DeletedAlbumsScreen as default } from "@/components/albums/bin/DeletedAlbumsScreen";

@@ -1,0 +1,52 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MediaTile } from "@/components/media/MediaTile";
+import { UploadOverlay } from "@/components/media/UploadOverlay";
+import { Touchable } from "@/components/ui/motion/Touchable";
+import { useAccount } from "@/hooks/useAccount";
+import { describeUploadFailure, type AlbumUpload } from "@/services/albums/operations";
+import { chooseOption } from "@/services/dialogs";
+import { radius } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+export function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
+  const { colors } = useTheme();
+  const { outbox } = useAccount();
+  const { clientId, files, status } = upload;
+  const reason = describeUploadFailure(upload);
+
+  async function openFailureMenu(): Promise<void> {
+    const choice = await chooseOption(reason, [
+      { value: "retry", title: "Retry", icon: RotateCw },
+      { value: "delete", title: "Delete", icon: Trash2, destructive: true },
+    ]);
+    if (choice === "retry") outbox.retryEntry(clientId);
+    if (choice === "delete") outbox.removeEntry(clientId);
+  }
+
+  return (
+    <View style={styles.tile}>
+      {files[0] && <MediaTile compact media={files[0]} showsVideoBadge={false} style={StyleSheet.absoluteFill} />}
+      {status === "sending" ? (
+        <UploadOverlay compact files={files} onCancel={() => outbox.removeEntry(clientId)} />
+      ) : (
+        <Touchable
+          aria-label={`Upload failed: ${reason}`}
+          feedback="fade"
+          onPress={() => void openFailureMenu()}
+          style={[styles.failure, { backgroundColor: colors.scrim }]}
+        >
+          <RotateCw size={26} color={colors.onButton} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { aspectRatio: 1, borderRadius: radius.small, overflow: "hidden" },
+  failure: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+});
