@@ -4,6 +4,7 @@ import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import { runAfterCommit } from "../database/transaction";
 import { createNotifications } from "../notifications/create";
+import { enqueueFollowerFanOut } from "../square/fanOut";
 import { announceWithdrawal } from "./withdrawals";
 
 /** The memories that one write touches. The caller holds their row locks and `lockActiveCouple`. */
@@ -70,6 +71,9 @@ export async function announceMemories(
 
   const newlySharedIds = subtractIds(after.onPartnerHome, before.onPartnerHome);
   await notifyPartner(context, transaction, { ...scope, memoryIds: newlySharedIds });
+
+  const publishedIds = subtractIds(after.toPublic, before.toPublic);
+  for (const memoryId of publishedIds) await enqueueFollowerFanOut(context, transaction, memoryId);
 
   const withdrawnIds = subtractIds(before.toPublic, after.toPublic);
   if (withdrawnIds.length > 0) {

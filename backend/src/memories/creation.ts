@@ -8,7 +8,6 @@ import type { Database, Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { attachMedia } from "../media/attachments";
 import { resolveVisibility } from "../sharing/visibility";
-import { enqueueFollowerFanOut } from "../square/fanOut";
 import { checkCanPostPublicly } from "../square/publicPosting";
 import { getUserTimeZone } from "../users/timeZone";
 import { announceMemories } from "./announcements";
@@ -66,7 +65,6 @@ async function insertMemory(
   const objectKeys = media.map((file) => file.objectKey);
   if (objectKeys.length > 0)
     await attachMedia(context, transaction, authorId, { type: "memory", id: row.id }, objectKeys);
-  if (visibility === "public") await enqueueFollowerFanOut(context, transaction, row.id);
   await announceMemories(context, transaction, { authorId, couple, memoryIds: [row.id] });
   return row;
 }

@@ -1,4 +1,4 @@
-import { createNotFoundError, MAX_MEMORIES_PER_CHANGE } from "@moonthread/core";
+import { createNotFoundError, MAX_MEMORIES_PER_REQUEST } from "@moonthread/core";
 
 import { selectOwnMemories, selectUnfilteredMemories, type MemoryQuery } from "../access/memories";
 import { getRetentionCutoff } from "../clock";
@@ -9,7 +9,7 @@ import { releaseMedia } from "../media/attachments";
 import { announceWithdrawal } from "./withdrawals";
 
 /** The ids of one batch must fit in a NOTIFY payload. */
-const BATCH_SIZE = MAX_MEMORIES_PER_CHANGE;
+const BATCH_SIZE = MAX_MEMORIES_PER_REQUEST;
 
 /** Removes up to `BATCH_SIZE` rows of `query` with their files, and returns them. Likes and comments cascade. */
 async function purgeBatch(

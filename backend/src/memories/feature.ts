@@ -6,7 +6,7 @@ import { purgeExpiredMemories, purgeMemory } from "./deletion";
 import { updateMemory } from "./editing";
 import { deleteMemory, listDeletedMemories, restoreMemory } from "./recentlyDeleted";
 import { changeMemoryVisibility } from "./sharing";
-import { getMemory, listHomeMemories, listOnThisDay, previewMemories } from "./timeline";
+import { findHiddenMemoryIds, getMemory, listHomeMemories, listOnThisDay, previewMemories } from "./timeline";
 import { subscribeToWithdrawals } from "./withdrawals";
 
 export const registerMemories: Feature = (registry, context) => {
@@ -14,6 +14,9 @@ export const registerMemories: Feature = (registry, context) => {
   registry.addRoute(api.listOnThisDay, ({ session, query }) => listOnThisDay(context, session, query.cursor));
   registry.addRoute(api.previewMemories, ({ session, query }) => previewMemories(context, session, query));
   registry.addRoute(api.getMemory, ({ session, params }) => getMemory(context, session, params.id));
+  registry.addRoute(api.findHiddenMemories, async ({ session, body }) => ({
+    ids: await findHiddenMemoryIds(context.database, session.userId, body.ids),
+  }));
 
   registry.addRoute(api.createMemory, ({ session, body }) => createMemory(context, session, body));
   registry.addRoute(api.updateMemory, ({ session, params, body }) => updateMemory(context, session, params.id, body));

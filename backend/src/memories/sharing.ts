@@ -9,7 +9,6 @@ import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { planEdit } from "../sharing/versions";
 import { resolveVisibility } from "../sharing/visibility";
-import { enqueueFollowerFanOut } from "../square/fanOut";
 import { checkCanPostPublicly } from "../square/publicPosting";
 import { runAnnouncedWrite } from "./announcements";
 import { lockOwnMemories } from "./locks";
@@ -17,7 +16,7 @@ import { presentMemories } from "./presenter";
 
 type MemoryChanges = Partial<Pick<Row<"memories">, "text" | "date" | "visibility">>;
 
-/** Writes `changes` to the locked `rows` as their next version, with the consequences of a new visibility. */
+/** Writes `changes` to the locked `rows` as their next version. Sharing with the partner moves them to `couple`. */
 export async function writeMemoryChanges(
   context: ServerContext,
   transaction: Transaction,
@@ -27,11 +26,8 @@ export async function writeMemoryChanges(
 ): Promise<Row<"memories">[]> {
   const now = context.clock.now();
   const isPublishing = changes.visibility === "public";
-  if (isPublishing) {
-    if (rows.some((row) => row.taken_down_at)) {
-      throw new ApiError("forbidden", "A moderator took this memory off the Square, so it can't be public again.");
-    }
-    for (const row of rows) if (!row.published_at) await enqueueFollowerFanOut(context, transaction, row.id);
+  if (isPublishing && rows.some((row) => row.taken_down_at)) {
+    throw new ApiError("forbidden", "A moderator took this memory off the Square, so it can't be public again.");
   }
   const memoryIds = rows.map((row) => row.id);
   return transaction

@@ -116,3 +116,16 @@ export async function getMemory(context: ServerContext, session: Session, memory
     .executeTakeFirstOrThrow(() => createNotFoundError());
   return presentMemory(context, session, row);
 }
+
+export async function findHiddenMemoryIds(
+  database: Database,
+  viewerId: string,
+  memoryIds: string[],
+): Promise<string[]> {
+  if (memoryIds.length === 0) return [];
+  const visibleRows = await selectVisibleMemories(database, viewerId)
+    .select("memories.id")
+    .where("memories.id", "in", memoryIds)
+    .execute();
+  return memoryIds.filter((id) => !visibleRows.some((row) => row.id === id));
+}

@@ -17,7 +17,7 @@ import { MAX_IMAGES_PER_MEMORY, type MediaRef } from "./media";
 import { declareResponse, defineRoute, type Page } from "./route";
 import type { UserSummary } from "./users";
 
-export const MAX_MEMORIES_PER_CHANGE = 100;
+export const MAX_MEMORIES_PER_REQUEST = 100;
 
 export const PREVIEW_VIEWERS = ["partner", "anyone"] as const;
 export type PreviewViewer = (typeof PREVIEW_VIEWERS)[number];
@@ -119,6 +119,13 @@ export const memoryRoutes = {
     query: pageQuerySchema,
     response: declareResponse<Page<DeletedMemory>>(),
   }),
+  findHiddenMemories: defineRoute({
+    method: "POST",
+    path: "/memories/hidden-ids",
+    summary: "Return those of `ids` that answer 404, so that a device that was offline can clear them from its cache.",
+    body: createObjectSchema({ ids: array(idSchema).defined().max(MAX_MEMORIES_PER_REQUEST) }),
+    response: declareResponse<{ ids: string[] }>(),
+  }),
   getMemory: defineRoute({
     method: "GET",
     path: "/memories/:id",
@@ -142,7 +149,7 @@ export const memoryRoutes = {
       memories: array(createObjectSchema({ id: idSchema, version: versionSchema }))
         .defined()
         .min(1)
-        .max(MAX_MEMORIES_PER_CHANGE, `You can change up to ${MAX_MEMORIES_PER_CHANGE} memories at once.`),
+        .max(MAX_MEMORIES_PER_REQUEST, `You can change up to ${MAX_MEMORIES_PER_REQUEST} memories at once.`),
     }),
     response: declareResponse<VisibilityChangeResult>(),
   }),

@@ -1,41 +1,98 @@
-import { countDaysTogether, formatDate } from "@moonthread/core/base";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import BookHeart from "lucide-react-native/icons/book-heart";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useEffect, useState, type ReactNode } from "react";
 
-import { PairRequestCard } from "@/components/pairing/PairRequestCard";
-import { Button } from "@/components/ui/Button";
-import { FramedCard } from "@/components/ui/FramedCard";
+import { MemoryCard } from "@/components/memories/MemoryCard";
+import { UnsentMemoryCard } from "@/components/memories/UnsentMemoryCard";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
-import { ScrollBody } from "@/components/ui/ScrollBody";
-import { Typography } from "@/components/ui/Typography";
-import { useCouple } from "@/hooks/useCouple";
-import { usePairRequests } from "@/hooks/usePairRequests";
-import { useToday } from "@/hooks/useToday";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { useScrollToSavedMemory } from "@/hooks/memories/useScrollToSavedMemory";
+import { useTimeline } from "@/hooks/memories/useTimeline";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { chooseOption } from "@/services/dialogs";
+import type { TimelineFilter } from "@/services/memories/memoryKeys";
+import { timelineScrollTarget, type TimelineRow } from "@/services/memories/timelineRows";
+
+import { HomeOverview } from "./HomeOverview";
+import { HomeTopBar } from "./HomeTopBar";
+import { MemorySelection } from "./MemorySelection";
+import { MonthHeading } from "./MonthHeading";
+import { TimelineFilterBar } from "./TimelineFilterBar";
+
+function renderRow(row: TimelineRow, index: number): ReactNode {
+  if (row.type === "month") return <MonthHeading date={row.date} isFirst={index === 0} />;
+  return row.type === "memory" ? <MemoryCard memory={row.memory} /> : <UnsentMemoryCard entry={row.entry} />;
+}
+
+async function openAddMenu(): Promise<void> {
+  const path = await chooseOption("Add to your story", [
+    { value: "/memories/new", title: "New memory", detail: "Words, photos or a video.", icon: NotebookPen },
+    { value: "/anniversaries/editor", title: "New anniversary", detail: "A date to remember.", icon: CalendarHeart },
+  ]);
+  if (path) router.push(path);
+}
 
 export function HomeScreen(): ReactNode {
-  const couple = useCouple();
-  const today = useToday(couple?.timeZone);
-  const requests = usePairRequests();
+  // Undefined while the search is closed.
+  const [filter, setFilter] = useState<TimelineFilter>();
+  const [isSelecting, setIsSelecting] = useState(false);
+  const searchText = useDebouncedValue(filter?.query?.trim());
+  const timeline = useTimeline(filter ? { ...filter, query: searchText } : {});
+  const listRef = useScrollToSavedMemory(timeline);
+  // A search could hide the memory that was just saved.
+  useEffect(() => timelineScrollTarget.subscribe(() => setFilter(undefined)), []);
+
+  if (isSelecting) return <MemorySelection timeline={timeline} onClose={() => setIsSelecting(false)} />;
+
+  const startSelection = (): void => setIsSelecting(true);
+  const emptyState = timeline.isFiltered ? (
+    <EmptyState
+      icon={SearchX}
+      title="No memory matches"
+      message="Try another word, or a different audience."
+      action={{ label: "Show all", onPress: () => setFilter({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon={BookHeart}
+      title="Record your first memory"
+      message="A line or a photo is enough. You choose who sees it."
+      action={{ label: "Write a memory", onPress: () => router.push("/memories/new") }}
+    />
+  );
   return (
-    <Screen isTab>
-      <ScrollBody>
-        {requests.map((request) => (
-          <PairRequestCard key={request.id} request={request} />
-        ))}
-        {couple ? (
-          <FramedCard>
-            <Typography variant="eyebrow" color="textSecond">
-              Days together
-            </Typography>
-            <Typography testID="days-together" variant="display">
-              {countDaysTogether(couple.startDate, today)}
-            </Typography>
-            <Typography color="textSecond">Since {formatDate(couple.startDate)}</Typography>
-          </FramedCard>
+    <Screen
+      isTab
+      header={
+        filter ? (
+          <TimelineFilterBar filter={filter} onChange={setFilter} onStartSelection={startSelection} />
         ) : (
-          <Button label="Invite your partner" onPress={() => router.push("/pair")} />
-        )}
-      </ScrollBody>
+          <HomeTopBar />
+        )
+      }
+    >
+      <PagedList
+        key={filter ? "search" : "home"}
+        ref={listRef}
+        query={timeline.query}
+        rows={timeline.rows}
+        getRowKey={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderRow={renderRow}
+        estimatedItemSize={280}
+        header={
+          filter ? undefined : <HomeOverview onStartSearch={() => setFilter({})} onStartSelection={startSelection} />
+        }
+        skeleton={<Skeleton blockCount={2} blockHeight={220} />}
+        empty={emptyState}
+      />
+      {!filter && <FloatingButton label="Add a memory or anniversary" onPress={openAddMenu} />}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { EditMemoryScreen as default } from "@/components/memories/editor/EditMemoryScreen";

@@ -1,0 +1,1 @@
+export { AudiencePreviewScreen as default } from "@/components/memories/AudiencePreviewScreen";

@@ -1,0 +1,53 @@
+import type { Memory } from "@moonthread/core/base";
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactNode } from "react";
+
+import { AUDIENCES } from "@/components/audience/audiences";
+import type { PendingWrites } from "@/hooks/memories/usePendingWrites";
+import { useAccount } from "@/hooks/useAccount";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+
+import { FailedWriteNotice } from "./FailedWriteNotice";
+import { NoticeBox } from "./NoticeBox";
+import { UploadStatus } from "./UploadStatus";
+
+/** A write on a good connection is confirmed sooner than this, and then no notice flashes. */
+const NOTICE_DELAY_MS = 400;
+
+/** The audience label always shows what the server holds; these notices show what is still waiting. */
+export function PendingWriteNotices({
+  memory,
+  edit,
+  visibilityChange,
+  deletion,
+}: PendingWrites & { memory: Memory }): ReactNode {
+  const { outbox } = useAccount();
+  const entry = deletion ?? visibilityChange;
+  const isDelayed = useDebouncedValue((entry ?? edit) !== undefined, NOTICE_DELAY_MS);
+  if (!isDelayed) return null;
+
+  const outcome =
+    visibilityChange && !deletion
+      ? `changes to “${AUDIENCES[visibilityChange.payload.visibility].label}”`
+      : "is deleted";
+  return (
+    <>
+      {entry?.status === "sending" && (
+        <NoticeBox
+          icon={Clock}
+          title="Not in effect yet"
+          message={`This ${outcome} once you're connected. Until then it stays “${AUDIENCES[memory.visibility].label}”.`}
+        />
+      )}
+      {entry?.status === "failed" && (
+        <FailedWriteNotice
+          entry={entry}
+          title={deletion ? "This wasn't deleted" : "The audience didn't change"}
+          removeLabel="Leave as it is"
+          onRemove={() => outbox.removeEntry(entry.clientId)}
+        />
+      )}
+      {edit && <UploadStatus entry={edit} />}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { isNarrowerVisibility, MAX_MEMORIES_PER_REQUEST } from "@moonthread/core/base";
+import type { Memory, Visibility } from "@moonthread/core/base";
+
+import type { Account } from "@/services/account/Account";
+import { isLocalFile } from "@/services/media/LocalFile";
+import { draftsSlice } from "@/store/draftsSlice";
+import { outboxSlice, type OutboxEntry } from "@/store/outboxSlice";
+import { selectOutboxEntries } from "@/store/store";
+
+import { getDraftKey, getEditorPath, type MemoryContent, type MemoryDraft, type MemoryVersion } from "./MemoryDraft";
+import { changeVisibilityOperation, MEMORY_QUEUE_KEY, saveMemoryOperation } from "./operations";
+
+export function findPendingEdit(account: Account, memoryId: string): OutboxEntry<MemoryDraft> | undefined {
+  const entries = selectOutboxEntries(account.store.getState()).filter(
+    (entry) => entry.operationName === saveMemoryOperation.name,
+  ) as OutboxEntry<MemoryDraft>[];
+  return entries.find((entry) => entry.payload.base?.id === memoryId);
+}
+
+/** An edit that is still uploading must not widen a memory after a later choice of audience. */
+function dropPendingVisibility(account: Account, memoryId: string): void {
+  const entry = findPendingEdit(account, memoryId);
+  if (!entry) return;
+  const { visibility, ...changes } = entry.payload.changes;
+  const payload: MemoryDraft = { ...entry.payload, changes };
+  account.store.dispatch(outboxSlice.actions.updateEntry({ clientId: entry.clientId, changes: { payload } }));
+}
+
+/** `coupleId` is the couple that the user was shown when choosing; it defaults to the active one. */
+export function enqueueVisibilityChange(
+  account: Account,
+  memories: MemoryVersion[],
+  visibility: Visibility,
+  coupleId?: string | null,
+): void {
+  const remainingMemories = memories.map(({ id, version }) => ({ id, version }));
+  for (const { id } of memories) dropPendingVisibility(account, id);
+  while (remainingMemories.length > 0) {
+    const payload = { visibility, memories: remainingMemories.splice(0, MAX_MEMORIES_PER_REQUEST) };
+    account.outbox.enqueueEntry(changeVisibilityOperation, payload, { queueKey: MEMORY_QUEUE_KEY, coupleId });
+  }
+}
+
+/** Returns the new memory's `clientId`. */
+export function enqueueNewMemory(account: Account, content: MemoryContent): string {
+  return account.outbox.enqueueEntry(
+    saveMemoryOperation,
+    { changes: content },
+    { files: content.media.filter(isLocalFile) },
+  );
+}
+
+/** A narrowing leaves first, by itself. A widening waits for the content, which may remove what should stay hidden. */
+export function enqueueEdit(account: Account, memory: Memory, allChanges: Partial<MemoryContent>): void {
+  const { visibility, ...contentChanges } = allChanges;
+  const isNarrowing = visibility !== undefined && isNarrowerVisibility(visibility, memory.visibility);
+  if (isNarrowing) enqueueVisibilityChange(account, [memory], visibility);
+  const changes = isNarrowing ? contentChanges : allChanges;
+  if (Object.keys(changes).length === 0) return;
+  const files = changes.media?.filter(isLocalFile) ?? [];
+  const queueKey = files.length === 0 ? MEMORY_QUEUE_KEY : undefined;
+  const base = { id: memory.id, version: memory.version };
+  account.outbox.enqueueEntry(saveMemoryOperation, { base, changes }, { files, queueKey });
+}
+
+/** Moves an unsent entry back into the drafts with its files, and returns the path of its editor. */
+export function convertEntryToDraft(account: Account, entry: OutboxEntry<MemoryDraft>): string {
+  const { payload: draft, clientId, coupleId } = entry;
+  const draftId = draft.base?.id ?? clientId;
+  // `writeDraft` would name the active couple; the draft must keep the couple that the entry was written for.
+  account.store.dispatch(
+    draftsSlice.actions.saveDraft({ key: getDraftKey(draftId), draft: { coupleId, value: draft } }),
+  );
+  account.outbox.removeEntry(clientId, { keepFiles: true });
+  return getEditorPath(draftId, draft);
+}
