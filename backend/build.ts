@@ -1,11 +1,21 @@
+import { rm } from "node:fs/promises";
+
 import { build } from "esbuild";
 
 import manifest from "./package.json" with { type: "json" };
 
+await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: { main: "src/main.ts" },
+  entryPoints: {
+    main: "src/main.ts",
+    mediaWorker: "src/media/processing/tasks.ts",
+    verifyMedia: "src/media/commands/verifyMedia.ts",
+    rotateMasterKey: "src/media/commands/rotateMasterKey.ts",
+  },
   outdir: "dist",
   bundle: true,
+  // Keeps dynamic imports lazy, so a decoder is loaded only when a file needs it.
+  splitting: true,
   platform: "node",
   target: "node20",
   format: "esm",

@@ -33,8 +33,6 @@ CREATE INDEX media_files_unattached ON media_files (created_at) WHERE owner_id I
 -- One immutable encrypted object in the store. The row is written before the bytes, so that every orphan is listed.
 CREATE TABLE media_blobs (
   id uuid PRIMARY KEY,
-  -- Plaintext size.
-  size_bytes integer NOT NULL,
   -- Identifies the master key that wraps `wrapped_key`.
   key_id text NOT NULL,
   -- Base64.
@@ -49,7 +47,8 @@ CREATE TABLE media_parts (
   variant text NOT NULL CHECK (variant IN ('original', 'view', 'thumbnail', 'tile')),
   part_index integer NOT NULL,
   blob_id uuid NOT NULL REFERENCES media_blobs,
-  -- SHA-256 of the plaintext.
+  -- The size and SHA-256 of the plaintext.
+  size_bytes integer NOT NULL,
   digest bytea NOT NULL,
   PRIMARY KEY (file_id, variant, part_index)
 );

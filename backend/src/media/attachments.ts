@@ -5,9 +5,9 @@ import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import type { MediaOwnerType } from "../database/tables/media";
 import { deleteFiles } from "./deletion";
-import { createMissingUploadError } from "./expiredUploads";
-import { MEDIA_FILE_COLUMNS, type MediaFile } from "./MediaFile";
+import type { MediaFile } from "./MediaFile";
 import { checkOwnerLimits } from "./ownerLimits";
+import { lockOwnFile } from "./uploads";
 
 export interface MediaOwner {
   type: MediaOwnerType;
@@ -23,14 +23,7 @@ async function lockAttachableFile(
   owner: MediaOwner,
   objectKey: string,
 ): Promise<AttachedFile> {
-  const file = await transaction
-    .selectFrom("media_files")
-    .select(MEDIA_FILE_COLUMNS)
-    .where("id", "=", objectKey)
-    .where("uploader_id", "=", uploaderId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!file) throw await createMissingUploadError(transaction, uploaderId, objectKey);
+  const file = await lockOwnFile(transaction, uploaderId, objectKey);
   if (file.content_hash === null) throw new ApiError("conflict", "That file hasn't finished uploading.");
   if (file.owner_id !== null && (file.owner_id !== owner.id || file.owner_type !== owner.type)) {
     throw new ApiError("conflict", "That file is already used somewhere else.");

@@ -1,19 +1,14 @@
-import { HOUR_MS, MINUTE_MS, type MediaRef, type MediaVariant } from "@moonthread/core";
+import type { MediaRef, MediaVariant } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { MediaOwnerType } from "../database/tables/media";
 import { MEDIA_FILE_COLUMNS, type MediaFile } from "./MediaFile";
-import { buildDownloadUrl, createUrlToken } from "./signedUrls";
+import { buildDownloadUrl, createUrlToken, getStableLinkExpiry } from "./signedUrls";
 import { resolveVariant } from "./variants";
 
-export const LINK_LIFETIME_MS = HOUR_MS;
-/** Links issued within one window are identical, so a refetched list does not reload its pictures. */
-const LINK_WINDOW_MS = 10 * MINUTE_MS;
-
 export function presentMediaRef(context: ServerContext, session: Session, file: MediaFile): MediaRef {
-  const nowMs = context.clock.now().getTime();
-  const expiresAt = new Date(nowMs - (nowMs % LINK_WINDOW_MS) + LINK_LIFETIME_MS);
+  const expiresAt = getStableLinkExpiry(context.clock.now());
   const token = createUrlToken(context, "download", file.id, session, expiresAt);
   const getContentType = (variant: MediaVariant): string => resolveVariant(file, session.userId, variant).contentType;
   const buildUrl = (variant: MediaVariant): string =>

@@ -1,10 +1,23 @@
 import type { Database } from "../database/schema";
-import type { Settings } from "../settings/settings";
+import { checkMasterKey } from "./masterKey";
+import { MediaWorkerPool } from "./MediaWorkerPool";
+import { createMediaStorage, type MediaStorage, type StorageSettings } from "./storage/MediaStorage";
 
-export interface MediaRuntime {
+export interface MediaRuntime extends MediaStorage {
+  workers: MediaWorkerPool;
   close(): Promise<void>;
 }
 
-export function openMediaRuntime(_settings: Settings, _database: Database): Promise<MediaRuntime> {
-  return Promise.resolve({ close: () => Promise.resolve() });
+/** Throws a `StartupError` for a wrong master key or an unusable store. */
+export async function openMediaStorage(settings: StorageSettings, database: Database): Promise<MediaStorage> {
+  const storage = createMediaStorage(settings);
+  await checkMasterKey(database, storage.keyring);
+  await storage.store.checkAccess();
+  return storage;
+}
+
+export async function openMediaRuntime(settings: StorageSettings, database: Database): Promise<MediaRuntime> {
+  const storage = await openMediaStorage(settings, database);
+  const workers = new MediaWorkerPool(settings);
+  return { ...storage, workers, close: () => workers.close() };
 }

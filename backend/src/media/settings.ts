@@ -1,7 +1,39 @@
-import type { Environment } from "../settings/readers";
+import { resolve } from "node:path";
 
-export type MediaSettings = Record<never, never>;
+import { readOptional, readRequired, readUrl, type Environment } from "../settings/readers";
 
-export function readMediaSettings(_environment: Environment): MediaSettings {
-  return {};
+export interface S3Settings {
+  type: "s3";
+  /** The bucket's URL. */
+  endpoint: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export interface MediaSettings {
+  store: S3Settings | { type: "local"; directory: string };
+  /** Base64. Set while `MASTER_KEY` is being rotated, so that files under either key can be read. */
+  previousMasterKey: string | undefined;
+}
+
+function readS3Settings(environment: Environment): S3Settings {
+  const serverUrl = readUrl(environment, "S3_ENDPOINT", ["http:", "https:"], "https://s3.example");
+  const bucket = readRequired(environment, "S3_BUCKET", "the name of an existing bucket");
+  return {
+    type: "s3",
+    endpoint: new URL(bucket, serverUrl).href,
+    region: readOptional(environment, "S3_REGION") ?? "us-east-1",
+    accessKeyId: readRequired(environment, "S3_ACCESS_KEY_ID", "the store's access key id"),
+    secretAccessKey: readRequired(environment, "S3_SECRET_ACCESS_KEY", "the store's secret access key"),
+  };
+}
+
+export function readMediaSettings(environment: Environment): MediaSettings {
+  return {
+    store: readOptional(environment, "S3_ENDPOINT")
+      ? readS3Settings(environment)
+      : { type: "local", directory: resolve(readOptional(environment, "MEDIA_DIR") ?? ".data/media") },
+    previousMasterKey: readOptional(environment, "PREVIOUS_MASTER_KEY"),
+  };
 }

@@ -1,13 +1,16 @@
 import { timingSafeEqual } from "node:crypto";
 
-import { api, buildRoutePath, createNotFoundError, type MediaVariant } from "@moonthread/core";
+import { api, buildRoutePath, createNotFoundError, HOUR_MS, MINUTE_MS, type MediaVariant } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { computeKeyedHash } from "../keyedHash";
-import { getExtension } from "./contentTypes";
+import { getExtension, THUMBNAIL_CONTENT_TYPE } from "./contentTypes";
 
 type TokenPurpose = "upload" | "download";
+
+export const LINK_LIFETIME_MS = HOUR_MS;
+const LINK_WINDOW_MS = 10 * MINUTE_MS;
 
 // A token is base64url of: session id (16 bytes), user id (16), expiry in epoch milliseconds (6), signature (16).
 const USER_ID_OFFSET = 16;
@@ -66,4 +69,14 @@ export function buildDownloadUrl(
 ): string {
   const params = { objectKey, token, fileName: `${variant}.${getExtension(contentType)}` };
   return context.settings.publicUrl + buildRoutePath(api.downloadMedia, { params });
+}
+
+/** Links issued within one `LINK_WINDOW_MS` are identical, so a refetched list does not reload its pictures. */
+export function getStableLinkExpiry(now: Date): Date {
+  return new Date(now.getTime() - (now.getTime() % LINK_WINDOW_MS) + LINK_LIFETIME_MS);
+}
+
+export function buildAvatarUrl(context: ServerContext, session: Session, objectKey: string): string {
+  const token = createUrlToken(context, "download", objectKey, session, getStableLinkExpiry(context.clock.now()));
+  return buildDownloadUrl(context, objectKey, token, "tile", THUMBNAIL_CONTENT_TYPE);
 }

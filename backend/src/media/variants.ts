@@ -1,4 +1,4 @@
-import type { MediaVariant } from "@moonthread/core";
+import { ApiError, type MediaVariant } from "@moonthread/core";
 
 import type { Row } from "../database/schema";
 import { THUMBNAIL_CONTENT_TYPE } from "./contentTypes";
@@ -23,4 +23,8 @@ export function resolveVariant(file: VariantSource, viewerId: string, requested:
     return { variant: "original", contentType: file.original_content_type };
   }
   return { variant: "view", contentType: file.view_content_type };
+}
+
+export function createNotReadyError(): ApiError {
+  return new ApiError("unavailable", "This video is still being prepared. Please try again in a moment.");
 }

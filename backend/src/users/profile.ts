@@ -5,6 +5,7 @@ import { isModeratorEmail } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
+import { attachMedia } from "../media/attachments";
 import { presentUserSummary } from "./summaries";
 
 export async function getCurrentUser(context: ServerContext, session: Session): Promise<User> {
@@ -57,6 +58,10 @@ export async function updateProfile(
         })
         .where("id", "=", session.userId)
         .execute();
+      if (changes.avatarKey !== undefined) {
+        const objectKeys = changes.avatarKey === null ? [] : [changes.avatarKey];
+        await attachMedia(context, transaction, session.userId, { type: "avatar", id: session.userId }, objectKeys);
+      }
     });
     context.sockets.sendToUsers([session.userId], { type: "me.changed" });
     const couple = await findActiveCouple(context.database, session.userId);

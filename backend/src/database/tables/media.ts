@@ -26,7 +26,14 @@ export interface MediaTables {
     position: Generated<number>;
     created_at: Date;
   };
-  media_blobs: { id: string; size_bytes: number; key_id: string; wrapped_key: string; created_at: Date };
-  media_parts: { file_id: string; variant: MediaVariant; part_index: number; blob_id: string; digest: Buffer };
+  media_blobs: { id: string; key_id: string; wrapped_key: string; created_at: Date };
+  media_parts: {
+    file_id: string;
+    variant: MediaVariant;
+    part_index: number;
+    blob_id: string;
+    size_bytes: number;
+    digest: Buffer;
+  };
   expired_uploads: { uploader_id: string; file_id: string };
 }

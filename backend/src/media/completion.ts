@@ -1,0 +1,90 @@
+import { hash } from "node:crypto";
+
+import { ApiError, hasErrorCode, type MediaRef } from "@moonthread/core";
+
+import type { Session } from "../auth/Session";
+import type { ServerContext } from "../context";
+import { runTransaction } from "../database/transaction";
+import { enqueueJob } from "../jobs/queue";
+import { convertVideoJob } from "./conversion";
+import { MEDIA_FILE_COLUMNS, type MediaFile } from "./MediaFile";
+import { presentMediaRef } from "./mediaRefs";
+import { loadOriginalParts, recordParts, type WrittenPart } from "./parts";
+import type { ProcessedUpload } from "./processing/ProcessedMedia";
+import { sumPartSizes } from "./storage/readParts";
+import { getOwnFile, lockOwnFile, releaseUpload } from "./uploads";
+import { writeVariants } from "./writeParts";
+
+/** Runs `work`, and frees the file's reservation if `work` refuses the file for good. */
+export async function releaseOnRefusal<Result>(
+  context: ServerContext,
+  file: MediaFile,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    if (hasErrorCode(error, "too_large", "unsupported_media")) await releaseUpload(context, file.uploader_id, file.id);
+    throw error;
+  }
+}
+
+/** Parts have a fixed size, so equal files have equal hashes however they were uploaded. */
+function computeContentHash(parts: WrittenPart[]): Buffer {
+  return hash("sha256", Buffer.concat(parts.map((part) => part.digest)), "buffer");
+}
+
+async function saveProcessedUpload(
+  context: ServerContext,
+  { id: fileId, uploader_id: uploaderId }: MediaFile,
+  contentHash: Buffer,
+  processed: ProcessedUpload,
+): Promise<MediaFile> {
+  const derivedParts = await writeVariants(context, processed.variants);
+  const hasView = derivedParts.some((part) => part.variant === "view");
+  return runTransaction(context.database, async (transaction) => {
+    const file = await lockOwnFile(transaction, uploaderId, fileId);
+    if (file.status !== "uploading") return file;
+    if (!computeContentHash(await loadOriginalParts(transaction, fileId)).equals(contentHash)) {
+      throw new ApiError("conflict", "That file changed while it was being checked. Please try again.");
+    }
+    await recordParts(transaction, fileId, derivedParts);
+    if (!hasView) await enqueueJob(transaction, convertVideoJob, { fileId, uploaderId });
+    return transaction
+      .updateTable("media_files")
+      .set({
+        status: hasView ? "ready" : "converting",
+        kind: processed.kind,
+        original_content_type: processed.originalContentType,
+        view_content_type: processed.viewContentType,
+        view_ranges: JSON.stringify(processed.viewRanges ?? []),
+        width: processed.width,
+        height: processed.height,
+        duration_sec: processed.durationSec,
+        thumbhash: processed.thumbhash,
+        waveform: processed.waveform,
+        taken_at: processed.takenAt,
+        content_hash: contentHash,
+      })
+      .where("id", "=", fileId)
+      .returning(MEDIA_FILE_COLUMNS)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export async function completeUpload(context: ServerContext, session: Session, objectKey: string): Promise<MediaRef> {
+  const file = await getOwnFile(context, session.userId, objectKey);
+  if (file.status !== "uploading") return presentMediaRef(context, session, file);
+
+  const parts = await loadOriginalParts(context.database, file.id);
+  if (sumPartSizes(parts) !== file.size_bytes) throw new ApiError("conflict", "That file hasn't finished uploading.");
+  const { time_zone: timeZone } = await context.database
+    .selectFrom("users")
+    .select("time_zone")
+    .where("id", "=", session.userId)
+    .executeTakeFirstOrThrow();
+  const task = { parts, timeZone, now: context.clock.now() };
+  const processed = await releaseOnRefusal(context, file, () => context.media.workers.processUpload(task));
+  const completedFile = await saveProcessedUpload(context, file, computeContentHash(parts), processed);
+  return presentMediaRef(context, session, completedFile);
+}

@@ -1,0 +1,63 @@
+import { createNotFoundError, type MediaVariant } from "@moonthread/core";
+
+import type { Session } from "../auth/Session";
+import type { ServerContext } from "../context";
+import { getExtension } from "./contentTypes";
+import { loadDownloadSources, type DownloadSource } from "./downloadSources";
+import { readRanges, sliceRanges, sumRangeSizes } from "./storage/byteRanges";
+import type { MediaStorage } from "./storage/MediaStorage";
+import { readParts, sumPartSizes } from "./storage/readParts";
+import { createNotReadyError, resolveVariant } from "./variants";
+
+export interface MediaContent {
+  contentType: string;
+  extension: string;
+  sizeBytes: number;
+  /** Changes whenever the bytes do. */
+  version: string;
+  /** Yields the plaintext from `start` up to `end`. The store is not touched until the first piece is requested. */
+  readBytes(start?: number, end?: number): AsyncGenerator<Buffer>;
+}
+
+export function createMediaContent(
+  storage: MediaStorage,
+  source: DownloadSource | undefined,
+  viewerId: string,
+  requestedVariant: MediaVariant,
+): MediaContent {
+  if (!source) throw createNotFoundError();
+  const { variant, contentType } = resolveVariant(source, viewerId, requestedVariant);
+  const parts = source.parts.filter((part) => part.variant === variant);
+  if (!parts[0]) throw variant === "view" ? createNotReadyError() : createNotFoundError();
+
+  const partsSize = sumPartSizes(parts);
+  const originalParts = source.parts.filter((part) => part.variant === "original");
+  const originalRanges = variant === "view" ? source.view_ranges : [];
+  const sizeBytes = partsSize + sumRangeSizes(originalRanges);
+
+  async function* readWithOriginalRanges(start: number, end: number): AsyncGenerator<Buffer> {
+    yield* readParts(storage, parts, start, end);
+    const ranges = sliceRanges(originalRanges, start - partsSize, end - partsSize);
+    yield* readRanges(ranges, (rangeStart, rangeEnd) => readParts(storage, originalParts, rangeStart, rangeEnd));
+  }
+
+  return {
+    contentType,
+    extension: getExtension(contentType),
+    sizeBytes,
+    version: parts[0].blob_id,
+    readBytes: (start = 0, end = sizeBytes) =>
+      end > partsSize ? readWithOriginalRanges(start, end) : readParts(storage, parts, start, end),
+  };
+}
+
+/** Opens a file that `session` may see, under the same rules as a link. A hidden or missing file throws a 404. */
+export async function openMediaContent(
+  context: ServerContext,
+  session: Session,
+  objectKey: string,
+  variant: MediaVariant,
+): Promise<MediaContent> {
+  const [source] = await loadDownloadSources(context, session, variant, [objectKey]);
+  return createMediaContent(context.media, source, session.userId, variant);
+}

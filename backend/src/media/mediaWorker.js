@@ -1,0 +1,7 @@
+// The worker's entry when the server runs from source, because a worker thread does not inherit a TypeScript loader.
+// The build emits processing/tasks.ts under this file's name.
+import { register } from "tsx/esm/api";
+
+register();
+
+export const { processUpload, processPoster } = await import("./processing/tasks.ts");

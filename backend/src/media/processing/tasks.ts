@@ -1,0 +1,76 @@
+// The tasks of a media worker thread. Decoders are imported on first use, because each costs memory and start-up time.
+import { ApiError, DAY_MS } from "@moonthread/core/base";
+import { fileTypeFromBuffer } from "file-type";
+import { Piscina } from "piscina";
+
+import { isSupportedContentType } from "../contentTypes";
+import { checkFileSize } from "../fileSize";
+import { createMediaStorage, type StorageSettings } from "../storage/MediaStorage";
+import { StorageError } from "../storage/StorageError";
+import type { ProcessedMedia, ProcessedUpload, TaskOutcome, Thumbnails, UploadTask } from "./ProcessedMedia";
+import { createSourceFile, type SourceFile } from "./SourceFile";
+
+/** A PNG is identified only after the chunks that precede its pixels, such as a colour profile. */
+const SIGNATURE_BYTES = 256 * 1024;
+
+const storage = createMediaStorage(Piscina.workerData as StorageSettings);
+
+async function captureOutcome<Result>(work: () => Promise<Result>): Promise<TaskOutcome<Result>> {
+  try {
+    return { result: await work() };
+  } catch (error) {
+    if (error instanceof StorageError) return { storageFailure: { reason: error.reason, detail: error.detail } };
+    if (error instanceof ApiError) return { refusal: { code: error.code, message: error.message } };
+    // Parsers and decoders report malformed input with untyped errors.
+    return { refusal: { code: "unsupported_media", message: "That file seems to be damaged, so it can't be opened." } };
+  }
+}
+
+async function detectContentType(bytes: Uint8Array): Promise<string> {
+  const fileType = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES));
+  if (fileType && isSupportedContentType(fileType.mime)) return fileType.mime;
+  throw new ApiError(
+    "unsupported_media",
+    "That kind of file isn't supported. Use a JPEG, HEIC, PNG, WebP, GIF or AVIF photo, or an MP4, MOV or WebM video.",
+  );
+}
+
+async function processFile(file: SourceFile, contentType: string, timeZone: string): Promise<ProcessedMedia> {
+  if (contentType.startsWith("image/")) {
+    checkFileSize("image", file.sizeBytes);
+    const { processImage } = await import("./image");
+    return processImage(await file.readBytes(0, file.sizeBytes), timeZone);
+  }
+  // The signature names only the container. Its tracks decide between video and voice.
+  const { openContainer } = await import("./container");
+  const container = await openContainer(file);
+  if (container.videoTrack) {
+    const { processVideo } = await import("./video");
+    return processVideo(file, container, container.videoTrack);
+  }
+  checkFileSize("audio", file.sizeBytes);
+  const { processVoice } = await import("./voice");
+  return processVoice(container);
+}
+
+/** A camera without a set clock writes its epoch, or a date in the future. */
+function isPlausibleDate(date: Date | undefined, now: Date): boolean {
+  return date !== undefined && date.getTime() > DAY_MS && date.getTime() < now.getTime() + DAY_MS;
+}
+
+export function processUpload({ parts, timeZone, now }: UploadTask): Promise<TaskOutcome<ProcessedUpload>> {
+  return captureOutcome(async () => {
+    const file = createSourceFile(storage, parts);
+    const originalContentType = await detectContentType(await file.readBytes(0, SIGNATURE_BYTES));
+    const { takenAt, ...media } = await processFile(file, originalContentType, timeZone);
+    return { ...media, originalContentType, takenAt: isPlausibleDate(takenAt, now) ? takenAt : undefined };
+  });
+}
+
+export function processPoster(bytes: Uint8Array): Promise<TaskOutcome<Thumbnails>> {
+  return captureOutcome(async () => {
+    await detectContentType(bytes);
+    const { createThumbnails } = await import("./thumbnails");
+    return createThumbnails(bytes);
+  });
+}

@@ -1,0 +1,58 @@
+import type { IncomingHttpHeaders } from "node:http";
+import { Readable } from "node:stream";
+
+import { ApiError, MINUTE_MS } from "@moonthread/core";
+import type { FastifyReply } from "fastify";
+import parseRange from "range-parser";
+
+import type { MediaContent } from "./content";
+import type { ByteRange } from "./storage/byteRanges";
+
+/** A client that stops reading is disconnected. A paused player resumes with a Range request. */
+const STALL_TIMEOUT_MS = MINUTE_MS;
+const UNSATISFIABLE = -1;
+
+/** Undefined means the whole content: HTTP lets a server ignore a malformed or multiple range. */
+function readRange(
+  headers: IncomingHttpHeaders,
+  sizeBytes: number,
+  etag: string,
+): ByteRange | "unsatisfiable" | undefined {
+  if (!headers.range?.startsWith("bytes=") || (headers["if-range"] ?? etag) !== etag) return undefined;
+  const ranges = parseRange(sizeBytes, headers.range, { combine: true });
+  if (ranges === UNSATISFIABLE) return "unsatisfiable";
+  const range = typeof ranges === "object" && ranges.length === 1 ? ranges[0] : undefined;
+  return range && [range.start, range.end + 1];
+}
+
+/** Reads the first piece at once, so that a fault of the store is still answered with an error status. */
+async function openBody(content: MediaContent, [start, end]: ByteRange): Promise<Buffer | Readable> {
+  const pieces = content.readBytes(start, end);
+  const firstPiece = (await pieces.next()).value as Buffer;
+  if (firstPiece.length === end - start) return firstPiece;
+  const body = Readable.from(pieces, { highWaterMark: 1 });
+  body.unshift(firstPiece);
+  return body;
+}
+
+export async function sendContent(reply: FastifyReply, content: MediaContent): Promise<void> {
+  const { headers, method } = reply.request;
+  const etag = `"${content.version}"`;
+  // `no-cache` lets a browser keep the bytes but makes it ask again, so every use passes the access check.
+  const cacheHeaders = { etag, "cache-control": "private, no-cache" };
+  if (headers["if-none-match"] === etag) return reply.status(304).headers(cacheHeaders).send();
+
+  const range = readRange(headers, content.sizeBytes, etag);
+  if (range === "unsatisfiable") {
+    reply.header("content-range", `bytes */${content.sizeBytes}`);
+    throw new ApiError("range_not_satisfiable", "That range is outside the file.");
+  }
+  const [start, end] = range ?? [0, content.sizeBytes];
+  const body = method === "HEAD" ? Readable.from([]) : await openBody(content, [start, end]);
+  if (range) reply.status(206).header("content-range", `bytes ${start}-${end - 1}/${content.sizeBytes}`);
+  if (body instanceof Readable) reply.raw.setTimeout(STALL_TIMEOUT_MS);
+  return reply
+    .headers(cacheHeaders)
+    .headers({ "accept-ranges": "bytes", "content-type": content.contentType, "content-length": end - start })
+    .send(body);
+}
