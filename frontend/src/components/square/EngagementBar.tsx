@@ -63,13 +63,12 @@ export function EngagementBar({ memory }: { memory: Memory }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The negative margins align the icons with the card's content while the targets stay 44 px.
+  // The negative margin aligns the icons with the card's content while the targets stay 44 px.
   bar: {
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: spacing.xs,
     marginHorizontal: -spacing.sm,
-    marginVertical: -spacing.sm,
   },
   action: {
     flexDirection: "row",

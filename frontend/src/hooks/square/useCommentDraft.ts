@@ -5,6 +5,7 @@ import { useDraft } from "@/hooks/useDraft";
 import type { Account } from "@/services/account/Account";
 import { writeDraft } from "@/services/account/drafts";
 import { commentOperation } from "@/services/square/operations";
+import { getCommentDraftKey, getReplyDraftKey } from "@/services/square/squareKeys";
 
 interface ReplyTarget {
   commentId: string;
@@ -23,8 +24,6 @@ interface CommentDraft {
   sendComment(): string;
 }
 
-const getReplyDraftKey = (memoryId: string): string => `commentReply:${memoryId}`;
-
 export function startReply(account: Account, { id, memoryId, parentId, author }: Comment): void {
   const target: ReplyTarget = { commentId: id, threadId: parentId ?? id, nickname: author.nickname };
   writeDraft(account, getReplyDraftKey(memoryId), target);
@@ -32,7 +31,7 @@ export function startReply(account: Account, { id, memoryId, parentId, author }:
 
 export function useCommentDraft(memory: Memory): CommentDraft {
   const { outbox } = useAccount();
-  const [textDraft, setText] = useDraft<string>(`comment:${memory.id}`);
+  const [textDraft, setText] = useDraft<string>(getCommentDraftKey(memory.id));
   const [replyDraft, setReplyTarget] = useDraft<ReplyTarget>(getReplyDraftKey(memory.id));
   const text = textDraft?.value ?? "";
   const replyTo = replyDraft?.value;

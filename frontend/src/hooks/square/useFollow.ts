@@ -7,22 +7,17 @@ import { followOperation } from "@/services/square/operations";
 
 interface Follow {
   isFollowed: boolean;
-  toggleFollow(): void;
+  setFollowed(isFollowed: boolean): void;
 }
 
 /** The server's follow state, with the user's latest unsent tap applied. */
 export function useFollow(user: UserSummary, isFollowedOnServer: boolean): Follow {
   const { outbox } = useAccount();
   const latestEntry = useOutboxEntries(followOperation).findLast((entry) => entry.payload.user.id === user.id);
-  const isFollowed = latestEntry?.payload.isFollowed ?? isFollowedOnServer;
   return {
-    isFollowed,
-    toggleFollow() {
-      outbox.enqueueEntry(
-        followOperation,
-        { user, isFollowed: !isFollowed },
-        { queueKey: getRelationQueueKey(user.id) },
-      );
+    isFollowed: latestEntry?.payload.isFollowed ?? isFollowedOnServer,
+    setFollowed(isFollowed) {
+      outbox.enqueueEntry(followOperation, { user, isFollowed }, { queueKey: getRelationQueueKey(user.id) });
     },
   };
 }

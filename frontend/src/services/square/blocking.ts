@@ -12,7 +12,7 @@ export function getRelationQueueKey(userId: string): string {
   return `relation:${userId}`;
 }
 
-export function setBlocked(account: Account, user: UserSummary, isBlocked: boolean): void {
+function setBlocked(account: Account, user: UserSummary, isBlocked: boolean): void {
   account.outbox.enqueueEntry(blockOperation, { user, isBlocked }, { queueKey: getRelationQueueKey(user.id) });
   if (isBlocked && !account.socket.isReady) {
     account.showNotice(`The block isn't in effect yet. ${user.nickname} will be blocked when you're back online.`);
@@ -46,4 +46,13 @@ export async function confirmBlock(account: Account, user: UserSummary): Promise
   });
   if (isConfirmed) setBlocked(account, user, true);
   return isConfirmed;
+}
+
+export async function confirmUnblock(account: Account, user: UserSummary): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: `Unblock ${user.nickname}?`,
+    message: "You'll be able to see each other's public memories again. Neither of you will be following the other.",
+    confirmLabel: "Unblock",
+  });
+  if (isConfirmed) setBlocked(account, user, false);
 }

@@ -5,10 +5,11 @@ import { updatePagedItems } from "@/api/pagedData";
 import { queryKeys } from "@/api/queryKeys";
 import { refreshQueries } from "@/api/refreshQueries";
 import type { Account, OutboxOperation } from "@/services/account/Account";
+import { readDraft, writeDraft } from "@/services/account/drafts";
 import type { OutboxEntry } from "@/store/outboxSlice";
 
 import { cacheComment, cacheEngagement, cacheFollow, removeCachedUser, removeUserIfHidden } from "./squareCache";
-import { squareKeys } from "./squareKeys";
+import { getCommentDraftKey, squareKeys } from "./squareKeys";
 
 const MAX_DESCRIPTION_CHARACTERS = 40;
 
@@ -35,6 +36,21 @@ function rollBackEntry(account: Account, entry: OutboxEntry, error: ErrorDetail)
   account.showNotice(error.message);
 }
 
+/** No screen could show such an entry. As a draft, its text returns if the memory becomes public again. */
+async function restoreDraftIfThreadIsGone(
+  account: Account,
+  { clientId, payload }: OutboxEntry<CommentPayload>,
+): Promise<void> {
+  const isGone = await account.client.call(api.getMemory, { params: { id: payload.memoryId } }).then(
+    (memory) => !memory.canComment,
+    (error: unknown) => hasErrorCode(error, "not_found"),
+  );
+  if (!isGone) return;
+  const draftKey = getCommentDraftKey(payload.memoryId);
+  writeDraft(account, draftKey, `${readDraft<string>(account, draftKey)?.value ?? ""}\n${payload.text}`.trim());
+  account.outbox.removeEntry(clientId);
+}
+
 export const likeOperation: OutboxOperation<MemoryPayload & { isLiked: boolean }> = {
   name: "square.like",
   describeEntry: ({ payload }) => (payload.isLiked ? "Like a memory" : "Remove a like"),
@@ -56,9 +72,10 @@ export const commentOperation: OutboxOperation<CommentPayload> = {
     cacheComment(queryClient, await client.call(api.createComment, { params: { id: payload.memoryId }, body }));
   },
   // The entry holds the user's text, so it stays, with Retry and Delete.
-  handleFailure(account, { payload }, error) {
+  handleFailure(account, entry, error) {
     account.showNotice(`Your comment wasn't posted. ${error.message}`);
-    removeHiddenContent(account, error, payload.memoryAuthorId);
+    removeHiddenContent(account, error, entry.payload.memoryAuthorId);
+    void restoreDraftIfThreadIsGone(account, entry);
   },
 };
 

@@ -69,3 +69,11 @@ export async function removeUserIfHidden({ client, queryClient }: Account, userI
     if (hasErrorCode(error, "not_found")) removeCachedUser(queryClient, userId);
   }
 }
+
+/** A refetch loads every cached page in turn, so one that starts from the top keeps only the first. */
+export function discardLaterPages(queryClient: QueryClient, queryKey: QueryKey): void {
+  queryClient.setQueryData<PagedData<unknown>>(
+    queryKey,
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+  );
+}

@@ -18,3 +18,6 @@ export const squareKeys = {
   reportQueue: [...queryKeys.reports, "queue"],
   barredUsers: [...queryKeys.reports, "barredUsers"],
 };
+
+export const getCommentDraftKey = (memoryId: string): string => `comment:${memoryId}`;
+export const getReplyDraftKey = (memoryId: string): string => `commentReply:${memoryId}`;

@@ -30,6 +30,12 @@ export function startSquareSync({ client, queryClient, socket }: Account): Clean
 
   return combineCleanups(
     socket.onFrame("engagement.changed", ({ memoryId }) => void refreshEngagement(memoryId)),
+    socket.onFrame("memories.removed", ({ ids }) => {
+      refreshQueries(queryClient, squareKeys.reportQueue);
+      const queryKeysToReset = ids.flatMap((id) => [squareKeys.comments(id), squareKeys.likes(id)]);
+      for (const queryKey of queryKeysToReset) void queryClient.resetQueries({ queryKey });
+    }),
+    socket.onFrame("memories.changed", () => refreshQueries(queryClient, queryKeys.likes)),
     socket.onFrame("follows.changed", () => {
       refreshQueries(queryClient, queryKeys.people);
       refreshQueries(queryClient, squareKeys.feed("following"));

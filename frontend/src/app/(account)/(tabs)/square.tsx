@@ -1,0 +1,1 @@
+export { SquareScreen as default } from "@/components/square/SquareScreen";

@@ -1,0 +1,1 @@
+export { PeopleSearchScreen as default } from "@/components/square/PeopleSearchScreen";
