@@ -17,7 +17,7 @@ CREATE TABLE media_files (
   height integer,
   duration_sec double precision,
   thumbhash text,
-  waveform real[],
+  waveform double precision[],
   taken_at timestamptz(3),
   content_hash bytea,
   owner_type text CHECK (owner_type IN ('message', 'memory', 'album_item', 'avatar')),

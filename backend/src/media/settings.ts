@@ -33,7 +33,7 @@ export function readMediaSettings(environment: Environment): MediaSettings {
   return {
     store: readOptional(environment, "S3_ENDPOINT")
       ? readS3Settings(environment)
-      : { type: "local", directory: resolve(readOptional(environment, "MEDIA_DIR") ?? ".data/media") },
+      : { type: "local", directory: resolve(readOptional(environment, "MEDIA_DIR") ?? "data/media") },
     previousMasterKey: readOptional(environment, "PREVIOUS_MASTER_KEY"),
   };
 }

@@ -74,7 +74,7 @@ export async function createFileOnce(
 export async function createUpload(
   context: ServerContext,
   session: Session,
-  { kind, sizeBytes, clientId }: RouteBody<typeof api.createUpload>,
+  { kind, sizeBytes, clientId, waveform }: RouteBody<typeof api.createUpload>,
 ): Promise<Upload> {
   const file = await createFileOnce(context, session.userId, clientId, async (transaction) => {
     await reserveStorage(context, transaction, session.userId, sizeBytes);
@@ -87,6 +87,7 @@ export async function createUpload(
         status: "uploading",
         kind,
         size_bytes: sizeBytes,
+        waveform,
         created_at: context.clock.now(),
       })
       .returning(MEDIA_FILE_COLUMNS)

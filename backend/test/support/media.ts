@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { api, ApiError, type ErrorBody, type MediaKind, type MediaRef, type MediaVariant } from "@moonthread/core";
+import {
+  api,
+  ApiError,
+  WAVEFORM_LENGTH,
+  type ErrorBody,
+  type MediaKind,
+  type MediaRef,
+  type MediaVariant,
+} from "@moonthread/core";
 import sharp from "sharp";
 
 import type { TestClient } from "./TestClient";
@@ -17,7 +25,8 @@ export async function putBytes(url: string, bytes: Uint8Array, headers?: Record<
 
 /** Uploads a whole file and returns it unattached. `poster` is an image for a video's thumbnails. */
 export async function uploadMedia(user: TestClient, bytes: Uint8Array, kind: MediaKind = "image", poster?: Uint8Array) {
-  const { uploadUrl } = await user.call(api.createUpload, { body: { kind, sizeBytes: bytes.length } });
+  const waveform = kind === "audio" ? TEST_VOICE_WAVEFORM : undefined;
+  const { uploadUrl } = await user.call(api.createUpload, { body: { kind, sizeBytes: bytes.length, waveform } });
   if (poster) await putBytes(`${uploadUrl}/poster`, poster);
   return putBytes(uploadUrl, bytes);
 }
@@ -66,13 +75,22 @@ export async function createTestVideo(options?: TestVideoOptions) {
   return encodeTestVideo(options);
 }
 
-/** An AAC recording of a tone that is loudest in the middle. */
+/** `position` runs from 0 to 1. The volume pulses like syllables. */
+function getTestVoiceVolume(position: number) {
+  return Math.sin(Math.PI * position) ** 0.5 * (0.55 + 0.3 * Math.sin(43 * position) + 0.15 * Math.sin(109 * position));
+}
+
+export const TEST_VOICE_WAVEFORM = Array.from({ length: WAVEFORM_LENGTH }, (_, index) =>
+  Number(getTestVoiceVolume((index + 0.5) / WAVEFORM_LENGTH).toFixed(2)),
+);
+
+/** An AAC recording of a tone whose volume follows `TEST_VOICE_WAVEFORM`. */
 export async function createTestVoice({ durationSec = 2 } = {}) {
   const { encodeAac, SAMPLE_RATE } = await import("../../src/media/processing/opus");
   const length = Math.round(durationSec * SAMPLE_RATE);
-  const samples = Float32Array.from({ length }, (_, index) => {
-    const volume = 0.6 * Math.sin((Math.PI * index) / length) ** 2;
-    return volume * Math.sin((2 * Math.PI * 330 * index) / SAMPLE_RATE);
-  });
+  const samples = Float32Array.from(
+    { length },
+    (_, index) => 0.5 * getTestVoiceVolume(index / length) * Math.sin((2 * Math.PI * 330 * index) / SAMPLE_RATE),
+  );
   return Buffer.from(await encodeAac(samples));
 }

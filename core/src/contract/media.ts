@@ -1,4 +1,4 @@
-import { number, string } from "yup";
+import { array, number, string } from "yup";
 
 import type { Instant } from "../dates";
 import { GIBIBYTE, MEBIBYTE } from "../limits";
@@ -39,6 +39,7 @@ export const MAX_RECORDING_SECONDS = 60;
 /** Cameras and recorders overshoot their limit by up to this much. */
 export const RECORDING_TOLERANCE_SECONDS = 0.5;
 export const MAX_IMAGES_PER_MEMORY = 9;
+export const WAVEFORM_LENGTH = 64;
 
 export interface MediaLink {
   /** Absolute, and needs no headers. */
@@ -64,7 +65,7 @@ export interface MediaRef extends MediaLink {
   /** Base64. */
   thumbhash: string | null;
   takenAt: Instant | null;
-  /** Audio only: 64 levels from 0 to 1. */
+  /** Audio only: levels from 0 to 1. Null for an AAC recording whose upload came without one. */
   waveform: number[] | null;
 }
 
@@ -91,6 +92,8 @@ export const mediaRoutes = {
       kind: string().defined().oneOf(MEDIA_KINDS),
       sizeBytes: number().defined().integer().min(1, "That file is empty.").max(Number.MAX_SAFE_INTEGER),
       clientId: clientIdSchema.optional(),
+      /** The levels that the recorder measured. The server decodes Opus and measures it itself, but not AAC. */
+      waveform: array(number().defined().min(0).max(1)).max(WAVEFORM_LENGTH).optional(),
     }),
     response: declareResponse<Upload>(),
   }),
