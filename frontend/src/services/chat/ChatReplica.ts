@@ -5,8 +5,8 @@ import type { Cleanup } from "@/utils/cleanup";
 import { ObservableValue } from "@/utils/ObservableValue";
 
 import { createChatState, hasGap, reduceChatState, type ChatEvent, type ChatState } from "./chatState";
+import { HISTORY_PAGE_LIMIT } from "./messageWindow";
 
-const INITIAL_MESSAGE_COUNT = 60;
 /** A device that is further behind loads the latest page instead of replaying every change. */
 const MAX_REPLAYED_REVISIONS = 1000;
 const RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -100,7 +100,7 @@ export class ChatReplica {
   private async reloadState(signal: AbortSignal): Promise<void> {
     const { client } = this.account;
     const chat = await client.call(api.getChat, { signal });
-    const query = { chatId: chat.id, limit: INITIAL_MESSAGE_COUNT };
+    const query = { chatId: chat.id, limit: HISTORY_PAGE_LIMIT };
     this.replaceState(createChatState(chat, await client.call(api.listMessages, { query, signal })));
   }
 

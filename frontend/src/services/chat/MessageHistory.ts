@@ -3,9 +3,15 @@ import { api, type CalendarDate, type Message, type MessagePage, type RouteQuery
 import type { ApiClient } from "@/api/ApiClient";
 import { ObservableValue } from "@/utils/ObservableValue";
 
-import { createWindow, joinWindows, mergeMessages, trimWindow, type MessageWindow } from "./messageWindow";
+import {
+  createWindow,
+  HISTORY_PAGE_LIMIT,
+  joinWindows,
+  mergeMessages,
+  trimWindow,
+  type MessageWindow,
+} from "./messageWindow";
 
-const PAGE_LIMIT = 60;
 /** The window keeps this many messages on each side of the visible ones, so memory stays level. */
 const WINDOW_RADIUS = 200;
 
@@ -74,7 +80,7 @@ export class MessageHistory {
     const { signal } = request.controller;
     this.request = request;
     try {
-      const query = { ...position, chatId: this.chatId, limit: PAGE_LIMIT };
+      const query = { ...position, chatId: this.chatId, limit: HISTORY_PAGE_LIMIT };
       const page = await this.client.call(api.listMessages, { query, signal });
       this.request = undefined;
       applyPage(mergeMessages(createWindow(page), request.changedMessages), page);

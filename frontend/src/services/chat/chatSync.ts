@@ -4,7 +4,7 @@ import { refreshQueries } from "@/api/refreshQueries";
 import type { Account } from "@/services/account/Account";
 import { combineCleanups, type Cleanup } from "@/utils/cleanup";
 
-import { chatQueryKeys } from "./chatQueries";
+import { chatQueryKeys } from "./chatQueryKeys";
 import { getChatReplica, type ChatReplica } from "./ChatReplica";
 import type { ChatState } from "./chatState";
 import { removeQuoteFromDraft } from "./draft";

@@ -3,8 +3,10 @@ import type { PartnerPresence } from "@moonthread/core/base";
 import type { Account } from "@/services/account/Account";
 import { ObservableValue } from "@/utils/ObservableValue";
 
-import { chatQueryKeys } from "./chatQueries";
+import { chatQueryKeys } from "./chatQueryKeys";
 import { sendText } from "./sendMessage";
+
+export const HEART_ANIMATION_MS = 2600;
 
 export interface HeartAnimation {
   id: number;
@@ -13,8 +15,12 @@ export interface HeartAnimation {
 
 export const heartAnimation = new ObservableValue<HeartAnimation | null>(null);
 
+let endTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function playHeartAnimation(direction: HeartAnimation["direction"]): void {
   heartAnimation.setValue({ id: (heartAnimation.getValue()?.id ?? 0) + 1, direction });
+  clearTimeout(endTimer);
+  endTimer = setTimeout(() => heartAnimation.setValue(null), HEART_ANIMATION_MS);
 }
 
 export function sendHeart(account: Account): void {

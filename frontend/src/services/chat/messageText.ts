@@ -1,6 +1,7 @@
 import { countCharacters } from "@moonthread/core/base";
 import { LinkifyIt } from "linkify-it";
 
+const MATCH_CONTEXT_LENGTH = 24;
 const MAX_LARGE_EMOJI_COUNT = 3;
 /** Pictographs, flags, skin tones, the zero-width joiner and the emoji variation selector. */
 const EMOJI_ONLY_PATTERN =
@@ -26,4 +27,20 @@ export function splitLinks(text: string): TextSegment[] {
     offset = lastIndex;
   }
   return [...segments, { text: text.slice(offset) }].filter((segment) => segment.text !== "");
+}
+
+/** Splits `text` into the part before the first match of `query`, shortened to a few words, the match and the rest. */
+export function splitAtMatch(text: string, query: string): [before: string, match: string, after: string] {
+  const line = text.replace(/\s+/g, " ");
+  const index = line.toLowerCase().indexOf(query.toLowerCase());
+  // The server also ignores accents and width; such a match is shown without emphasis.
+  if (index < 0) return [line, "", ""];
+  const codePoints = [...line.slice(0, index)];
+  const ellipsis = codePoints.length > MATCH_CONTEXT_LENGTH ? "…" : "";
+  const endIndex = index + query.length;
+  return [
+    ellipsis + codePoints.slice(-MATCH_CONTEXT_LENGTH).join(""),
+    line.slice(index, endIndex),
+    line.slice(endIndex),
+  ];
 }

@@ -1,5 +1,7 @@
 import type { Message, MessagePage } from "@moonthread/core/base";
 
+export const HISTORY_PAGE_LIMIT = 60;
+
 /** The messages of one `seq` range of a chat, oldest first. */
 export interface MessageWindow {
   firstSeq: number;

@@ -4,7 +4,7 @@ import { refreshQueries } from "@/api/refreshQueries";
 import type { Account } from "@/services/account/Account";
 import { combineCleanups, type Cleanup } from "@/utils/cleanup";
 
-import { chatQueryKeys } from "./chatQueries";
+import { chatQueryKeys } from "./chatQueryKeys";
 
 /** Reports whether this app is in the foreground, and keeps the partner's presence current. */
 export function startPresenceSync({ socket, queryClient }: Account): Cleanup {

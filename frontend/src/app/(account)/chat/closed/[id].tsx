@@ -1,0 +1,1 @@
+export { ClosedChatScreen as default } from "@/components/chat/closed/ClosedChatScreen";

@@ -1,0 +1,1 @@
+export { ChatMediaScreen as default } from "@/components/chat/search/ChatMediaScreen";

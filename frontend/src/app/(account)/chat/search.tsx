@@ -1,0 +1,1 @@
+export { ChatSearchScreen as default } from "@/components/chat/search/ChatSearchScreen";

@@ -1,0 +1,62 @@
+import { getValidationMessage, messageTextSchema, trimText, type UserSummary } from "@moonthread/core/base";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ComposerInput } from "@/components/ui/ComposerInput";
+import { Field } from "@/components/ui/Field";
+import { IconButton } from "@/components/ui/IconButton";
+import { Sheet } from "@/components/ui/Sheet";
+import { useAccount } from "@/hooks/useAccount";
+import { fillChatDraft, updateChatDraft, type ChatDraft } from "@/services/chat/draft";
+import type { LocalFile } from "@/services/media/LocalFile";
+import { spacing } from "@/theme/tokens";
+
+import { AttachmentStrip } from "./AttachmentStrip";
+
+interface Props {
+  draft: ChatDraft;
+  partner: UserSummary;
+  onSubmit(files: LocalFile[], caption: string): void;
+}
+
+/** The preview of picked files, with their caption. It is open while the draft has files. */
+export function AttachmentSheet({ draft: { files = [], caption = "" }, partner, onSubmit }: Props): ReactNode {
+  const account = useAccount();
+  const trimmedCaption = trimText(caption);
+  const errorMessage = trimmedCaption === "" ? undefined : getValidationMessage(messageTextSchema, trimmedCaption);
+
+  function discardFiles(): void {
+    updateChatDraft(account, { files: undefined, caption: undefined });
+    if (trimmedCaption !== "") fillChatDraft(account, trimmedCaption);
+  }
+
+  function removeFile(removedFile: LocalFile): void {
+    updateChatDraft(account, { files: files.filter((file) => file !== removedFile) });
+  }
+
+  function submitFiles(): void {
+    if (!errorMessage) onSubmit(files, trimmedCaption);
+  }
+
+  return (
+    <Sheet title={`Send to ${partner.nickname}`} visible={files.length > 0} onClose={discardFiles}>
+      <AttachmentStrip files={files} onRemove={removeFile} />
+      <Field error={errorMessage}>
+        <View style={styles.row}>
+          <ComposerInput
+            label="Add a caption"
+            value={caption}
+            onChangeText={(text) => updateChatDraft(account, { caption: text })}
+            onSubmit={submitFiles}
+          />
+          <IconButton filled icon={ArrowUp} label="Send" disabled={errorMessage !== undefined} onPress={submitFiles} />
+        </View>
+      </Field>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+});

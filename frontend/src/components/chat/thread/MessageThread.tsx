@@ -1,0 +1,47 @@
+import type { Chat } from "@moonthread/core/base";
+import { useMemo, useState, type ReactNode } from "react";
+
+import { ChatMediaViewer } from "@/components/chat/ChatMediaViewer";
+import { MessageMenu } from "@/components/chat/menu/MessageMenu";
+import { ThreadContext } from "@/hooks/chat/useThreadContext";
+import type { ThreadNavigation } from "@/hooks/chat/useThreadNavigation";
+import { useThreadRows } from "@/hooks/chat/useThreadRows";
+
+import { MessageList } from "./MessageList";
+
+interface Props {
+  chat: Chat;
+  navigation: ThreadNavigation;
+  empty: ReactNode;
+  unreadAfterSeq?: number;
+  onVisibleSeqChange?(seq: number): void;
+}
+
+/** The messages of an open or closed chat, with their menu and media viewer. */
+export function MessageThread({ chat, navigation, empty, unreadAfterSeq, onVisibleSeqChange }: Props): ReactNode {
+  const { window, jumpCount, showTarget } = navigation;
+  const rows = useThreadRows(chat, window, unreadAfterSeq);
+  const messages = useMemo(() => rows.filter((row) => row.type === "message"), [rows]);
+  const [menuKey, setMenuKey] = useState<string>();
+  const [viewerKey, setViewerKey] = useState<string>();
+  const menuMessage = messages.find((message) => message.key === menuKey && !message.unsendState);
+
+  const { partner } = chat;
+  const isReadOnly = chat.closedAt !== null;
+  const context = useMemo(
+    () => ({ partner, isReadOnly, showTarget, openMenu: setMenuKey, openViewer: setViewerKey }),
+    [partner, isReadOnly, showTarget],
+  );
+
+  return (
+    <ThreadContext value={context}>
+      {rows.length === 0 ? (
+        empty
+      ) : (
+        <MessageList key={jumpCount} rows={rows} navigation={navigation} onVisibleSeqChange={onVisibleSeqChange} />
+      )}
+      {menuMessage && <MessageMenu message={menuMessage} onDismissed={() => setMenuKey(undefined)} />}
+      <ChatMediaViewer partner={partner} messages={messages} messageKey={viewerKey} onChangeKey={setViewerKey} />
+    </ThreadContext>
+  );
+}

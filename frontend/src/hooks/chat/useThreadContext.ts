@@ -1,0 +1,20 @@
+import type { UserSummary } from "@moonthread/core/base";
+import { createContext } from "react";
+
+import { useRequiredContext } from "@/hooks/useRequiredContext";
+import type { HistoryTarget } from "@/services/chat/MessageHistory";
+
+/** What every row of a thread shares. The `messageKey` parameters are `ThreadMessage.key`. */
+export interface ThreadContextValue {
+  partner: UserSummary;
+  isReadOnly: boolean;
+  openMenu(messageKey: string): void;
+  openViewer(messageKey: string): void;
+  showTarget(target: HistoryTarget): void;
+}
+
+export const ThreadContext = createContext<ThreadContextValue | null>(null);
+
+export function useThreadContext(): ThreadContextValue {
+  return useRequiredContext(ThreadContext, "ThreadContext");
+}
