@@ -4,8 +4,8 @@ import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import { runAfterCommit } from "../database/transaction";
 import { createNotifications } from "../notifications/create";
+import { sendToPublicViewers } from "../sharing/publicFrames";
 import { enqueueFollowerFanOut } from "../square/fanOut";
-import { announceWithdrawal } from "./withdrawals";
 
 /** The memories that one write touches. The caller holds their row locks and `lockActiveCouple`. */
 export interface WriteScope {
@@ -77,8 +77,11 @@ export async function announceMemories(
 
   const withdrawnIds = subtractIds(before.toPublic, after.toPublic);
   if (withdrawnIds.length > 0) {
-    const insiderIds = [authorId, ...partnerIds];
-    await announceWithdrawal(context, transaction, { authorId, insiderIds, memoryIds: withdrawnIds });
+    await sendToPublicViewers(context, transaction, {
+      ownerId: authorId,
+      excludedUserIds: [authorId, ...partnerIds],
+      frame: { type: "memories.removed", ids: withdrawnIds },
+    });
   }
 
   const unsharedIds = subtractIds(before.toPartner, after.toPartner);

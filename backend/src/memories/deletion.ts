@@ -6,7 +6,7 @@ import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { releaseMedia } from "../media/attachments";
-import { announceWithdrawal } from "./withdrawals";
+import { sendToPublicViewers } from "../sharing/publicFrames";
 
 /** The ids of one batch must fit in a NOTIFY payload. */
 const BATCH_SIZE = MAX_MEMORIES_PER_REQUEST;
@@ -60,6 +60,7 @@ export async function deleteUserData(context: ServerContext, transaction: Transa
     if (rows.length === 0) return;
     const memoryIds = rows.filter((row) => row.visibility === "public" && !row.deleted_at).map((row) => row.id);
     if (memoryIds.length === 0) continue;
-    await announceWithdrawal(context, transaction, { authorId: userId, insiderIds: [userId], memoryIds });
+    const frame = { type: "memories.removed", ids: memoryIds } as const;
+    await sendToPublicViewers(context, transaction, { ownerId: userId, excludedUserIds: [], frame });
   }
 }

@@ -1,13 +1,13 @@
 import { api } from "@moonthread/core";
 
 import type { Feature } from "../FeatureRegistry";
+import { subscribeToPublicFrames } from "../sharing/publicFrames";
 import { createMemory } from "./creation";
 import { purgeExpiredMemories, purgeMemory } from "./deletion";
 import { updateMemory } from "./editing";
 import { deleteMemory, listDeletedMemories, restoreMemory } from "./recentlyDeleted";
 import { changeMemoryVisibility } from "./sharing";
 import { findHiddenMemoryIds, getMemory, listHomeMemories, listOnThisDay, previewMemories } from "./timeline";
-import { subscribeToWithdrawals } from "./withdrawals";
 
 export const registerMemories: Feature = (registry, context) => {
   registry.addRoute(api.listMemories, ({ session, query }) => listHomeMemories(context, session, query));
@@ -33,5 +33,5 @@ export const registerMemories: Feature = (registry, context) => {
   registry.addRoute(api.purgeMemory, ({ session, params }) => purgeMemory(context, session.userId, params.id));
   registry.addRecurringJob("purge_deleted_memories", "20 3 * * *", () => purgeExpiredMemories(context));
 
-  subscribeToWithdrawals(context);
+  subscribeToPublicFrames(context);
 };

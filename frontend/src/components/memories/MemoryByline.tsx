@@ -2,18 +2,14 @@ import type { UserSummary } from "@moonthread/core/base";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
+import { PersonAvatar } from "@/components/square/PersonAvatar";
 import { Typography } from "@/components/ui/Typography";
-import { useAccount } from "@/hooks/useAccount";
-import { useCouple } from "@/hooks/useCouple";
 import { layout, spacing } from "@/theme/tokens";
 
 export function MemoryByline({ author, caption }: { author: UserSummary; caption: string }): ReactNode {
-  const { userId } = useAccount();
-  const partnerTone = useCouple()?.partner.id === author.id ? "partner" : undefined;
   return (
     <View style={styles.byline}>
-      <Avatar user={author} size={38} tone={author.id === userId ? "me" : partnerTone} />
+      <PersonAvatar user={author} size={38} />
       <View style={styles.texts}>
         <Typography variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {author.nickname}

@@ -30,7 +30,7 @@ export function MemoryCard({ memory, showsPublishedTime, headerAction }: Props):
   const pendingWrites = usePendingWrites(memory.id);
   const content = { ...memory, ...pendingWrites.edit?.payload.changes };
   return (
-    <Card testID="memory-card" style={[styles.card, memory.canLike && styles.cardWithEngagement]}>
+    <Card testID="memory-card" style={styles.card}>
       <MemoryHeader memory={memory} showsPublishedTime={showsPublishedTime}>
         {headerAction}
         {hasMemoryMenu(memory) && (
@@ -52,13 +52,12 @@ export function MemoryCard({ memory, showsPublishedTime, headerAction }: Props):
       >
         <MemoryExcerpt {...content} />
       </Touchable>
-      {memory.canLike && <EngagementBar memory={memory} />}
+      <EngagementBar memory={memory} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
-  cardWithEngagement: { paddingBottom: spacing.xs },
   menu: { marginRight: -spacing.md },
 });

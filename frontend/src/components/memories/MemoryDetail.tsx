@@ -22,7 +22,7 @@ export function MemoryDetail({ memory }: { memory: Memory }): ReactNode {
       <PendingWriteNotices memory={memory} {...pendingWrites} />
       {text !== "" && <Typography selectable>{text}</Typography>}
       <MediaCollage media={media} onOpen={setViewerIndex} />
-      {memory.canLike && <EngagementBar memory={memory} />}
+      <EngagementBar memory={memory} />
       <MediaViewer
         items={media}
         index={viewerIndex}

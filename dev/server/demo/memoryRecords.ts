@@ -1,0 +1,131 @@
+import type { Visibility } from "@moonthread/core";
+
+import type { Scene } from "./landscapes";
+import type { DEMO_PEOPLE } from "./people";
+
+export interface DemoMemory {
+  author: keyof typeof DEMO_PEOPLE;
+  age: [amount: number, unit: "days" | "years"];
+  visibility: Visibility;
+  text: string;
+  scenes?: Scene[];
+}
+
+/** Newest first. */
+export const DEMO_MEMORIES: DemoMemory[] = [
+  {
+    author: "jun",
+    age: [1, "days"],
+    visibility: "partner",
+    text: "We missed the last ferry and got this instead.",
+    scenes: ["dusk", "night", "blossom"],
+  },
+  {
+    author: "ana",
+    age: [1, "days"],
+    visibility: "public",
+    text: "Eleven years today. He still packs two forks and one slice of cake, and still acts surprised.",
+    scenes: ["coast"],
+  },
+  {
+    author: "theo",
+    age: [2, "days"],
+    visibility: "public",
+    text: "Walked up alone for the sunrise. Saving the other half of the bench for someone.",
+    scenes: ["dunes", "meadow"],
+  },
+  {
+    author: "mei",
+    age: [3, "days"],
+    visibility: "private",
+    text: "Birthday plan: the record he keeps picking up and putting back. The shop is holding it under my name.",
+  },
+  {
+    author: "mei",
+    age: [5, "days"],
+    visibility: "public",
+    text: "Different cities, same moon. We both went outside at nine to check.",
+    scenes: ["night"],
+  },
+  {
+    author: "ana",
+    age: [8, "days"],
+    visibility: "public",
+    text: "Best advice we ever got: argue about the dishes while doing the dishes. Nobody stays furious in rubber gloves.",
+  },
+  {
+    author: "mei",
+    age: [12, "days"],
+    visibility: "partner",
+    text: "Our first try at dumplings. Eleven survived, and we ate the other nineteen as soup.",
+  },
+  {
+    author: "theo",
+    age: [19, "days"],
+    visibility: "public",
+    text: "My grandparents met at this harbour in 1961. She says he fell in. He says he dived.",
+    scenes: ["harbour"],
+  },
+  {
+    author: "jun",
+    age: [34, "days"],
+    visibility: "partner",
+    text: "Four days on the coast road. You navigated, so we saw a lot of it twice.",
+    scenes: ["coast", "harbour", "dunes", "dusk"],
+  },
+  {
+    author: "mei",
+    age: [49, "days"],
+    visibility: "partner",
+    text: "One key each. No sofa yet, so dinner was on a box marked FRAGILE. The view from our kitchen!",
+    scenes: ["harbour"],
+  },
+  {
+    author: "jun",
+    age: [96, "days"],
+    visibility: "public",
+    text: "She said it was a short walk. It was nineteen kilometres. I would go again tomorrow.",
+    scenes: ["meadow", "dunes", "coast"],
+  },
+  {
+    author: "jun",
+    age: [140, "days"],
+    visibility: "private",
+    text: "She hums when she reads recipes. I don't think she knows, and I'm never telling her.",
+  },
+  {
+    author: "mei",
+    age: [270, "days"],
+    visibility: "partner",
+    text: "The trees were only out for five days and we caught the last one. 明年再来。",
+    scenes: ["blossom", "meadow"],
+  },
+  {
+    author: "mei",
+    age: [1, "years"],
+    visibility: "partner",
+    text: "The power went out, so we counted stars from the roof. You got to forty and fell asleep.",
+    scenes: ["night"],
+  },
+  {
+    author: "jun",
+    age: [444, "days"],
+    visibility: "partner",
+    text: "Day 520. You had to explain why that one matters, and now it's my favourite number.",
+    scenes: ["dusk"],
+  },
+  {
+    author: "jun",
+    age: [2, "years"],
+    visibility: "partner",
+    text: "Our first trip. One umbrella, no map, zero regrets.",
+    scenes: ["coast", "harbour"],
+  },
+  {
+    author: "mei",
+    age: [962, "days"],
+    visibility: "partner",
+    text: "Day one. We said one cup of tea and stayed until they stacked the chairs.",
+    scenes: ["blossom"],
+  },
+];
