@@ -2,7 +2,7 @@ import { createNotFoundError, type AlbumPermissions, type AlbumRole } from "@moo
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
 
 import type { Database, Row, Tables, Transaction } from "../database/schema";
-import { isNotBlocked } from "./users";
+import { isNotBlocked, lockUsers } from "./users";
 
 type TableQuery<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, object>;
 
@@ -94,6 +94,17 @@ export function selectAlbumItemsUnfiltered(database: Database): TableQuery<"albu
 /** Every write to an album, its members or its items holds this lock. Take `lockUsers` first where both are needed. */
 export function lockAlbumUnfiltered(transaction: Transaction, albumId: string): Promise<Row<"albums"> | undefined> {
   return transaction.selectFrom("albums").selectAll().where("id", "=", albumId).forNoKeyUpdate().executeTakeFirst();
+}
+
+/** Freeing storage updates the uploaders' rows, so a purge locks them before the album. The other order deadlocks. */
+export async function lockAlbumUploaders(transaction: Transaction, albumId: string): Promise<void> {
+  const counts = await transaction
+    .selectFrom("album_item_counts")
+    .select("uploader_id")
+    .where("album_id", "=", albumId)
+    .execute();
+  const uploaderIds = counts.map((count) => count.uploader_id);
+  if (uploaderIds.length > 0) await lockUsers(transaction, uploaderIds);
 }
 
 /** Like `getVisibleAlbum`. The role is read after the lock is held, so it is valid until `transaction` ends. */

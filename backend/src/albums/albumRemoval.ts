@@ -1,6 +1,6 @@
 import { createNotFoundError } from "@moonthread/core";
 
-import { lockAlbumUnfiltered } from "../access/albums";
+import { lockAlbumUnfiltered, lockAlbumUploaders } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
@@ -37,6 +37,7 @@ export function restoreAlbum(context: ServerContext, { userId }: Session, albumI
 
 export function deleteAlbumForever(context: ServerContext, { userId }: Session, albumId: string): Promise<void> {
   return runTransaction(context.database, async (transaction) => {
+    await lockAlbumUploaders(transaction, albumId);
     const album = await lockOwnAlbum(transaction, userId, albumId);
     if (!album.deleted_at) throw createNotFoundError();
     await purgeAlbum(context, transaction, album);

@@ -1,13 +1,14 @@
 import { ApiError, createNotFoundError } from "@moonthread/core";
 
-import { canDeleteItemForever, selectVisibleAlbumItems } from "../access/albums";
+import { canDeleteItemForever, lockAlbumUploaders, selectVisibleAlbumItems } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
+import { runTransaction } from "../database/transaction";
 import { announcePublicNarrowing, sendToMembers } from "./frames";
 import { selectBinnedItems } from "./itemLists";
 import { notifyAboutAlbum } from "./notifications";
-import { runAlbumWrite } from "./permissions";
+import { lockPermittedAlbum, runAlbumWrite } from "./permissions";
 import { purgeItems } from "./purge";
 
 /** Drops the ids that are not visible items of the album, and throws `not_found` when none is left. */
@@ -83,7 +84,9 @@ export function deleteItemsForever(
   albumId: string,
   itemIds?: string[],
 ): Promise<void> {
-  return runAlbumWrite(context, session, albumId, "canUseBin", async (transaction, album) => {
+  return runTransaction(context.database, async (transaction) => {
+    await lockAlbumUploaders(transaction, albumId);
+    const album = await lockPermittedAlbum(transaction, session.userId, albumId, "canUseBin");
     let items = selectBinnedItems(transaction, session.userId, albumId);
     if (itemIds) items = items.where("id", "in", itemIds);
 

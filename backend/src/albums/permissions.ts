@@ -12,17 +12,28 @@ const REFUSAL_MESSAGES = {
   canUseBin: "Only the album's owner and admins can delete and restore.",
 };
 
+type WritePermission = keyof typeof REFUSAL_MESSAGES;
+
+export async function lockPermittedAlbum(
+  transaction: Transaction,
+  userId: string,
+  albumId: string,
+  permission: WritePermission,
+): Promise<AlbumWithRole> {
+  const album = await lockVisibleAlbum(transaction, userId, albumId);
+  if (!getAlbumPermissions(album)[permission]) throw new ApiError("forbidden", REFUSAL_MESSAGES[permission]);
+  return album;
+}
+
 /** Runs `work` in a transaction that holds the album's lock, if the session's user has `permission`. */
 export function runAlbumWrite<Result>(
   context: ServerContext,
   session: Session,
   albumId: string,
-  permission: keyof typeof REFUSAL_MESSAGES,
+  permission: WritePermission,
   work: (transaction: Transaction, album: AlbumWithRole) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(context.database, async (transaction) => {
-    const album = await lockVisibleAlbum(transaction, session.userId, albumId);
-    if (!getAlbumPermissions(album)[permission]) throw new ApiError("forbidden", REFUSAL_MESSAGES[permission]);
-    return work(transaction, album);
-  });
+  return runTransaction(context.database, async (transaction) =>
+    work(transaction, await lockPermittedAlbum(transaction, session.userId, albumId, permission)),
+  );
 }

@@ -1,6 +1,11 @@
 import { DAY_MS, RETENTION_DAYS } from "@moonthread/core";
 
-import { lockAlbumUnfiltered, selectAlbumItemsUnfiltered, selectAlbumsUnfiltered } from "../access/albums";
+import {
+  lockAlbumUnfiltered,
+  lockAlbumUploaders,
+  selectAlbumItemsUnfiltered,
+  selectAlbumsUnfiltered,
+} from "../access/albums";
 import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
@@ -54,6 +59,7 @@ export async function purgeExpiredAlbumContent(context: ServerContext): Promise<
 
   for (const { id } of candidates) {
     await runTransaction(database, async (transaction) => {
+      await lockAlbumUploaders(transaction, id);
       // Read again under the lock: the album or its items may have been restored meanwhile.
       const album = await lockAlbumUnfiltered(transaction, id);
       if (!album) return;

@@ -8,6 +8,7 @@ import {
   selectVisibleAlbums,
   type AlbumWithRole,
 } from "../access/albums";
+import { lockUsers } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
@@ -17,7 +18,7 @@ import { deleteFiles } from "../media/deletion";
 import { checkIsNotBarred } from "../square/publicPosting";
 import { sendToMembers } from "./frames";
 import { getAlbumItem } from "./itemLists";
-import { runAlbumWrite } from "./permissions";
+import { lockPermittedAlbum } from "./permissions";
 
 type NewItem = RouteBody<typeof api.addAlbumItem>;
 type UploadResult = Pick<Row<"album_uploads">, "item_id" | "is_duplicate">;
@@ -68,7 +69,10 @@ function recordUpload(
   newItem: NewItem,
 ): Promise<UploadResult> {
   const uploaderId = session.userId;
-  return runAlbumWrite(context, session, albumId, "canUpload", async (transaction, album) => {
+  return runTransaction(context.database, async (transaction) => {
+    // Releasing a duplicate updates the uploader's row, which must be locked before the album.
+    await lockUsers(transaction, [uploaderId]);
+    const album = await lockPermittedAlbum(transaction, uploaderId, albumId, "canUpload");
     const firstResult = await transaction
       .selectFrom("album_uploads")
       .select(["item_id", "is_duplicate"])

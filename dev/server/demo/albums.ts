@@ -1,3 +1,48 @@
-import type { DemoSeeder } from "./DemoSeeder";
+import { addPhoto, binItem, createAlbum, setMember } from "@moonthread/backend/test/support/albums";
+import { DAY_MS, type Album, type AlbumItem } from "@moonthread/core";
 
-export const seedAlbums: DemoSeeder = () => Promise.resolve();
+import type { DemoSeeder, DemoUser } from "./DemoSeeder";
+import { drawLandscape, type Scene } from "./landscapes";
+
+const PHOTO_WIDTH_PX = 1000;
+const PHOTO_HEIGHT_PX = 750;
+
+export const seedAlbums: DemoSeeder = async ({ users: { mei, jun, ana }, setRecordAge }) => {
+  let nextSeed = 500;
+
+  /** The last scene is added last, so it becomes the default cover. */
+  async function addPhotos(user: DemoUser, album: Album, ageDays: number, scenes: Scene[]): Promise<AlbumItem[]> {
+    const photos = await Promise.all(
+      scenes.map((scene) => drawLandscape(scene, nextSeed++, PHOTO_WIDTH_PX, PHOTO_HEIGHT_PX)),
+    );
+    setRecordAge(ageDays * DAY_MS);
+    const items: AlbumItem[] = [];
+    for (const photo of photos) items.push(await addPhoto(user, album, photo));
+    return items;
+  }
+
+  function createAlbumAt(ageDays: number, ...albumArguments: Parameters<typeof createAlbum>): Promise<Album> {
+    setRecordAge(ageDays * DAY_MS);
+    return createAlbum(...albumArguments);
+  }
+
+  const spring = await createAlbumAt(160, jun, { name: "Spring", visibility: "public", shareWithPartner: true });
+  await addPhotos(jun, spring, 150, ["meadow", "blossom", "blossom"]);
+
+  const wedding = await createAlbumAt(140, ana, { name: "Ana's wedding" });
+  for (const guest of [mei, jun]) await setMember(ana, wedding, guest, "guest");
+  await addPhotos(ana, wedding, 138, ["dusk", "blossom", "dunes"]);
+
+  const nightWalks = await createAlbumAt(130, mei, { name: "Night walks" });
+  await addPhotos(mei, nightWalks, 12, ["night", "harbour", "night"]);
+
+  const island = await createAlbumAt(120, mei, { name: "Island summer", visibility: "public" });
+  await addPhotos(mei, island, 118, ["harbour", "dunes", "coast"]);
+  await addPhotos(mei, island, 116, ["coast", "meadow"]);
+
+  const shared = await createAlbumAt(110, mei, { name: "Us", shareWithPartner: true });
+  await addPhotos(mei, shared, 64, ["blossom", "meadow", "coast"]);
+  await addPhotos(jun, shared, 23, ["night", "dunes", "harbour", "meadow", "dusk", "coast"]);
+  for (const item of await addPhotos(mei, shared, 6, ["night", "dunes"])) await binItem(mei, item);
+  await addPhotos(mei, shared, 1, ["harbour", "blossom", "dusk"]);
+};

@@ -40,7 +40,7 @@ export function useDeletedAlbums(): PagedQuery<DeletedAlbum> {
 
 export function useAlbum(id: string): UseQueryResult<Album> {
   const { client, queryClient } = useAccount();
-  return useQuery({
+  return useQuery<Album>({
     queryKey: albumKeys.detail(id),
     queryFn: ({ signal }) => client.call(api.getAlbum, { params: { id }, signal }),
     placeholderData: () => findCachedAlbum(queryClient, id),

@@ -56,7 +56,7 @@ export function AlbumDetail({ album }: { album: Album }): ReactNode {
       {!selectedItems && album.canUpload && (
         <FloatingButton icon={ImagePlus} label="Upload photos and videos" onPress={pickFiles} />
       )}
-      <AlbumViewer album={album} items={pagedItems.items} itemId={openItemId} onChangeItem={setOpenItemId} />
+      <AlbumViewer album={album} pagedItems={pagedItems} itemId={openItemId} onChangeItem={setOpenItemId} />
       <DropOverlay visible={isDragging} />
     </Screen>
   );

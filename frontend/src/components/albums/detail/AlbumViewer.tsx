@@ -6,14 +6,18 @@ import { useMemo, type ReactNode } from "react";
 
 import { MediaViewer } from "@/components/media/MediaViewer";
 import { useAccount } from "@/hooks/useAccount";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { setAlbumCover } from "@/services/albums/albumActions";
 import { albumKeys } from "@/services/albums/albumKeys";
 import { binItems } from "@/services/albums/binActions";
 import { formatBytes } from "@/utils/format";
 
+/** The next page is requested this many items before the last loaded one. */
+const PREFETCH_DISTANCE = 5;
+
 interface Props {
   album: Album;
-  items: AlbumItem[];
+  pagedItems: PagedQuery<AlbumItem>;
   /** Undefined while the viewer is closed. */
   itemId: string | undefined;
   onChangeItem(itemId: string | undefined): void;
@@ -34,11 +38,22 @@ function useViewerItems(albumId: string, loadedItems: AlbumItem[], itemId: strin
   return isMissing && linkedItem?.deletedAt === null ? [linkedItem] : loadedItems;
 }
 
-export function AlbumViewer({ album, items: loadedItems, itemId, onChangeItem }: Props): ReactNode {
+export function AlbumViewer({
+  album,
+  pagedItems: { items: loadedItems, query },
+  itemId,
+  onChangeItem,
+}: Props): ReactNode {
   const account = useAccount();
   const items = useViewerItems(album.id, loadedItems, itemId);
   const files = useMemo(() => items.map((item) => item.media), [items]);
   const openIndex = items.findIndex((item) => item.id === itemId);
+
+  function handleIndexChange(index: number): void {
+    onChangeItem(items[index]?.id);
+    if (query.hasNextPage && index >= loadedItems.length - PREFETCH_DISTANCE)
+      void query.fetchNextPage({ cancelRefetch: false });
+  }
 
   function deleteItem(item: AlbumItem): void {
     onChangeItem(undefined);
@@ -50,7 +65,7 @@ export function AlbumViewer({ album, items: loadedItems, itemId, onChangeItem }:
       items={files}
       index={openIndex >= 0 ? openIndex : null}
       onClose={() => onChangeItem(undefined)}
-      onIndexChange={(index) => onChangeItem(items[index]?.id)}
+      onIndexChange={handleIndexChange}
       getCaption={(index) => {
         const item = items[index];
         if (!item) return {};

@@ -25,7 +25,7 @@ export function AddMemberForm({ album, members }: { album: Album; members: Album
       <SearchField label="Search by nickname" value={searchText} onChangeText={setSearchText} autoFocus />
       <View style={styles.section}>
         {roleOptions.length > 1 && (
-          <SegmentedControl label="Add as" options={roleOptions} value={role} onChange={setRole} />
+          <SegmentedControl<AlbumMemberRole> label="Add as" options={roleOptions} value={role} onChange={setRole} />
         )}
         <Typography variant="caption" color="textSecond" centered>
           {ROLE_DESCRIPTIONS[role]}
