@@ -38,7 +38,7 @@ export function EngagementBar({ memory }: { memory: Memory }): ReactNode {
       </Touchable>
       {memory.canComment && (
         <Touchable
-          aria-label={formatCount(memory.commentCount, "comment")}
+          aria-label={memory.commentCount > 0 ? formatCount(memory.commentCount, "comment") : "Comment"}
           onPress={() => router.navigate(`/memories/${memory.id}`)}
           style={styles.action}
         >

@@ -20,11 +20,7 @@ export function NewMemoriesPill({ updates, onPress }: { updates: FeedUpdates; on
     memoryCount < PAGE_SIZE ? formatCount(memoryCount, "new memory", "new memories") : `${PAGE_SIZE}+ new memories`;
   return (
     <Entrance style={styles.container}>
-      <Touchable
-        aria-label={label}
-        onPress={() => onPress()}
-        style={[styles.target, { boxShadow: colors.floatingShadow }]}
-      >
+      <Touchable onPress={() => onPress()} style={[styles.target, { boxShadow: colors.floatingShadow }]}>
         <AccentFill style={styles.pill}>
           <View style={styles.avatars}>
             {authors.map((author) => (
