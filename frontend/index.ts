@@ -1,9 +1,14 @@
+import type { AppDependencies } from "@/hooks/useAppDependencies";
 import { startApp } from "@/startApp";
 
+import { registerBackgroundCheck } from "./device/backgroundTask";
 import { pushService } from "./device/pushService";
 import { serverUrl } from "./device/serverUrl";
 
-startApp({
+const dependencies: AppDependencies = {
   network: { serverUrl, createWebSocket: (url) => new WebSocket(url) },
   pushService,
-});
+};
+
+registerBackgroundCheck(dependencies);
+startApp(dependencies);

@@ -48,7 +48,7 @@ async function processBatch(
   const entries = rows.flatMap((row) => {
     const { due_date: dueDate, next_occurrence: occurrenceDate } =
       row.due_date === today ? row : computeSchedule(row, row, today);
-    if (dueDate !== latestDueDate || !occurrenceDate) return [];
+    if (dueDate !== today || dueDate > latestDueDate || !occurrenceDate) return [];
     const dedupeKey = getReminderAlertId(row.anniversary_id, dueDate);
     return { userId: row.user_id, targetId: row.anniversary_id, occurrenceDate, dedupeKey };
   });

@@ -1,4 +1,4 @@
-import { addToDate, type CalendarDate } from "../dates";
+import { addToDate, splitDate, type CalendarDate } from "../dates";
 import type { Visibility } from "../visibility";
 
 export const REMINDER_HOUR = 9;
@@ -54,4 +54,10 @@ export function describeReminderAlert(
   return visibility === "private"
     ? { title: `A date you saved ${describeDaysLeft(daysLeft)}`, body: "Open Moonthread to see which." }
     : { title: `${title} ${describeDaysLeft(daysLeft)}`, body: "A day for the two of you." };
+}
+
+/** 09:00 on `date` in the time zone of the running device. */
+export function getReminderTime(date: CalendarDate): Date {
+  const { year, month, day } = splitDate(date);
+  return new Date(year, month - 1, day, REMINDER_HOUR);
 }

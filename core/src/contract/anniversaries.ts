@@ -61,11 +61,13 @@ function createRangeSchema(name: string, min: number, max: number): ReturnType<t
   return number().integer(message).min(min, message).max(max, message);
 }
 
+export const anniversaryYearSchema = createRangeSchema("year", MIN_CALENDAR_YEAR, MAX_CALENDAR_YEAR);
+
 const fields = {
   coupleId: idSchema.optional(),
   title: anniversaryTitleSchema.optional(),
   calendar: string().oneOf(CALENDAR_TYPES),
-  year: createRangeSchema("year", MIN_CALENDAR_YEAR, MAX_CALENDAR_YEAR),
+  year: anniversaryYearSchema,
   month: createRangeSchema("month", 1, 12),
   day: createRangeSchema("day", 1, 31),
   isLeapMonth: boolean(),
@@ -147,9 +149,7 @@ export const anniversaryRoutes = {
     path: "/me/scheduled-reminders",
     summary: "Report the reminders that this device has scheduled, so that no e-mail is sent for them.",
     body: createObjectSchema({
-      alertIds: array(createStringSchema(64))
-        .defined()
-        .max(MAX_DEVICE_REMINDERS * 2),
+      alertIds: array(createStringSchema(64)).defined().max(MAX_DEVICE_REMINDERS),
     }),
     response: declareResponse(),
   }),

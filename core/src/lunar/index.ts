@@ -2,7 +2,8 @@ import { listOccurrences, solarCalendar, type CalendarSystem, type CalendarType,
 import type { CalendarDate } from "../dates";
 import { lunarCalendar } from "./lunarCalendar";
 
-export { listLunarMonths, type LunarMonth } from "./lunarMonths";
+export { getLunarMonth } from "./lunarCalendar";
+export { listLunarMonths } from "./lunarMonths";
 
 export const calendarSystems: Record<CalendarType, CalendarSystem> = { solar: solarCalendar, lunar: lunarCalendar };
 

@@ -3,7 +3,7 @@ import { addToDate, countDaysBetween, splitDate, type CalendarDate } from "../da
 import { listLunarMonths, type LunarMonth } from "./lunarMonths";
 
 /** Falls back to the normal month when the year lacks the leap month. */
-function getLunarMonth({ year, month, isLeapMonth }: OriginalDate): LunarMonth {
+export function getLunarMonth({ year, month, isLeapMonth }: OriginalDate): LunarMonth {
   const [normalMonth, leapMonth] = listLunarMonths(year).filter((candidate) => candidate.month === month);
   if (!normalMonth) throw new RangeError(`month must be an integer from 1 to 12, got ${month}`);
   return isLeapMonth && leapMonth ? leapMonth : normalMonth;

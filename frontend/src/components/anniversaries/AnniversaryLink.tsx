@@ -4,7 +4,6 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { AUDIENCES } from "@/components/audience/audiences";
 import { Touchable } from "@/components/ui/motion/Touchable";
-import { describeOccurrence, formatCountdown } from "@/services/anniversaries/anniversaryText";
 import type { LocalAnniversary } from "@/services/anniversaries/localAnniversaries";
 import { radius } from "@/theme/tokens";
 
@@ -14,13 +13,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Makes a card open its anniversary, and reads the card to a screen reader as one sentence. */
+/** Makes a card open its anniversary. */
 export function AnniversaryLink({ anniversary, children, style }: Props): ReactNode {
-  const { id, title, daysLeft, visibility } = anniversary;
-  const label = [title, formatCountdown(daysLeft), describeOccurrence(anniversary), AUDIENCES[visibility].label];
+  const { id, visibility } = anniversary;
   return (
     <Touchable
-      aria-label={label.join(", ")}
+      accessibilityHint={AUDIENCES[visibility].label}
       onPress={() => router.push(`/anniversaries/${id}`)}
       style={[styles.target, style]}
     >

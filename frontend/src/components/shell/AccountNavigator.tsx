@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AlertRouter } from "@/components/notifications/AlertRouter";
 import { PairingCelebration } from "@/components/pairing/PairingCelebration";
 import { PendingInviteRedirect } from "@/components/pairing/PendingInviteRedirect";
 import { DialogHost } from "@/components/ui/DialogHost";
@@ -27,6 +28,7 @@ export function AccountNavigator(): ReactNode {
       <DialogHost />
       <PairingCelebration />
       {hasProfile && <PendingInviteRedirect />}
+      {hasProfile && <AlertRouter />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from "@legendapp/list/react-native";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
@@ -16,8 +17,11 @@ type ListProps<Row> = Pick<
   "estimatedItemSize" | "extraData" | "getItemType" | "onScroll" | "maintainVisibleContentPosition"
 >;
 
+type Pagination = Pick<PagedQuery<unknown>["query"], "hasNextPage" | "isFetchingNextPage" | "fetchNextPage">;
+
 interface Props<Row> extends ListProps<Row> {
-  query: PagedQuery<unknown>["query"];
+  /** A paged query, or a plain one for a list that loads whole. */
+  query: UseQueryResult & Partial<Pagination>;
   /** Usually the query's items; it may add headings or unsent entries. */
   rows: Row[];
   getRowKey(row: Row): string;
@@ -47,7 +51,7 @@ export function PagedList<Row>(props: Props<Row>): ReactNode {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
     // Fetching the next page would cancel a refetch in progress, and that one may be removing hidden items.
     if (query.isFetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+    await query.fetchNextPage?.({ cancelRefetch: false });
   }
 
   function renderFooter(): ReactNode {

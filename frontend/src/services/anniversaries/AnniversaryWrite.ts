@@ -6,7 +6,13 @@ export type AnniversaryValues = AnniversaryContent & ReminderSettings;
 /** The stored payload of an outbox entry. Until a create is sent, `id` is the `clientId` that it will carry. */
 export type AnniversaryWrite = { id: string; title: string } & (
   | { action: "create"; values: AnniversaryValues; occurrences: CalendarDate[] }
-  | { action: "update"; version: number; changes: Partial<AnniversaryValues>; occurrences: CalendarDate[] }
+  | {
+      action: "update";
+      draftKey: string;
+      version: number;
+      changes: Partial<AnniversaryValues>;
+      occurrences: CalendarDate[];
+    }
   | { action: "setReminder"; changes: Partial<ReminderSettings> }
   | { action: "delete" }
   | { action: "restore"; anniversary: AnniversarySnapshot }

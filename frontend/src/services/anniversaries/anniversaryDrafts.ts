@@ -2,13 +2,13 @@ import type { AnniversaryValues } from "./AnniversaryWrite";
 
 export interface AnniversaryDraft {
   changes: Partial<AnniversaryValues>;
-  /** The version that the edit started from. A refused edit has none: it is reviewed against the current one. */
+  /** The version that the edit started from. A stale edit has none: it is reviewed against the current one. */
   version?: number;
-  /** Why the server refused this edit. */
-  refusalMessage?: string;
+  /** True when the server refused this edit because the anniversary had changed elsewhere. */
+  isStale?: boolean;
 }
 
-/** Without `anniversaryId`, the key of a new anniversary's draft. */
-export function getDraftKey(anniversaryId = "new"): string {
-  return `anniversary:${anniversaryId}`;
+/** Keyed by `clientId`, which unlike the id stays the same when a create is sent. A new anniversary has none. */
+export function getDraftKey(clientId: string | null | undefined): string {
+  return `anniversary:${clientId ?? "new"}`;
 }

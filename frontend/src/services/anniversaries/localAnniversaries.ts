@@ -35,14 +35,20 @@ function applyWrite(anniversaries: AnniversarySnapshot[], { payload: write }: An
   }
 }
 
+export function applyUnsentWrites(
+  anniversaries: AnniversarySnapshot[],
+  entries: AnniversaryEntry[],
+): AnniversarySnapshot[] {
+  return entries.reduce(applyWrite, anniversaries);
+}
+
 /** Applies unsent writes to the server's list, counts the days left from `today`, and sorts by them. */
 export function buildLocalAnniversaries(
   anniversaries: AnniversarySnapshot[],
   entries: AnniversaryEntry[],
   today: CalendarDate,
 ): LocalAnniversary[] {
-  return entries
-    .reduce(applyWrite, anniversaries)
+  return applyUnsentWrites(anniversaries, entries)
     .map((anniversary) => {
       const nextOccurrence = pickNextOccurrence(anniversary.occurrences, today);
       const unsentEntries = entries.filter((entry) => entry.payload.id === anniversary.id);

@@ -8,7 +8,7 @@ import { outboxSlice, type OutboxEntry } from "@/store/outboxSlice";
 import { selectOutboxEntries } from "@/store/store";
 
 import { cacheAnniversary, removeCachedAnniversaries } from "./anniversaryCache";
-import { getDraftKey, type AnniversaryDraft } from "./anniversaryDrafts";
+import type { AnniversaryDraft } from "./anniversaryDrafts";
 import type { AnniversaryWrite } from "./AnniversaryWrite";
 
 export type AnniversaryEntry = OutboxEntry<AnniversaryWrite>;
@@ -92,11 +92,14 @@ export const writeAnniversaryOperation: OutboxOperation<AnniversaryWrite> = {
   handleFailure(account, { clientId, payload: write }, error) {
     // An entry with typed content stays in the list, with Retry and Delete, unless it becomes a draft.
     if (write.action === "update" && (error.code === "stale_version" || error.code === "not_found")) {
-      const key = getDraftKey(write.id);
-      const changes = { ...readDraft<AnniversaryDraft>(account, key)?.value.changes, ...write.changes };
-      writeDraft(account, key, { changes, refusalMessage: error.message } satisfies AnniversaryDraft);
+      const changes = { ...readDraft<AnniversaryDraft>(account, write.draftKey)?.value.changes, ...write.changes };
+      writeDraft(account, write.draftKey, { changes, isStale: true } satisfies AnniversaryDraft);
       account.outbox.removeEntry(clientId);
-      account.showNotice(`“${write.title}” changed on another device. Your edit is kept as a draft.`);
+      account.showNotice(
+        error.code === "not_found"
+          ? `“${write.title}” was deleted on another device. Restore it to get your edit back.`
+          : `“${write.title}” changed on another device. Your edit is kept as a draft.`,
+      );
     } else {
       if (write.action !== "create" && write.action !== "update") account.outbox.removeEntry(clientId);
       account.showNotice(`Your change to “${write.title}” wasn't saved. ${error.message}`);

@@ -9,6 +9,7 @@ import type { Account } from "@/services/account/Account";
 import { openAccount, type AccountHandle } from "@/services/account/openAccount";
 import { accountServices } from "@/services/accountServices";
 import { fileTransfer } from "@/services/media/fileTransfer";
+import { clearAlerts } from "@/services/notifications/alertLog";
 import { outboxOperations } from "@/services/outboxOperations";
 import { showToast } from "@/services/toasts";
 import { combineCleanups, type Cleanup } from "@/utils/cleanup";
@@ -101,7 +102,7 @@ export class SessionManager {
     this.state.setValue({ status: "signedOut" });
     this.pendingTeardown = this.dispose().then(() =>
       Promise.allSettled([
-        deleteSession(),
+        deleteSession().finally(() => clearAlerts(this.dependencies.pushService)),
         handle.deleteCache(),
         keepsUnsentData ? undefined : handle.deleteUnsentData(),
         Image.clearMemoryCache(),

@@ -1,0 +1,1 @@
+export { AnniversaryDetailScreen as default } from "@/components/anniversaries/AnniversaryDetailScreen";

@@ -1,0 +1,1 @@
+export { DeletedAnniversariesScreen as default } from "@/components/anniversaries/DeletedAnniversariesScreen";

@@ -1,0 +1,1 @@
+export { AnniversaryEditorScreen as default } from "@/components/anniversaries/AnniversaryEditorScreen";

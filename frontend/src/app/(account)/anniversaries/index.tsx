@@ -1,0 +1,1 @@
+export { AnniversariesScreen as default } from "@/components/anniversaries/AnniversariesScreen";

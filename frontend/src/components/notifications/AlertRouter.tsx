@@ -1,0 +1,41 @@
+import * as Linking from "expo-linking";
+import { router, usePathname } from "expo-router";
+import { useEffect, useSyncExternalStore } from "react";
+import { Platform } from "react-native";
+
+import { useAppDependencies } from "@/hooks/useAppDependencies";
+import { inAppAlerts } from "@/services/notifications/inAppAlerts";
+import { showToast } from "@/services/toasts";
+import { formatCount } from "@/utils/format";
+
+const LIST_PATH = "/notifications";
+
+function openAlertTarget(path: string): void {
+  // In a browser, opening a link would reload the page.
+  if (Platform.OS === "web") router.navigate(path);
+  else void Linking.openURL(Linking.createURL(path));
+}
+
+/**
+ * Opens the target of a tapped alert, and shows as a toast the alerts that the system did not show. It mounts once the
+ * session and the router are ready, which is when the tap that launched the app is handled.
+ */
+export function AlertRouter(): null {
+  const { pushService } = useAppDependencies();
+  const alerts = useSyncExternalStore(inAppAlerts.subscribe, inAppAlerts.getValue);
+  const pathname = usePathname();
+
+  useEffect(() => pushService.onOpen(({ path }) => openAlertTarget(path)), [pushService]);
+
+  useEffect(() => {
+    const [firstAlert] = alerts;
+    if (!firstAlert) return;
+    inAppAlerts.setValue([]);
+    const summary = { title: `You have ${formatCount(alerts.length, "new notification")}`, path: LIST_PATH };
+    const { title, path } = alerts.length === 1 ? firstAlert : summary;
+    const isAlreadyOnScreen = pathname === path.split("?")[0] || (pathname === LIST_PATH && path !== "/chat");
+    if (!isAlreadyOnScreen) showToast(title, { action: { label: "View", onPress: () => router.navigate(path) } });
+  }, [alerts, pathname]);
+
+  return null;
+}

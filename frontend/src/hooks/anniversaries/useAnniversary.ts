@@ -1,0 +1,21 @@
+import { createNotFoundError } from "@moonthread/core/base";
+
+import type { LocalAnniversary } from "@/services/anniversaries/localAnniversaries";
+
+import { useAnniversaries } from "./useAnniversaries";
+
+interface AnniversaryLookup {
+  anniversary: LocalAnniversary | undefined;
+  /** For `QueryFallback`, while there is no anniversary. */
+  query: { error: Error | null; refetch(): unknown };
+}
+
+/** `id` may be the `clientId` of an anniversary that was opened before it was sent. */
+export function useAnniversary(id: string | undefined): AnniversaryLookup {
+  const { anniversaries, query } = useAnniversaries();
+  const isListCurrent = query.isSuccess && query.fetchStatus === "idle";
+  return {
+    anniversary: anniversaries.find((item) => item.id === id || item.clientId === id),
+    query: { error: isListCurrent ? createNotFoundError() : query.error, refetch: query.refetch },
+  };
+}
