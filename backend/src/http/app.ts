@@ -7,6 +7,9 @@ import { sendError } from "./errors";
 import { addSecurityHeaders } from "./securityHeaders";
 import { serveWebApp } from "./webApp";
 
+const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
 export async function createHttpApp(context: ServerContext): Promise<FastifyInstance> {
   const { trustedProxies } = context.settings.operations;
   const app = fastify({
@@ -44,4 +47,14 @@ export async function createHttpApp(context: ServerContext): Promise<FastifyInst
   }
   await serveWebApp(app);
   return app;
+}
+
+/** Stops listening, and waits for requests in progress up to a timeout. A transfer that is cut resumes elsewhere. */
+export async function drainHttpApp(app: FastifyInstance): Promise<void> {
+  // A keep-alive connection whose request finishes after `close` was called would otherwise stay open.
+  const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await app.close();
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
 }
