@@ -102,3 +102,19 @@ test.describe("with a quota of 3 MB", () => {
     await expect(getTiles(page)).toHaveCount(1);
   });
 });
+
+test("a photo dropped on the album is uploaded", async ({ server, openApp }) => {
+  const { owner, album } = await createSharedAlbum(server);
+  const page = await openApp(owner, `/albums/${album.id}`);
+  await getButton(page, "Choose photos").waitFor();
+  const dataTransfer = await page.evaluateHandle(
+    (bytes) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([new Uint8Array(bytes)], "cat.jpg", { type: "image/jpeg" }));
+      return transfer;
+    },
+    [...(await createTestImage())],
+  );
+  await page.dispatchEvent("body", "drop", { dataTransfer });
+  await expect(getTiles(page)).toHaveCount(1);
+});

@@ -81,7 +81,7 @@ export async function updateAlbum(
       .where("id", "=", albumId)
       .execute();
 
-    if (visibility === "private") announcePublicNarrowing(context, transaction, album);
+    if (visibility === "private") await announcePublicNarrowing(context, transaction, album);
     if (visibility === "public" && album.visibility === "private")
       await notifyAlbumPublished(context, transaction, album);
     await sendToMembers(context, transaction, album);

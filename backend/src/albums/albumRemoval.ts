@@ -23,7 +23,7 @@ export function deleteAlbum(context: ServerContext, session: Session, albumId: s
       .where("id", "=", albumId)
       .execute();
     await sendToMembers(context, transaction, album, { type: "album.narrowed", albumId });
-    announcePublicNarrowing(context, transaction, album);
+    await announcePublicNarrowing(context, transaction, album);
   });
 }
 

@@ -52,7 +52,7 @@ export function binItems(
       userIds,
     });
     await sendToMembers(context, transaction, album, { type: "albumItems.binned", albumId, itemIds });
-    announcePublicNarrowing(context, transaction, album);
+    await announcePublicNarrowing(context, transaction, album);
   });
 }
 

@@ -4,6 +4,7 @@ import { selectAlbumMembersUnfiltered } from "../access/albums";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runAfterCommit } from "../database/transaction";
+import { sendToPublicViewers } from "../sharing/publicFrames";
 
 export async function listMemberIds(transaction: Transaction, albumId: string): Promise<string[]> {
   const members = await selectAlbumMembersUnfiltered(transaction)
@@ -25,9 +26,15 @@ export async function sendToMembers(
 }
 
 /** `album` is the row before the change. Anyone may have a public album on screen, so everyone is told. */
-export function announcePublicNarrowing(context: ServerContext, transaction: Transaction, album: Row<"albums">): void {
+export async function announcePublicNarrowing(
+  context: ServerContext,
+  transaction: Transaction,
+  album: Row<"albums">,
+): Promise<void> {
   if (album.visibility !== "public" || album.deleted_at) return;
-  runAfterCommit(transaction, () =>
-    context.sockets.broadcastFrame({ type: "publicAlbum.narrowed", albumId: album.id }),
-  );
+  await sendToPublicViewers(context, transaction, {
+    ownerId: album.owner_id,
+    excludedUserIds: [],
+    frame: { type: "publicAlbum.narrowed", albumId: album.id },
+  });
 }

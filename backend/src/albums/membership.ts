@@ -60,7 +60,7 @@ export async function endMembership(
   runAfterCommit(transaction, () => context.sockets.sendToUsers([userId], { type: "album.narrowed", albumId }));
   const type = hasMovedUploads ? "album.narrowed" : "album.changed";
   await sendToMembers(context, transaction, album, { type, albumId });
-  if (hasMovedUploads) announcePublicNarrowing(context, transaction, album);
+  if (hasMovedUploads) await announcePublicNarrowing(context, transaction, album);
 }
 
 /** Ends the memberships of `memberId`, deleted albums included: all of them, or those in albums of `ownerId`. */

@@ -13,5 +13,5 @@ export async function takeDownAlbum(context: ServerContext, transaction: Transac
     .where("id", "=", albumId)
     .execute();
   await sendToMembers(context, transaction, album);
-  announcePublicNarrowing(context, transaction, album);
+  await announcePublicNarrowing(context, transaction, album);
 }

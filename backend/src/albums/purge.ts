@@ -44,7 +44,7 @@ export async function purgeAlbum(
   await purgeItems(context, transaction, selectAlbumItemsUnfiltered(transaction).where("album_id", "=", album.id));
   await transaction.deleteFrom("albums").where("id", "=", album.id).execute();
   await sendToMembers(context, transaction, album);
-  announcePublicNarrowing(context, transaction, album);
+  await announcePublicNarrowing(context, transaction, album);
 }
 
 /** The daily job. Each album is its own transaction, so an interrupted run keeps its progress. */

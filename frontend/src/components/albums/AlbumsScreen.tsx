@@ -59,7 +59,7 @@ export function AlbumsScreen(): ReactNode {
           <EmptyState
             icon={Images}
             title="A home for your photos"
-            message="Albums keep every photo and video at full quality, encrypted, for as long as you like."
+            message="Albums keep every photo and video encrypted and at full quality."
             action={{ label: "Start an album", onPress: () => setIsCreating(true) }}
           />
         }

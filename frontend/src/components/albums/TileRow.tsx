@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 interface Props {
@@ -9,11 +9,11 @@ interface Props {
 
 /** One row of a grid. A short last row keeps its cells' width. */
 export function TileRow({ columnCount, gap, children }: Props): ReactNode {
-  const cells = Children.toArray(children);
+  const cells = Children.toArray(children) as ReactElement[];
   return (
     <View style={[styles.row, { gap }]}>
       {Array.from({ length: columnCount }, (_, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={cells[index]?.key ?? index} style={styles.cell}>
           {cells[index]}
         </View>
       ))}

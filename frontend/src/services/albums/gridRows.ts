@@ -4,8 +4,11 @@ import { convertToCalendarDate } from "@/utils/localDates";
 
 import type { AlbumUpload } from "./operations";
 
+const COLLAPSED_UPLOAD_ROW_COUNT = 2;
+
 export type GridRow =
   | { type: "uploads"; key: string; uploads: AlbumUpload[] }
+  | { type: "moreUploads"; key: string; hiddenCount: number }
   | { type: "heading"; key: string; date: CalendarDate; items: AlbumItem[] }
   | { type: "items"; key: string; items: AlbumItem[] };
 
@@ -26,12 +29,16 @@ function groupByDateTaken(items: AlbumItem[]): Map<CalendarDate, AlbumItem[]> {
   return itemsByDate;
 }
 
-export function buildUploadRows(uploads: AlbumUpload[], columnCount: number): GridRow[] {
-  return splitIntoChunks(uploads, columnCount).map((chunk, index) => ({
+/** Unless `isExpanded`, a long queue is cut short, so that it does not push the album's photos out of reach. */
+export function buildUploadRows(uploads: AlbumUpload[], columnCount: number, isExpanded: boolean): GridRow[] {
+  const shownUploads = isExpanded ? uploads : uploads.slice(0, COLLAPSED_UPLOAD_ROW_COUNT * columnCount);
+  const rows = splitIntoChunks(shownUploads, columnCount).map((chunk, index): GridRow => ({
     type: "uploads",
     key: `uploads:${index}`,
     uploads: chunk,
   }));
+  const hiddenCount = uploads.length - shownUploads.length;
+  return hiddenCount > 0 ? [...rows, { type: "moreUploads", key: "moreUploads", hiddenCount }] : rows;
 }
 
 /** A heading for each day in the device's time zone, followed by that day's items in rows of `columnCount`. */

@@ -2,6 +2,7 @@ import { api, type AlbumVisibility, type ErrorDetail, type RouteBody } from "@mo
 
 import type { Account, OutboxOperation } from "@/services/account/Account";
 import type { OutboxEntry } from "@/store/outboxSlice";
+import { selectOutboxEntries } from "@/store/store";
 import { formatCount } from "@/utils/format";
 
 import { insertCachedItem, refreshAlbum, removeCachedItems, updateCachedAlbum } from "./albumCache";
@@ -24,6 +25,11 @@ export function describeUploadFailure({ error, payload }: AlbumUpload): string {
   return error?.code === "not_found" ? `You can no longer add to “${payload.albumName}”.` : (error?.message ?? "");
 }
 
+export function countUploads({ store }: Account, status: AlbumUpload["status"]): number {
+  const entries = selectOutboxEntries(store.getState());
+  return entries.filter((entry) => entry.operationName === uploadOperation.name && entry.status === status).length;
+}
+
 /** For a write that holds no content: the screen goes back to the server's state. */
 function rollBackEntry(account: Account, { clientId, payload }: OutboxEntry<AlbumPayload>, error: ErrorDetail): void {
   account.outbox.removeEntry(clientId);
@@ -43,7 +49,10 @@ export const uploadOperation: OutboxOperation<AlbumUpload["payload"]> = {
     if (!item.deletedAt) insertCachedItem(account.queryClient, item);
     recordUploadResult(account, item);
   },
-  handleFailure: (account, entry) => account.showNotice(describeUploadFailure(entry)),
+  handleFailure(account, entry) {
+    // The user may be on another screen. One notice is enough when hundreds fail for the same reason.
+    if (countUploads(account, "failed") === 1) account.showNotice(describeUploadFailure(entry));
+  },
 };
 
 export const binOperation: OutboxOperation<AlbumPayload & { itemIds: string[]; isBinned: boolean }> = {

@@ -3,11 +3,10 @@ import type { Album } from "@moonthread/core/base";
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";
 import type { LocalFile } from "@/services/media/LocalFile";
-import { selectOutboxEntries } from "@/store/store";
 import { formatCount } from "@/utils/format";
 
 import { chooseAlbum } from "./chooseAlbum";
-import { uploadOperation, type AlbumUpload } from "./operations";
+import { countUploads, uploadOperation, type AlbumUpload } from "./operations";
 import { getUploadResults } from "./uploadResults";
 
 /** Browsers open six connections to a host. Two photo queues and one video queue leave three for everything else. */
@@ -24,10 +23,8 @@ function chooseQueueKey(file: LocalFile): string {
 
 /** One outbox entry for each file, so that a refused file stops no other. */
 export function enqueueUploads(account: Account, album: Album, files: LocalFile[]): void {
-  const isBatchRunning = selectOutboxEntries(account.store.getState()).some(
-    (entry) => entry.operationName === uploadOperation.name && entry.status === "sending",
-  );
-  if (!isBatchRunning) {
+  // A new batch counts from zero. Duplicates stay until the user dismisses them.
+  if (countUploads(account, "sending") === 0) {
     const results = getUploadResults(account);
     results.setValue(results.getValue().filter((item) => item.isDuplicate));
   }

@@ -1,8 +1,9 @@
 import type { Album, AlbumItem } from "@moonthread/core/base";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Images from "lucide-react-native/icons/images";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { useAlbumUploads } from "@/hooks/albums/useAlbumUploads";
@@ -11,6 +12,7 @@ import type { ItemSelection } from "@/hooks/albums/useItemSelection";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { buildItemRows, buildUploadRows, type GridRow } from "@/services/albums/gridRows";
 import { radius, spacing } from "@/theme/tokens";
+import { formatCount } from "@/utils/format";
 
 import { GridSkeleton } from "../GridSkeleton";
 import { TileRow } from "../TileRow";
@@ -32,14 +34,19 @@ interface Props {
 export function ItemGrid({ album, pagedItems: { items, query }, selection, onOpenItem, onAdd }: Props): ReactNode {
   const columnCount = useGridColumns(3);
   const { sending, failed } = useAlbumUploads(album.id);
+  const [showsAllUploads, setShowsAllUploads] = useState(false);
   const itemRows = useMemo(() => buildItemRows(items, columnCount), [items, columnCount]);
   const rows = useMemo(
-    () => [...buildUploadRows([...failed, ...sending], columnCount), ...itemRows],
-    [failed, sending, columnCount, itemRows],
+    () => [...buildUploadRows([...failed, ...sending], columnCount, showsAllUploads), ...itemRows],
+    [failed, sending, columnCount, showsAllUploads, itemRows],
   );
 
   function renderRow(row: GridRow): ReactNode {
     if (row.type === "heading") return <DayHeading date={row.date} items={row.items} selection={selection} />;
+    if (row.type === "moreUploads") {
+      const label = `Show ${formatCount(row.hiddenCount, "more upload")}`;
+      return <Button compact variant="plain" label={label} onPress={() => setShowsAllUploads(true)} />;
+    }
     return (
       <TileRow columnCount={columnCount} gap={TILE_GAP}>
         {row.type === "uploads"

@@ -11,6 +11,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Sheet } from "@/components/ui/Sheet";
+import { Typography } from "@/components/ui/Typography";
 import { useAlbumMembers } from "@/hooks/albums/useAlbumQueries";
 import { useAccount } from "@/hooks/useAccount";
 import { ROLE_LABELS } from "@/services/albums/albumLabels";
@@ -21,6 +22,11 @@ import { spacing } from "@/theme/tokens";
 import { AddMemberForm } from "./AddMemberForm";
 import { MemberRow } from "./MemberRow";
 import { UserCard } from "./UserCard";
+
+const AUDIENCE_NOTES = {
+  private: "This album is private. Only these people can see it.",
+  public: "Everyone can view this album. Only members see this list.",
+};
 
 export function MemberList({ album }: { album: Album }): ReactNode {
   const account = useAccount();
@@ -50,6 +56,9 @@ export function MemberList({ album }: { album: Album }): ReactNode {
         renderRow={(member) => <MemberRow member={member} />}
         header={
           <View style={styles.owner}>
+            <Typography variant="small" color="textSecond">
+              {AUDIENCE_NOTES[album.visibility]}
+            </Typography>
             <UserCard user={album.owner} detail={ROLE_LABELS.owner} />
           </View>
         }
@@ -75,5 +84,5 @@ export function MemberList({ album }: { album: Album }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  owner: { marginBottom: spacing.sm },
+  owner: { gap: spacing.lg, marginBottom: spacing.sm },
 });

@@ -23,7 +23,7 @@ export function UploadProgressCard({ sending, finished }: Omit<AlbumUploads, "fa
   const files = sending.flatMap((upload) => upload.files);
   const finishedBytes = sumSizes(finished.map((item) => item.media));
   const totalBytes = finishedBytes + sumSizes(files);
-  const sentBytes = finishedBytes + useUploadProgress(files) * sumSizes(files);
+  const fraction = (finishedBytes + useUploadProgress(files) * sumSizes(files)) / totalBytes;
   const position = `${formatNumber(finished.length + 1)} of ${formatNumber(finished.length + sending.length)}`;
 
   return (
@@ -33,11 +33,11 @@ export function UploadProgressCard({ sending, finished }: Omit<AlbumUploads, "fa
       detail={
         isOffline
           ? "Uploading continues when you're back online."
-          : `${formatBytes(sentBytes)} of ${formatBytes(totalBytes)}`
+          : `${Math.floor(fraction * 100)}% of ${formatBytes(totalBytes)}`
       }
       trailing={<IconButton icon={X} label="Cancel all uploads" onPress={() => void cancelUploads(account, sending)} />}
     >
-      <ProgressBar label="All uploads" fraction={sentBytes / totalBytes} />
+      <ProgressBar label="All uploads" fraction={fraction} />
     </StatusCard>
   );
 }

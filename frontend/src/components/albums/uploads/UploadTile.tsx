@@ -5,11 +5,12 @@ import { StyleSheet, View } from "react-native";
 
 import { MediaTile } from "@/components/media/MediaTile";
 import { UploadOverlay } from "@/components/media/UploadOverlay";
+import { AccentFill } from "@/components/ui/AccentFill";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { useAccount } from "@/hooks/useAccount";
 import { describeUploadFailure, type AlbumUpload } from "@/services/albums/operations";
 import { chooseOption } from "@/services/dialogs";
-import { radius } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 export function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
@@ -37,9 +38,11 @@ export function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
           aria-label={`Upload failed: ${reason}`}
           feedback="fade"
           onPress={() => void openFailureMenu()}
-          style={[styles.failure, { backgroundColor: colors.scrim }]}
+          style={[styles.failure, { borderColor: colors.thread }]}
         >
-          <RotateCw size={26} color={colors.onButton} />
+          <AccentFill style={styles.retryMark}>
+            <RotateCw size={20} color={colors.onButton} />
+          </AccentFill>
         </Touchable>
       )}
     </View>
@@ -48,5 +51,13 @@ export function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1, borderRadius: radius.small, overflow: "hidden" },
-  failure: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  retryMark: { padding: spacing.md, borderRadius: radius.pill },
+  failure: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: radius.small,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });
