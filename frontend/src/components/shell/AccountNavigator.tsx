@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FloatingHearts } from "@/components/chat/hearts/FloatingHearts";
 import { AlertRouter } from "@/components/notifications/AlertRouter";
 import { PairingCelebration } from "@/components/pairing/PairingCelebration";
 import { PendingInviteRedirect } from "@/components/pairing/PendingInviteRedirect";
@@ -25,6 +26,7 @@ export function AccountNavigator(): ReactNode {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
+      <FloatingHearts />
       <DialogHost />
       <PairingCelebration />
       {hasProfile && <PendingInviteRedirect />}
