@@ -65,6 +65,14 @@ export async function addAlbumItem(model: Model, album: ModelAlbum, uploader: Mo
   return album;
 }
 
+export async function publishUploads(model: Model, album: ModelAlbum, uploader: ModelUser) {
+  await uploader.client.call(api.publishAlbumUploads, { params: { id: album.id } });
+  for (const item of model.albumItems) {
+    if (item.album === album && item.uploader === uploader && !item.isBinned) item.isMembersOnly = false;
+  }
+  return album;
+}
+
 export async function toggleBinned(item: ModelAlbumItem) {
   const params = { id: item.album.id, itemId: item.id };
   await item.uploader.client.call(item.isBinned ? api.restoreAlbumItem : api.binAlbumItem, { params });

@@ -87,6 +87,10 @@ function listCandidates(model: Model, actor: ModelUser, pickOne: ReturnType<type
     setMember: editableAlbum && other && (() => albums.setMember(editableAlbum, other, pickOne(ALBUM_MEMBER_ROLES)!)),
     removeMember: editableAlbum && member && (() => albums.removeMember(model, editableAlbum, member)),
     addAlbumItem: hasCapacity("albumItems") && managedAlbum && (() => albums.addAlbumItem(model, managedAlbum, actor)),
+    publishUploads:
+      upload?.isMembersOnly &&
+      upload.album.visibility === "public" &&
+      (() => albums.publishUploads(model, upload.album, actor)),
     binAlbumItem: upload && (() => albums.toggleBinned(upload)),
   };
   return Object.entries(candidates).flatMap(([name, step]) => (step ? { name, step } : []));

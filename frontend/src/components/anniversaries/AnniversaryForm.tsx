@@ -5,10 +5,10 @@ import { useRef, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 
 import { AudienceSelector } from "@/components/audience/AudienceSelector";
-import { NoticeBox } from "@/components/memories/NoticeBox";
 import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
 import { ListGroup } from "@/components/ui/ListGroup";
+import { NoticeBox } from "@/components/ui/NoticeBox";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SwitchRow } from "@/components/ui/SwitchRow";

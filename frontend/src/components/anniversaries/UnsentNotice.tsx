@@ -3,9 +3,9 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 
-import { FailedWriteNotice } from "@/components/memories/FailedWriteNotice";
-import { NoticeBox } from "@/components/memories/NoticeBox";
 import { Button } from "@/components/ui/Button";
+import { FailedWriteNotice } from "@/components/ui/FailedWriteNotice";
+import { NoticeBox } from "@/components/ui/NoticeBox";
 import { useAccount } from "@/hooks/useAccount";
 import { useDraft } from "@/hooks/useDraft";
 import { useIsOffline } from "@/hooks/useIsOffline";

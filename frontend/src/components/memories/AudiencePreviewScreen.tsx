@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { NoticeBox } from "@/components/ui/NoticeBox";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -16,7 +17,6 @@ import { memoryKeys } from "@/services/memories/memoryKeys";
 import { spacing } from "@/theme/tokens";
 
 import { MemoryCard } from "./MemoryCard";
-import { NoticeBox } from "./NoticeBox";
 
 export function AudiencePreviewScreen(): ReactNode {
   const { client } = useAccount();

@@ -5,6 +5,7 @@ import { MediaTile } from "@/components/media/MediaTile";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { getAspectRatio, getMediaKey, type DisplayMedia } from "@/services/media/LocalFile";
 import { radius, spacing } from "@/theme/tokens";
+import { formatDuration } from "@/utils/format";
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 16 / 9;
@@ -31,7 +32,10 @@ export function MediaCollage({ media, onOpen }: Props): ReactNode {
     const key = getMediaKey(file);
     if (!onOpen) return <MediaTile key={key} media={file} compact={compact} style={[styles.tile, style]} />;
     const index = media.indexOf(file);
-    const label = file.kind === "video" ? "Play the video" : `Open photo ${index + 1} of ${media.length}`;
+    const label =
+      file.kind === "video"
+        ? `Play the video, ${formatDuration(file.durationSec ?? 0)}`
+        : `Open photo ${index + 1} of ${media.length}`;
     return (
       <Touchable key={key} aria-label={label} feedback="fade" onPress={() => onOpen(index)} style={style}>
         <MediaTile media={file} compact={compact} style={[styles.tile, styles.fill]} />

@@ -3,12 +3,12 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 
 import { AUDIENCES } from "@/components/audience/audiences";
+import { FailedWriteNotice } from "@/components/ui/FailedWriteNotice";
+import { NoticeBox } from "@/components/ui/NoticeBox";
 import type { PendingWrites } from "@/hooks/memories/usePendingWrites";
 import { useAccount } from "@/hooks/useAccount";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 
-import { FailedWriteNotice } from "./FailedWriteNotice";
-import { NoticeBox } from "./NoticeBox";
 import { UploadStatus } from "./UploadStatus";
 
 /** A write on a good connection is confirmed sooner than this, and then no notice flashes. */

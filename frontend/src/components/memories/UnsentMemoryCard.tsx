@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AudienceLabel } from "@/components/audience/AudienceLabel";
 import { Card } from "@/components/ui/Card";
+import { FailedWriteNotice } from "@/components/ui/FailedWriteNotice";
 import { useAccount } from "@/hooks/useAccount";
 import { useMe } from "@/hooks/useMe";
 import { useToday } from "@/hooks/useToday";
@@ -13,7 +14,6 @@ import { convertEntryToDraft } from "@/services/memories/pendingWrites";
 import type { OutboxEntry } from "@/store/outboxSlice";
 import { spacing } from "@/theme/tokens";
 
-import { FailedWriteNotice } from "./FailedWriteNotice";
 import { formatMemoryDate } from "./formatMemoryDate";
 import { MemoryByline } from "./MemoryByline";
 import { MemoryExcerpt } from "./MemoryExcerpt";

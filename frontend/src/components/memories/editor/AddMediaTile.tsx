@@ -3,8 +3,8 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Touchable } from "@/components/ui/motion/Touchable";
 import { ThreadLoader } from "@/components/brand/ThreadLoader";
+import { Touchable } from "@/components/ui/motion/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -42,6 +42,6 @@ export function AddMediaTile({ isWide, isBusy, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   tile: { flexDirection: "row", alignItems: "center", justifyContent: "center", borderWidth: 1, borderStyle: "dashed" },
   square: { width: "100%", aspectRatio: 1, borderRadius: radius.small },
-  wide: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.medium },
+  wide: { marginBottom: spacing.sm, gap: spacing.md, padding: spacing.lg, borderRadius: radius.medium },
   texts: { flex: 1 },
 });

@@ -14,6 +14,7 @@ import { chooseOption } from "@/services/dialogs";
 import { getMediaKey, type DisplayMedia } from "@/services/media/LocalFile";
 import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
+import { formatDuration } from "@/utils/format";
 
 import { AddMediaTile } from "./AddMediaTile";
 
@@ -53,7 +54,8 @@ export function EditorMediaGrid({ media, onChange, onAdd, isImporting }: Props):
   return (
     <View style={styles.grid}>
       {media.map((file, index) => {
-        const name = file.kind === "video" ? "the video" : `photo ${index + 1}`;
+        const name =
+          file.kind === "video" ? `the video, ${formatDuration(file.durationSec ?? 0)}` : `photo ${index + 1}`;
         return (
           <View key={getMediaKey(file)} style={cellStyle}>
             <Touchable aria-label={`View or move ${name}`} onPress={() => void openTileMenu(file, index)}>
@@ -82,7 +84,7 @@ export function EditorMediaGrid({ media, onChange, onAdd, isImporting }: Props):
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -CELL_PADDING },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -CELL_PADDING, marginBottom: spacing.xs },
   cell: { padding: CELL_PADDING },
   tile: { width: "100%", aspectRatio: 1, borderRadius: radius.small },
   removeTarget: {

@@ -1,4 +1,4 @@
-import { addToDate, formatDate, type CalendarDate } from "@moonthread/core/base";
+import { addToDate, type CalendarDate } from "@moonthread/core/base";
 import Calendar from "lucide-react-native/icons/calendar";
 import Camera from "lucide-react-native/icons/camera";
 import { useState, type ReactNode } from "react";
@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { DateField } from "@/components/ui/DateField";
+import { Field } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToday } from "@/hooks/useToday";
 import type { DisplayMedia } from "@/services/media/LocalFile";
@@ -34,28 +35,25 @@ export function MemoryDatePicker({ date, media, error, onChange }: Props): React
   }
 
   return (
-    <View style={styles.trigger}>
-      <Chip icon={Calendar} label={formatMemoryDate(date, today)} onPress={() => setIsOpen(true)} />
+    <Field error={error}>
+      <View style={styles.chips}>
+        <Chip icon={Calendar} label={formatMemoryDate(date, today)} onPress={() => setIsOpen(true)} />
+        {photoDate && photoDate !== date && photoDate <= today && (
+          <Chip icon={Camera} label="Use the photo's date" onPress={() => onChange(photoDate)} />
+        )}
+      </View>
       <Sheet title="When was it?" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <View style={styles.shortcuts}>
+        <View style={styles.chips}>
           <Chip label="Today" onPress={() => chooseDate(today)} />
           <Chip label="Yesterday" onPress={() => chooseDate(addToDate(today, -1, "days"))} />
-          {photoDate && photoDate <= today && (
-            <Chip
-              icon={Camera}
-              label={`Photo's date, ${formatDate(photoDate)}`}
-              onPress={() => chooseDate(photoDate)}
-            />
-          )}
         </View>
         <DateField label="Date" value={date} maxDate={today} error={error} onChange={onChange} />
         <Button label="Done" disabled={error !== undefined} onPress={() => setIsOpen(false)} />
       </Sheet>
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  trigger: { maxWidth: "45%", marginRight: spacing.md },
-  shortcuts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

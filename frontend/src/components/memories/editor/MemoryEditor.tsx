@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native";
 import { AudienceSelector } from "@/components/audience/AudienceSelector";
 import { DropOverlay } from "@/components/media/DropOverlay";
 import { Button } from "@/components/ui/Button";
+import { NoticeBox } from "@/components/ui/NoticeBox";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -24,7 +25,6 @@ import { spacing } from "@/theme/tokens";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack, navigateToTab } from "@/utils/navigation";
 
-import { NoticeBox } from "../NoticeBox";
 import { EditorMediaGrid } from "./EditorMediaGrid";
 import { MemoryDatePicker } from "./MemoryDatePicker";
 
@@ -63,13 +63,12 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
     if (choice === "discard") editor.discardDraft();
   }
 
-  const header = (
-    <ScreenHeader title={memory ? "Edit memory" : "New memory"} leading="close" onLeadingPress={closeEditor}>
-      <MemoryDatePicker {...content} error={editor.dateError} onChange={(date) => changeContent({ date })} />
-    </ScreenHeader>
-  );
   return (
-    <Screen header={header}>
+    <Screen
+      header={
+        <ScreenHeader title={memory ? "Edit memory" : "New memory"} leading="close" onLeadingPress={closeEditor} />
+      }
+    >
       <ScrollBody contentContainerStyle={styles.body}>
         {memory && editor.isStale && (
           <NoticeBox
@@ -89,6 +88,7 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
             message="The pairing that you wrote it for has ended."
           />
         )}
+        <MemoryDatePicker {...content} error={editor.dateError} onChange={(date) => changeContent({ date })} />
         <TextField
           label="Your memory"
           hidesLabel
@@ -97,7 +97,8 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
           value={content.text}
           onChangeText={(text) => changeContent({ text })}
           maxCharacters={MAX_CHARACTERS.memory}
-          error={editor.textError ?? editor.dateError}
+          error={editor.textError}
+          style={styles.text}
         />
         <EditorMediaGrid
           media={content.media}
@@ -123,6 +124,7 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.lg },
+  body: { gap: spacing.md, paddingTop: 0 },
+  text: { minHeight: 172 },
   save: { marginTop: "auto" },
 });

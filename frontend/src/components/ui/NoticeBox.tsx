@@ -2,9 +2,10 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Typography } from "@/components/ui/Typography";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
+
+import { Typography } from "./Typography";
 
 interface Props {
   icon: LucideIcon;

@@ -2,11 +2,11 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { useAccount } from "@/hooks/useAccount";
 import type { OutboxEntry } from "@/store/outboxSlice";
 import { spacing } from "@/theme/tokens";
 
+import { Button } from "./Button";
 import { NoticeBox } from "./NoticeBox";
 
 interface Props {
