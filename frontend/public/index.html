@@ -31,6 +31,10 @@
       #root {
         display: flex;
       }
+      /* React Native views do not shrink by default; icons are plain SVG elements and need the same. */
+      svg {
+        flex-shrink: 0;
+      }
       :focus-visible {
         outline: 2px solid #6b88d6;
         outline-offset: -2px;

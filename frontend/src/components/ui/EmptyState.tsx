@@ -32,7 +32,14 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm, padding: spacing.page },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.xxl,
+  },
   title: { maxWidth: "100%", marginTop: spacing.xs },
   message: { width: "100%", maxWidth: 320 },
   action: { marginTop: spacing.md },

@@ -52,6 +52,13 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: radius.pill, borderWidth: 1 },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: layout.minTargetSize, padding: 3, borderRadius: radius.pill },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 76,
+    minHeight: layout.minTargetSize,
+    padding: 3,
+    borderRadius: radius.pill,
+  },
   segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.lg, borderRadius: radius.pill },
 });
