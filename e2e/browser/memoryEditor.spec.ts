@@ -5,30 +5,11 @@ import { corpusDirectory } from "@moonthread/backend/test/support/corpus";
 import { createTestImage } from "@moonthread/backend/test/support/media";
 import { createMemory, editMemory, listHomeTexts } from "@moonthread/backend/test/support/memories";
 import { api } from "@moonthread/core";
-import type { Page } from "@playwright/test";
 
 import { getVisibleText } from "../support/actions";
 import { checkScreen } from "../support/checkScreen";
 import { expect, test } from "../support/fixtures";
-
-async function openNewMemory(page: Page) {
-  await page.getByRole("button", { name: "Add a memory or anniversary" }).click();
-  await page.getByRole("button", { name: /^New memory/ }).click();
-}
-
-function getTextField(page: Page) {
-  return page.getByRole("textbox", { name: "Your memory" });
-}
-
-async function addPhotos(page: Page, buffers: Buffer[]) {
-  await page.getByRole("button", { name: /^Add photos/ }).click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose from library" }).click();
-  await (
-    await fileChooser
-  ).setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })));
-  await page.getByRole("button", { name: `Remove photo ${buffers.length}` }).waitFor();
-}
+import { addPhotos, getTextField, openNewMemory } from "../support/memoryEditor";
 
 /** Landscape pixels with Exif orientation 6: a real phone's photo where the corpus is available. */
 function loadRotatedPhoto() {
