@@ -143,6 +143,16 @@ describe("picking", () => {
     expect(await listLocalFileNames(PARTNER.id)).toEqual([]);
   });
 
+  test("an original that the picker did not copy is never moved or deleted", async () => {
+    const original = new File("content://documents/original.jpg");
+    original.create({ intermediates: true });
+    original.write("original");
+    expect(await pickAssets([{ uri: original.uri, type: null, width: 0, height: 0 }], { purpose: "album" })).toEqual(
+      [],
+    );
+    expect(original.exists).toBe(true);
+  });
+
   test("the date taken survives resizing", async () => {
     const [file] = await pickAssets([createImageAsset({ exif: { DateTimeOriginal: "2024:02:14 23:30:00" } })]);
     expect(new Date(file.takenAt)).toEqual(new Date(2024, 1, 14, 23, 30));
@@ -250,6 +260,12 @@ describe("uploading", () => {
     expect(listReceivedTargets()).toEqual(["poster", "parts/0", "parts/1", "parts/2"]);
     expect(uploads.receivedBodies.slice(1).map((body) => body.content)).toEqual(THREE_PARTS);
     expect(server.listRequests(api.completeUpload)).toMatchObject([{ params: { objectKey } }]);
+  });
+
+  test("a recording's waveform goes with its reservation, because the server cannot decode AAC", async () => {
+    const [file] = await pickAssets([createImageAsset()]);
+    await uploadFile({ ...file, kind: "audio", waveform: [0.25, 1] });
+    expect(server.listRequests(api.createUpload)).toMatchObject([{ body: { waveform: [0.25, 1] } }]);
   });
 
   test("a disconnected upload resumes without repeating a part", async () => {

@@ -1,7 +1,6 @@
 import { Image, type ImageContentFit } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import type { MediaSource } from "@/hooks/media/useMediaSource";
 import { motion } from "@/theme/tokens";
@@ -16,19 +15,18 @@ interface Props {
 
 /** Fills its parent. Decorative: the enclosing control has the label. */
 export function MediaImage({ source, thumbhash, contentFit = "cover", isZoomable }: Props): ReactNode {
-  const { uri, cacheKey, handleError } = source;
-  const prefersReducedMotion = useReducedMotion();
+  const { uri, cacheKey, recyclingKey, handleError } = source;
   if (!uri && !thumbhash) return null;
   return (
     <Image
       accessibilityLabel=""
       source={uri ? { uri, cacheKey } : null}
-      recyclingKey={cacheKey}
+      recyclingKey={recyclingKey}
       cachePolicy="memory-disk"
       placeholder={thumbhash ? { thumbhash } : null}
       contentFit={contentFit}
       placeholderContentFit="cover"
-      transition={prefersReducedMotion ? 0 : motion.fadeMs}
+      transition={motion.fadeMs}
       allowDownscaling={!isZoomable}
       draggable={false}
       onError={handleError}

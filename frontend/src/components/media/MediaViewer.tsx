@@ -1,26 +1,35 @@
-import { lazy, Suspense, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { ThreadLoader } from "@/components/brand/ThreadLoader";
 import { Overlay } from "@/components/ui/Overlay";
+import { showToast } from "@/services/toasts";
 import { darkTheme, ThemeContext } from "@/theme/useTheme";
 
 import type { ViewerProps } from "./viewer/ViewerProps";
 
-const Viewer = lazy(async () => ({ default: (await import("./viewer/Viewer")).Viewer }));
-
 /** The full-screen viewer, which is dark in both themes. `index` is the item to open; null closes it. */
 export function MediaViewer({ index, ...props }: ViewerProps & { index: number | null }): ReactNode {
   const isOpen = index !== null && props.items.length > 0;
+  const [viewerModule, setViewerModule] = useState<typeof import("./viewer/Viewer")>();
+  const handleLoadFailure = useEffectEvent(() => {
+    props.onClose();
+    showToast("The viewer didn't load. Check your connection and try again.", { tone: "error" });
+  });
+
+  // `React.lazy` would crash the screen when a browser is offline, and never try again.
+  useEffect(() => {
+    if (isOpen) import("./viewer/Viewer").then(setViewerModule, () => handleLoadFailure());
+  }, [isOpen]);
+
   return (
     <ThemeContext value={darkTheme}>
       <Overlay visible={isOpen} label="Viewer" onClose={props.onClose}>
         {/* An Android modal is outside the app's gesture root. */}
         <GestureHandlerRootView style={styles.ground}>
-          <Suspense fallback={<ThreadLoader style={styles.loader} />}>
-            {isOpen && <Viewer {...props} initialIndex={index} />}
-          </Suspense>
+          {!viewerModule && <ThreadLoader style={styles.loader} />}
+          {viewerModule && isOpen && <viewerModule.Viewer {...props} initialIndex={index} />}
         </GestureHandlerRootView>
       </Overlay>
     </ThemeContext>

@@ -17,6 +17,7 @@ import { pickMedia } from "@/services/media/pickMedia";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+const AVATAR_SIZE = 112;
 const AVATAR_REQUEST = { purpose: "avatar", kinds: ["image"], maxCount: 1 } as const;
 
 interface Props {
@@ -34,7 +35,6 @@ export function AvatarField({ user, value, onChange, disabled }: Props): ReactNo
   const shownUser =
     value === undefined ? user : { ...user, avatarKey: value?.name ?? null, avatarUrl: localUri ?? null };
   const hasPicture = shownUser.avatarKey !== null;
-  const label = hasPicture ? "Change picture" : "Add a picture";
 
   function handleFiles([file]: LocalFile[]): void {
     if (file) onChange(file);
@@ -52,22 +52,27 @@ export function AvatarField({ user, value, onChange, disabled }: Props): ReactNo
   }
 
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => void choosePicture()} style={styles.field}>
-      <View>
-        <Avatar user={shownUser} tone="me" size={112} />
+    <View style={styles.field}>
+      <View style={styles.picture}>
+        <Avatar user={shownUser} tone="me" size={AVATAR_SIZE} />
         <View style={[styles.badge, { backgroundColor: colors.raised, borderColor: colors.border }]}>
           <Camera size={18} color={colors.textMain} />
         </View>
       </View>
-      <Typography variant="smallStrong" color="accent">
-        {label}
-      </Typography>
-    </Touchable>
+      {/* Covers the picture without containing it, so the initial is no part of the button's name. */}
+      <Touchable disabled={disabled} onPress={() => void choosePicture()} feedback="fade" style={styles.button}>
+        <Typography variant="smallStrong" color="accent" centered>
+          {hasPicture ? "Change picture" : "Add a picture"}
+        </Typography>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { alignSelf: "center", alignItems: "center", gap: spacing.md, borderRadius: radius.card },
+  field: { alignSelf: "center", alignItems: "center" },
+  picture: { position: "absolute" },
+  button: { minWidth: AVATAR_SIZE, paddingTop: AVATAR_SIZE + spacing.md, borderRadius: radius.small },
   badge: {
     position: "absolute",
     right: -2,

@@ -20,7 +20,7 @@ export function EditProfileScreen(): ReactNode {
       <ScrollBody>
         <ProfileForm submitLabel="Save" onSaved={handleSaved} />
         <Typography variant="small" color="textSecond" centered>
-          Your partner and people on the Square see this name and picture.
+          Your partner, and people who find you on the Square, see this name and picture.
         </Typography>
       </ScrollBody>
     </Screen>

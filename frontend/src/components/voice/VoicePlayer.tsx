@@ -97,7 +97,7 @@ export function VoicePlayer({ media, isOwn, isUnplayed, onPlay, style }: Props):
       <Typography variant="timer" color={color} style={styles.time}>
         {formatDuration(positionSec || durationSec)}
       </Typography>
-      {isStarted || positionSec > 0 ? (
+      {isStarted || !isUnplayed ? (
         <Touchable
           aria-label={`Playback speed ${rate}×`}
           onPress={() => playbackRate.setValue(NEXT_RATES[rate])}
@@ -107,14 +107,12 @@ export function VoicePlayer({ media, isOwn, isUnplayed, onPlay, style }: Props):
         </Touchable>
       ) : (
         <View style={styles.dotSlot}>
-          {isUnplayed && (
-            <View
-              accessible
-              role="img"
-              aria-label="Not played yet"
-              style={[styles.dot, { backgroundColor: markColor }]}
-            />
-          )}
+          <View
+            accessible
+            role="img"
+            aria-label="Not played yet"
+            style={[styles.dot, { backgroundColor: markColor }]}
+          />
         </View>
       )}
       {isStarted && source.uri && (
@@ -137,7 +135,7 @@ export function VoicePlayer({ media, isOwn, isUnplayed, onPlay, style }: Props):
 }
 
 const styles = StyleSheet.create({
-  player: { flexDirection: "row", alignItems: "center", width: 244, maxWidth: "100%" },
+  player: { flexDirection: "row", alignItems: "center", width: 260, maxWidth: "100%" },
   button: {
     minWidth: layout.minTargetSize,
     height: layout.minTargetSize,
@@ -146,6 +144,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   time: { marginLeft: spacing.sm },
-  dotSlot: { width: spacing.page, alignItems: "center" },
+  dotSlot: { width: layout.minTargetSize, alignItems: "center" },
   dot: { width: 7, height: 7, borderRadius: radius.pill },
 });

@@ -17,7 +17,7 @@ export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControl
   const { colors } = useTheme();
   const { mode, keptFile, meter, discardRecording } = recorder;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, mode === "held" && styles.heldBar]}>
       {mode !== "held" && <IconButton icon={Trash} label="Discard recording" onPress={discardRecording} />}
       <View style={[styles.pill, !keptFile && styles.meterPill, { backgroundColor: colors.input }]}>
         {keptFile ? (
@@ -40,6 +40,7 @@ export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControl
 
 const styles = StyleSheet.create({
   bar: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs, userSelect: "none" },
+  heldBar: { marginHorizontal: spacing.sm },
   pill: {
     flex: 1,
     minHeight: layout.minTargetSize,

@@ -50,8 +50,11 @@ export function useRecordGesture(recorder: VoiceRecorderControls): RecordGesture
 
   function handleRelease(): void {
     if (!press.current) return;
+    if (!press.current.isHold) return endPress(recorder.sendRecording);
+    // An interruption or the time limit has already ended the recording, and letting go must not send it.
+    if (recorder.keptFile) return endPress();
     // Holding a mouse button down is awkward, so in a browser a click starts a locked recording.
-    const isClick = press.current.isHold && recorder.meter.getValue().durationSec < MIN_RECORDING_SECONDS;
+    const isClick = recorder.meter.getValue().durationSec < MIN_RECORDING_SECONDS;
     endPress(Platform.OS === "web" && isClick ? recorder.lockRecording : recorder.sendRecording);
   }
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useAccount } from "@/hooks/useAccount";
 import { getMediaKey, isLocalFile, type DisplayMedia, type LocalFile } from "@/services/media/LocalFile";
 import { getCacheKey, getStableUrl, renewLink, type DisplayVariant } from "@/services/media/mediaLinks";
+import { getRecyclingKey } from "@/services/media/upload/uploadedFiles";
 
 import { useLocalFileUri } from "./useLocalFileUri";
 
@@ -14,6 +15,7 @@ export interface MediaSource {
   /** Undefined while there is nothing to load. */
   uri: string | undefined;
   cacheKey: string;
+  recyclingKey: string;
   failure: MediaFailure | undefined;
   /** Call when `uri` fails to load. The first failure requests a new link; the second is final. */
   handleError(): void;
@@ -55,5 +57,12 @@ export function useMediaSource(media: DisplayMedia, variant: DisplayVariant): Me
   }, [account, failure]);
 
   const uri = isLocalFile(media) ? localUri : getStableUrl(media, variant);
-  return { uri: failure || status === "renewing" ? undefined : uri, cacheKey, failure, handleError, retryLoad };
+  return {
+    uri: failure || status === "renewing" ? undefined : uri,
+    cacheKey,
+    recyclingKey: getRecyclingKey(media),
+    failure,
+    handleError,
+    retryLoad,
+  };
 }

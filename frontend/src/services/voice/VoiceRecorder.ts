@@ -12,11 +12,10 @@ import { playTapHaptic } from "@/utils/haptics";
 import { ObservableValue } from "@/utils/ObservableValue";
 
 import { requestMicrophone, startRecorder, stopRecorder } from "./audioSession";
-import { convertDecibelsToLevel, resampleLevels } from "./waveform";
+import { convertDecibelsToLevel, createWaveform } from "./waveform";
 
 export const MIN_RECORDING_SECONDS = 0.5;
 const POLL_INTERVAL_MS = 80;
-const WAVEFORM_LENGTH = 64;
 
 /** A "held" recording ends when the finger lifts; a "locked" one goes on. */
 export type RecordingMode = "held" | "locked";
@@ -111,14 +110,14 @@ export class VoiceRecorder {
     const { durationSec, levels } = this.meter.getValue();
     const uri = await stopRecorder(this.recorder);
     if (outcome === "discard" || durationSec < MIN_RECORDING_SECONDS) {
-      if (outcome === "send") showToast("Hold to record, and let go to send.");
+      if (outcome === "send") showToast("That was too short. Hold to record, and let go to send.");
       if (uri) deleteFileAtUri(uri);
       return undefined;
     }
     if (!uri) throw new Error("the recorder stopped without a file");
     const name = createLocalFileName("m4a");
     const sizeBytes = await storeLocalFile(this.userId, name, uri);
-    const waveform = resampleLevels(levels, WAVEFORM_LENGTH);
+    const waveform = createWaveform(levels);
     return { name, kind: "audio", purpose: "chat", sizeBytes, durationSec, waveform };
   }
 }

@@ -66,7 +66,7 @@ export async function stopRecorder(recorder: AudioRecorder): Promise<string | nu
   }
 }
 
-/** Ends any recording first: on iOS the playback mode would cut it off unsaved. */
+/** Stops any other sound or recording, and sets the mode in which the iOS silent switch mutes nothing. */
 export async function preparePlayback(): Promise<void> {
   acquireAudioFocus(() => undefined);
   // A mode that cannot be set, as during a call, surfaces as a playback error.

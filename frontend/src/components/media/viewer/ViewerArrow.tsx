@@ -12,7 +12,7 @@ const ARROWS = {
   next: { icon: ChevronRight, label: "Next" },
 };
 
-/** Does for a mouse, a keyboard or a screen reader what a swipe does. */
+/** Does for a mouse or a keyboard what a swipe does. */
 export function ViewerArrow({ direction, onPress }: { direction: keyof typeof ARROWS; onPress(): void }): ReactNode {
   const { colors } = useTheme();
   return (

@@ -18,7 +18,7 @@ interface Props {
 export function ViewerFailure({ kind, source, onSave }: Props): ReactNode {
   const isUnreachable = source.failure === "unreachable";
   const undecodableTitle = kind === "video" ? "This video can't play here" : "This photo can't be shown here";
-  const undecodableAdvice = onSave ? "Download it to open it in another app." : "You can still send it.";
+  const undecodableAdvice = onSave ? "Another app may be able to open it." : "You can still send it.";
   return (
     <Card style={styles.card}>
       <Typography role="alert" variant="bodyStrong" centered>

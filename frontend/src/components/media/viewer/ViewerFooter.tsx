@@ -8,6 +8,7 @@ import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import type { ViewerAction } from "./ViewerProps";
+import { ViewerScrim } from "./ViewerScrim";
 
 interface Props {
   text?: string | null;
@@ -20,7 +21,8 @@ export function ViewerFooter({ text, actions, children }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={{ paddingBottom: insets.bottom, backgroundColor: colors.scrim }}>
+    <View style={{ paddingBottom: insets.bottom }}>
+      <ViewerScrim edge="bottom" />
       <View style={styles.column}>
         {text ? (
           <Typography color="onButton" numberOfLines={3} style={styles.text}>
@@ -48,7 +50,9 @@ const styles = StyleSheet.create({
   text: { margin: spacing.md, marginBottom: spacing.xs },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
   action: {
-    minWidth: 64,
+    flexGrow: 1,
+    flexBasis: 72,
+    maxWidth: 200,
     alignItems: "center",
     gap: spacing.xs,
     paddingVertical: spacing.md,

@@ -6,23 +6,30 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/IconButton";
 import { Typography } from "@/components/ui/Typography";
 import { spacing } from "@/theme/tokens";
-import { useTheme } from "@/theme/useTheme";
 import { formatNumber } from "@/utils/format";
 
 import type { ViewerCaption } from "./ViewerProps";
+import { ViewerScrim } from "./ViewerScrim";
+
+/** A phone's screen reader takes the swipes, so the counter offers the same moves. */
+const COUNTER_ACTIONS = [
+  { name: "previous", label: "Previous" },
+  { name: "next", label: "Next" },
+];
 
 interface Props {
   caption: ViewerCaption;
   index: number;
   itemCount: number;
+  onIndexChange(index: number): void;
   onClose(): void;
 }
 
-export function ViewerHeader({ caption, index, itemCount, onClose }: Props): ReactNode {
-  const { colors } = useTheme();
+export function ViewerHeader({ caption, index, itemCount, onIndexChange, onClose }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.sm, backgroundColor: colors.scrim }]}>
+    <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <ViewerScrim edge="top" />
       <IconButton icon={X} label="Close" color="onButton" onPress={onClose} />
       <View style={styles.titles}>
         {caption.title ? (
@@ -37,7 +44,15 @@ export function ViewerHeader({ caption, index, itemCount, onClose }: Props): Rea
         ) : null}
       </View>
       {itemCount > 1 && (
-        <Typography variant="smallStrong" color="onButton" aria-live="polite">
+        <Typography
+          variant="smallStrong"
+          color="onButton"
+          aria-live="polite"
+          accessibilityActions={COUNTER_ACTIONS}
+          onAccessibilityAction={(event) =>
+            onIndexChange(event.nativeEvent.actionName === "next" ? index + 1 : index - 1)
+          }
+        >
           {`${formatNumber(index + 1)} of ${formatNumber(itemCount)}`}
         </Typography>
       )}

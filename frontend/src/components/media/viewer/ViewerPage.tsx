@@ -1,6 +1,6 @@
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { ThreadLoader } from "@/components/brand/ThreadLoader";
 import { useAccount } from "@/hooks/useAccount";
@@ -36,21 +36,28 @@ export function ViewerPage({ media, index, itemCount, caption, actions, showsCon
   const { source, player, hasStarted } = playback;
   const saveMedia = isLocalFile(media) ? undefined : () => void saveToDevice(account, [media]);
   const saveActions = saveMedia ? [{ label: "Save to device", icon: Download, onPress: saveMedia }] : [];
+  const showsArrows = showsControls && Platform.OS === "web";
 
   return (
     <ViewerPlaybackContext value={playback}>
       {props.children}
       <View style={[StyleSheet.absoluteFill, styles.controls]}>
         {showsControls && (
-          <ViewerHeader caption={caption} index={index} itemCount={itemCount} onClose={props.onClose} />
+          <ViewerHeader
+            caption={caption}
+            index={index}
+            itemCount={itemCount}
+            onIndexChange={props.onIndexChange}
+            onClose={props.onClose}
+          />
         )}
         <View style={[styles.center, styles.controls]}>
-          {showsControls && index > 0 && (
+          {showsArrows && index > 0 && (
             <ViewerArrow direction="previous" onPress={() => props.onIndexChange(index - 1)} />
           )}
           {source.failure && <ViewerFailure kind={media.kind} source={source} onSave={saveMedia} />}
           {media.kind === "video" && !hasStarted && !source.failure && <ThreadLoader />}
-          {showsControls && index < itemCount - 1 && (
+          {showsArrows && index < itemCount - 1 && (
             <ViewerArrow direction="next" onPress={() => props.onIndexChange(index + 1)} />
           )}
         </View>

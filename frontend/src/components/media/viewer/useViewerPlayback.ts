@@ -1,6 +1,6 @@
 import { useEventListener } from "expo";
-import { useVideoPlayer, type VideoPlayer, type VideoView } from "expo-video";
-import { createContext, useEffect, useRef, useState, type RefObject } from "react";
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus, type VideoView } from "expo-video";
+import { createContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from "react";
 import { Platform } from "react-native";
 
 import { useMediaSource, type MediaSource } from "@/hooks/media/useMediaSource";
@@ -45,7 +45,7 @@ export function useViewerPlayback(media: DisplayMedia): ViewerPlayback {
     if (startedPlayer === player) resumePositionSec.current = currentTime;
   });
 
-  useEventListener(player, "statusChange", ({ status }) => {
+  const handleStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === "error") return source.handleError();
     if (status !== "readyToPlay" || startedPlayer === player) return;
     if (isPictureMissing(videoViewRef.current)) return source.handleError();
@@ -53,6 +53,11 @@ export function useViewerPlayback(media: DisplayMedia): ViewerPlayback {
     setStartedPlayer(player);
     player.play();
   });
+  // A layout effect, because a local file can be ready before a passive effect has subscribed.
+  useLayoutEffect(() => {
+    const subscription = player.addListener("statusChange", ({ status }) => handleStatus(status));
+    return () => subscription.remove();
+  }, [player]);
 
   useEffect(() => {
     if (videoUri) return acquireAudioFocus(() => player.pause());

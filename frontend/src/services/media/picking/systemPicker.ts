@@ -5,6 +5,8 @@ import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
 
 import { chooseOption } from "@/services/dialogs";
+import { showToast } from "@/services/toasts";
+import { formatCount } from "@/utils/format";
 
 import { inferContentType } from "../localFileNames";
 import { explainDeniedPermission } from "../permissions";
@@ -53,6 +55,14 @@ function convertAsset(asset: ImagePicker.ImagePickerAsset): PickedAsset {
   };
 }
 
+/** For a file of unknown type Android returns the original instead of a copy, and an import would delete it. */
+function convertAssets(assets: ImagePicker.ImagePickerAsset[]): PickedAsset[] {
+  const copiedAssets = assets.filter((asset) => asset.uri.startsWith("file:"));
+  const unknownCount = assets.length - copiedAssets.length;
+  if (unknownCount > 0) showToast(`${formatCount(unknownCount, "file")} couldn't be opened.`, { tone: "error" });
+  return copiedAssets.map(convertAsset);
+}
+
 /** Android's camera intent takes either a photo or a video; the iOS camera has a switch. */
 async function chooseCameraKinds(kinds: readonly VisualKind[]): Promise<readonly VisualKind[]> {
   if (Platform.OS !== "android" || kinds.length === 1) return kinds;
@@ -81,7 +91,7 @@ export async function openSystemPicker(userId: string, request: PickRequest): Pr
       request.source === "camera"
         ? await openCamera(request)
         : await ImagePicker.launchImageLibraryAsync(createPickerOptions(request));
-    return result?.assets?.map(convertAsset) ?? [];
+    return convertAssets(result?.assets ?? []);
   } finally {
     await AsyncStorage.removeItem(PENDING_TARGET_KEY);
   }
@@ -92,5 +102,5 @@ export async function takePendingAssets(userId: string, request: ImportRequest):
   if ((await AsyncStorage.getItem(PENDING_TARGET_KEY)) !== formatTarget(userId, request)) return [];
   await AsyncStorage.removeItem(PENDING_TARGET_KEY);
   const result = await ImagePicker.getPendingResultAsync();
-  return result && "assets" in result ? (result.assets?.map(convertAsset) ?? []) : [];
+  return result && "assets" in result ? convertAssets(result.assets ?? []) : [];
 }

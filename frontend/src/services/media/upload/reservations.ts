@@ -17,11 +17,11 @@ async function findReservation({ client }: Account, objectKey: string): Promise<
 }
 
 async function findOrCreateReservation(account: Account, file: LocalFile): Promise<Upload> {
-  const { name, kind, sizeBytes, objectKey } = file;
+  const { name, kind, sizeBytes, waveform, objectKey } = file;
   const existingUpload = objectKey ? await findReservation(account, objectKey) : undefined;
   // A repeated request reserves no second time; the replacement of an expired reservation has its own id.
   const clientId = objectKey ?? name.replace(/\.\w+$/, "");
-  return existingUpload ?? account.client.call(api.createUpload, { body: { kind, sizeBytes, clientId } });
+  return existingUpload ?? account.client.call(api.createUpload, { body: { kind, sizeBytes, waveform, clientId } });
 }
 
 /** Returns the file's reservation on the server, and makes a new one when it has none or it has expired. */

@@ -6,6 +6,7 @@ import type { Account, UploadOptions } from "@/services/account/Account";
 import type { LocalFile } from "../LocalFile";
 import { reserveUpload } from "./reservations";
 import { PROCESSING_TIMEOUT_MS, sendBytes } from "./sendBytes";
+import { recordUpload } from "./uploadedFiles";
 import { reportSentBytes } from "./uploadProgress";
 
 interface Part {
@@ -42,6 +43,7 @@ export async function uploadFile(
   const upload = await reserveUpload(account, file);
   const { objectKey, uploadUrl } = upload;
   if (objectKey !== file.objectKey) saveFile({ ...file, objectKey });
+  recordUpload(file, objectKey);
 
   const missingParts = listMissingParts(file.sizeBytes, upload);
   let storedBytes = missingParts.reduce((remaining, part) => remaining - (part.end - part.start), file.sizeBytes);
