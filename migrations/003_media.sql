@@ -47,7 +47,7 @@ CREATE TABLE media_parts (
   variant text NOT NULL CHECK (variant IN ('original', 'view', 'thumbnail', 'tile')),
   part_index integer NOT NULL,
   blob_id uuid NOT NULL REFERENCES media_blobs,
-  -- The size and SHA-256 of the plaintext.
+  -- The size and checksum of the plaintext.
   size_bytes integer NOT NULL,
   digest bytea NOT NULL,
   PRIMARY KEY (file_id, variant, part_index)

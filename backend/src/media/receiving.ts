@@ -1,6 +1,6 @@
 import type { IncomingMessage } from "node:http";
 
-import { ApiError, createNotFoundError, MEBIBYTE, MINUTE_MS, UPLOAD_PART_BYTES, type MediaRef } from "@moonthread/core";
+import { ApiError, createNotFoundError, MEBIBYTE, UPLOAD_PART_BYTES, type MediaRef } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
@@ -9,6 +9,7 @@ import { completeUpload, releaseOnRefusal } from "./completion";
 import { selectLiveSession } from "./liveSession";
 import type { MediaFile } from "./MediaFile";
 import { recordParts, type WrittenPart } from "./parts";
+import { readBody } from "./readBody";
 import { verifyUrlToken } from "./signedUrls";
 import { collectBytes } from "./storage/collectBytes";
 import { getOwnFile, lockOwnFile } from "./uploads";
@@ -20,7 +21,6 @@ interface UploadParams {
 }
 
 const MAX_POSTER_BYTES = 8 * MEBIBYTE;
-const STALL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 async function authorizeUpload(
   context: ServerContext,
@@ -29,28 +29,6 @@ async function authorizeUpload(
   const session = verifyUrlToken(context, "upload", objectKey, token);
   if (!(await selectLiveSession(context, session).executeTakeFirst())) throw createNotFoundError();
   return { session, file: await getOwnFile(context, session.userId, objectKey) };
-}
-
-/** Yields the request body, and throws before its end unless its size is from `minBytes` to `maxBytes`. */
-async function* readBody(request: IncomingMessage, minBytes: number, maxBytes: number): AsyncGenerator<Buffer> {
-  request.setTimeout(STALL_TIMEOUT_MS);
-  let receivedBytes = 0;
-  try {
-    // The connection must outlive a refusal, so that the client can read it.
-    for await (const piece of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-      receivedBytes += piece.length;
-      if (receivedBytes > maxBytes) break;
-      yield piece;
-    }
-  } catch {
-    throw new ApiError("invalid_input", "The upload was interrupted.");
-  } finally {
-    // Discards what is left: many clients read no response until they have sent everything.
-    request.resume();
-  }
-  if (receivedBytes > maxBytes) throw new ApiError("too_large", `This upload can have up to ${maxBytes} bytes.`);
-  if (receivedBytes < minBytes)
-    throw new ApiError("invalid_input", "Part of that file didn't arrive. Please try again.");
 }
 
 /** Records each part as soon as it is durable, so that an interrupted request can be resumed. */

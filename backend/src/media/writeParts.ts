@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 
 import { UPLOAD_PART_BYTES } from "@moonthread/core";
 
@@ -6,6 +6,7 @@ import type { ServerContext } from "../context";
 import { enqueueBlobDeletion } from "./blobCleanup";
 import type { VariantPart, WrittenPart } from "./parts";
 import type { DerivedVariant } from "./processing/ProcessedMedia";
+import { Checksum } from "./storage/Checksum";
 import { CHUNK_BYTES, encryptChunk, KEY_BYTES } from "./storage/chunkCipher";
 import { ChunkSplitter, type ByteSource } from "./storage/ChunkSplitter";
 
@@ -42,22 +43,22 @@ async function writePart(
   blob: NewBlob,
   onConsumed: () => void,
 ): Promise<Omit<WrittenPart, "part_index">> {
-  const hash = createHash("sha256");
+  const checksum = new Checksum();
   let sizeBytes = 0;
-  async function* encryptPart(): AsyncGenerator<Buffer> {
+  async function* encryptPart(): AsyncGenerator<Buffer[]> {
     for (let chunkIndex = 0, isLast = false; !isLast; chunkIndex++) {
       const pieces = await splitter.readChunk();
       isLast = splitter.isDone || chunkIndex === CHUNKS_PER_PART - 1;
       for (const piece of pieces) {
-        hash.update(piece);
+        checksum.addBytes(piece);
         sizeBytes += piece.length;
       }
-      yield* encryptChunk(blob.key, chunkIndex, isLast, pieces);
+      yield encryptChunk(blob.key, chunkIndex, isLast, pieces);
     }
     onConsumed();
   }
   await context.media.store.writeBlob(blob.id, encryptPart());
-  return { blob_id: blob.id, size_bytes: sizeBytes, digest: hash.digest() };
+  return { blob_id: blob.id, size_bytes: sizeBytes, digest: checksum.computeDigest() };
 }
 
 /** Encrypts `source` into durable blobs of `UPLOAD_PART_BYTES`, each under a fresh key. The caller records the parts. */

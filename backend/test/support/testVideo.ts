@@ -1,4 +1,4 @@
-// A minimal H.264 encoder: each key frame is made of uncompressed (I_PCM) macroblocks, and the frames between repeat it.
+// A minimal H.264 encoder: a key frame derives from a row of uncompressed (I_PCM) macroblocks, and delta frames repeat it.
 import { BufferTarget, EncodedPacket, EncodedVideoPacketSource, Mp4OutputFormat, Output } from "mediabunny";
 
 export interface TestVideoOptions {

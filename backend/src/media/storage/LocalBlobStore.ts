@@ -1,10 +1,7 @@
-import { closeSync, constants, createWriteStream, open, read } from "node:fs";
-import { access, mkdir, open as openHandle, rm } from "node:fs/promises";
+import { closeSync, constants, open, read } from "node:fs";
+import { access, mkdir, open as openHandle, rm, type FileHandle } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
-
-import { MEBIBYTE } from "@moonthread/core/base";
 
 import { StartupError } from "../../settings/StartupError";
 import type { BlobStore } from "./BlobStore";
@@ -13,8 +10,6 @@ import { StorageError } from "./StorageError";
 // A plain descriptor costs about half as much per read as a FileHandle, which matters for thumbnails.
 const openDescriptor = promisify(open);
 const readDescriptor = promisify(read);
-
-const WRITE_BUFFER_BYTES = 2 * MEBIBYTE;
 
 function convertFileError(error: unknown): unknown {
   const { code, syscall, message } = error as NodeJS.ErrnoException;
@@ -25,6 +20,30 @@ function convertFileError(error: unknown): unknown {
 async function syncDirectory(directory: string): Promise<void> {
   const handle = await openHandle(directory);
   await handle.sync().finally(() => handle.close());
+}
+
+async function appendPieces(handle: FileHandle, pieces: Buffer[]): Promise<void> {
+  const { bytesWritten } = await handle.writev(pieces);
+  const expectedBytes = pieces.reduce((total, piece) => total + piece.length, 0);
+  // The write that fills a disk is short; only the next one fails.
+  if (bytesWritten < expectedBytes) throw new StorageError("full", `wrote ${bytesWritten} of ${expectedBytes} bytes`);
+}
+
+async function writeDurably(path: string, source: AsyncIterable<Buffer[]>): Promise<void> {
+  const handle = await openHandle(path, "w");
+  try {
+    // Each write runs while the next pieces are received and encrypted.
+    let pendingWrite = Promise.resolve();
+    for await (const pieces of source) {
+      await pendingWrite;
+      pendingWrite = appendPieces(handle, pieces);
+      pendingWrite.catch(() => undefined);
+    }
+    await pendingWrite;
+    await handle.datasync();
+  } finally {
+    await handle.close();
+  }
 }
 
 /** One file per blob, in 256 subdirectories. */
@@ -41,11 +60,11 @@ export class LocalBlobStore implements BlobStore {
     }
   }
 
-  async writeBlob(blobId: string, source: AsyncIterable<Buffer>): Promise<void> {
+  async writeBlob(blobId: string, source: AsyncIterable<Buffer[]>): Promise<void> {
     const path = this.getPath(blobId);
     try {
       const createdDirectory = await mkdir(dirname(path), { recursive: true });
-      await pipeline(source, createWriteStream(path, { flush: true, highWaterMark: WRITE_BUFFER_BYTES }));
+      await writeDurably(path, source);
       await syncDirectory(dirname(path));
       if (createdDirectory) await syncDirectory(this.directory);
     } catch (error) {
