@@ -8,6 +8,7 @@ await rm("dist", { recursive: true, force: true });
 await build({
   entryPoints: {
     main: "src/main.ts",
+    finishRestore: "src/operations/finishRestore.ts",
     mediaWorker: "src/media/processing/tasks.ts",
     verifyMedia: "src/media/commands/verifyMedia.ts",
     rotateMasterKey: "src/media/commands/rotateMasterKey.ts",
