@@ -30,7 +30,7 @@ export async function createHttpApp(context: ServerContext): Promise<FastifyInst
     context.logger[statusCode >= 500 ? "warn" : "debug"](fields, "request completed");
     done();
   });
-  await addSecurityHeaders(app, context.settings.publicUrl);
+  addSecurityHeaders(app, context.settings.publicUrl);
 
   // Many HTTP clients send the JSON content type on requests without a body, which the default parser rejects.
   const parseJson = app.getDefaultJsonParser("error", "error");

@@ -1,10 +1,10 @@
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
-export async function addSecurityHeaders(app: FastifyInstance, publicUrl: string): Promise<void> {
+export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
   // `blob:` and `data:` hold picked files, recordings and blurred previews.
   const ownSources = ["'self'", publicUrl, "blob:", "data:"];
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -25,4 +25,5 @@ export async function addSecurityHeaders(app: FastifyInstance, publicUrl: string
     crossOriginResourcePolicy: { policy: "same-site" },
     strictTransportSecurity: publicUrl.startsWith("https:") && { includeSubDomains: false },
   });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
