@@ -1,5 +1,6 @@
 import { setImmediate as waitForNextTurn } from "node:timers/promises";
 
+/** Under load, a bound keeps the database and the server busy at once; with one unbounded batch they take turns. */
 const MAX_BATCH_SIZE = 128;
 
 interface PendingItem<Item, Result> {

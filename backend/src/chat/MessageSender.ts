@@ -1,29 +1,13 @@
-import { randomUUID } from "node:crypto";
-
 import type { ServerContext } from "../context";
 import type { Connection } from "../realtime/Connection";
-import { appendBatch, type MessageDraft } from "./appendMessages";
+import { appendBatch } from "./appendMessages";
 import { Batcher } from "./Batcher";
 import { deliverMessage } from "./delivery";
+import { buildDraft, type MessageDraft } from "./drafts";
 import type { SendRequest } from "./frameParsers";
 import { KeyedQueue } from "./KeyedQueue";
-import type { MessageRecord } from "./messageRecords";
-import { isPlainMessage } from "./presenter";
-import { foldSearchText } from "./searchText";
+import { isPlainMessage, type MessageRecord } from "./messageRecords";
 import { storeMessage } from "./storeMessage";
-
-function buildDraft(senderId: string, { clientId, kind, text, coupleId, replyToId }: SendRequest): MessageDraft {
-  return {
-    id: randomUUID(),
-    sender_id: senderId,
-    expected_couple_id: coupleId ?? null,
-    client_id: clientId,
-    kind,
-    text: text || null,
-    search_text: text ? foldSearchText(text) : null,
-    reply_to_id: replyToId ?? null,
-  };
-}
 
 /**
  * Handles `message.send`. Plain messages share commits. Every other message, and any that its batch skipped or failed
@@ -42,12 +26,15 @@ export class MessageSender {
 
   sendMessage(connection: Connection, request: SendRequest): Promise<void> {
     const draft = buildDraft(connection.session.userId, request);
-    return this.senderQueue.enqueueTask(draft.sender_id, async () => {
-      const batchedRecord = isPlainMessage(draft) ? await this.batcher.submitItem(draft) : undefined;
-      const record = batchedRecord ?? (await storeMessage(this.context, draft, request.media?.objectKey));
+    return this.senderQueue.enqueueTask(draft.senderId, async () => {
+      const batchedRecord = isPlainMessage(draft.kind, draft.replyToId)
+        ? await this.batcher.submitItem(draft)
+        : undefined;
+      if (batchedRecord) return deliverMessage(this.context, "message.new", batchedRecord, connection);
+
+      const { record, isRepeat } = await storeMessage(this.context, draft, request.media?.objectKey);
       // A repeat is announced too: the process that stored the original may have ended before delivering it.
-      const frameType = record.id === draft.id ? "message.new" : "message.updated";
-      await deliverMessage(this.context, frameType, record, connection);
+      return deliverMessage(this.context, isRepeat ? "message.updated" : "message.new", record, connection);
     });
   }
 

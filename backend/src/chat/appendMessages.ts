@@ -1,26 +1,26 @@
-import { MINUTE_MS, type MessageKind } from "@moonthread/core";
+import { MINUTE_MS, type Message } from "@moonthread/core";
 import { CompiledQuery } from "kysely";
 
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
-import type { MessageRecord } from "./messageRecords";
+import type { MessageDraft } from "./drafts";
+import { getEditDeadline, type MessageRecord } from "./messageRecords";
 
 const RATE_WINDOW_MS = MINUTE_MS;
 const MAX_SENDS_PER_WINDOW = 1000;
 
 /** The function is defined in `migrations/004_chat.sql`. */
-const APPEND_SQL = "SELECT * FROM append_messages($1, $2, $3, $4)";
-
-export interface MessageDraft {
-  id: string;
-  sender_id: string;
-  expected_couple_id: string | null;
-  client_id: string;
-  kind: MessageKind;
-  text: string | null;
-  search_text: string | null;
-  reply_to_id: string | null;
-}
+const APPEND_SQL = "SELECT * FROM append_messages($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)";
+const DRAFT_PARAMETERS = [
+  "id",
+  "senderId",
+  "expectedCoupleId",
+  "clientId",
+  "kind",
+  "text",
+  "searchText",
+  "replyToId",
+] as const;
 
 interface AppendedRow {
   draft_index: number;
@@ -37,34 +37,37 @@ export function getSendLimit({ settings }: ServerContext): number {
 }
 
 function buildParameters(drafts: MessageDraft[], now: Date, maxWindowCount: number): unknown[] {
-  return [JSON.stringify(drafts), now, maxWindowCount, RATE_WINDOW_MS];
+  const draftArrays = DRAFT_PARAMETERS.map((fieldName) => drafts.map((draft) => draft[fieldName]));
+  return [...draftArrays, now, maxWindowCount, RATE_WINDOW_MS];
 }
 
 function buildRecords(drafts: MessageDraft[], rows: AppendedRow[], now: Date): (MessageRecord | undefined)[] {
   const rowsByIndex = new Map(rows.map((row) => [row.draft_index, row]));
+  const [createdAt, editDeadline] = [now.toISOString(), getEditDeadline(now)];
   return drafts.map((draft, index) => {
     const row = rowsByIndex.get(index);
     if (!row) return undefined;
-    return {
+    const message: Message = {
       id: draft.id,
-      chat_id: row.chat_id,
+      chatId: row.chat_id,
+      coupleId: row.couple_id,
+      senderId: draft.senderId,
+      clientId: draft.clientId,
       seq: row.seq,
       rev: row.rev,
-      sender_id: draft.sender_id,
-      client_id: draft.client_id,
       kind: draft.kind,
       text: draft.text,
-      reply_to_id: draft.reply_to_id,
-      reactions: {},
-      created_at: now,
-      edited_at: null,
-      unsent_at: null,
-      played_at: null,
-      couple_id: row.couple_id,
-      closed_at: null,
-      recipient_id: row.partner_id,
+      media: null,
       status: "sent",
+      replyTo: null,
+      reactions: [],
+      editableUntil: draft.text === null ? null : editDeadline,
+      editedAt: null,
+      unsentAt: null,
+      playedAt: null,
+      createdAt,
     };
+    return { message, recipientId: row.partner_id, replyToId: draft.replyToId };
   });
 }
 
@@ -79,7 +82,7 @@ export async function appendBatch(
   return buildRecords(drafts, rows, now);
 }
 
-/** Stores a draft whose chat `transaction` has locked. The caller has checked the rate limit and the `client_id`. */
+/** Stores a draft whose chat `transaction` has locked. The caller has checked the rate limit and the `clientId`. */
 export async function appendToLockedChat(
   transaction: Transaction,
   draft: MessageDraft,

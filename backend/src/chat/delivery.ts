@@ -1,4 +1,4 @@
-import type { Message, ServerFrame } from "@moonthread/core";
+import type { Message } from "@moonthread/core";
 
 import { selectUnfilteredMessages } from "../access/messages";
 import type { ServerContext } from "../context";
@@ -6,8 +6,8 @@ import type { Connection } from "../realtime/Connection";
 import type { Topic } from "../realtime/ProcessBus";
 import { SOCKET_CLOSE_RESTART } from "../realtime/SocketHub";
 import { Batcher } from "./Batcher";
-import { loadMessageRecords, type MessageRecord } from "./messageRecords";
-import { buildMessage, isPlainMessage, presentMessage } from "./presenter";
+import { isPlainMessage, loadMessageRecords, type MessageRecord } from "./messageRecords";
+import { presentMessage } from "./presenter";
 
 type MessageFrameType = "message.new" | "message.updated";
 
@@ -25,8 +25,14 @@ function closeAfterMissedFrame(context: ServerContext, connections: Connection[]
   for (const connection of connections) connection.socket.close(SOCKET_CLOSE_RESTART);
 }
 
-function buildAckFrame(message: Message): ServerFrame {
-  return { type: "message.ack", clientId: message.clientId, id: message.id, status: message.status, message };
+// These two embed `messageJson`, so that a plain message is serialized once for all its sockets.
+function serializeAckFrame({ clientId, id, status }: Message, messageJson: string): string {
+  const ackFields = `"clientId":${JSON.stringify(clientId)},"id":"${id}","status":"${status}"`;
+  return `{"type":"message.ack",${ackFields},"message":${messageJson}}`;
+}
+
+function serializeMessageFrame(type: MessageFrameType, messageJson: string): string {
+  return `{"type":"${type}","message":${messageJson}}`;
 }
 
 async function deliverLocally(
@@ -35,12 +41,15 @@ async function deliverLocally(
   record: MessageRecord,
   sendingConnection?: Connection,
 ): Promise<void> {
-  const connections = listMemberConnections(context, record.sender_id, record.recipient_id);
-  const plainMessage = isPlainMessage(record) ? buildMessage(record) : undefined;
+  const { message, recipientId, replyToId } = record;
+  const connections = listMemberConnections(context, message.senderId, recipientId);
+  const sharedJson = isPlainMessage(message.kind, replyToId) ? JSON.stringify(message) : undefined;
   try {
     for (const connection of connections) {
-      const message = plainMessage ?? (await presentMessage(context, connection.session, record));
-      connection.sendFrame(connection === sendingConnection ? buildAckFrame(message) : { type, message });
+      const json = sharedJson ?? JSON.stringify(await presentMessage(context, connection.session, record));
+      connection.sendSerializedFrame(
+        connection === sendingConnection ? serializeAckFrame(message, json) : serializeMessageFrame(type, json),
+      );
     }
   } catch (error) {
     closeAfterMissedFrame(context, connections, error);
@@ -54,14 +63,14 @@ export function deliverMessage(
   record: MessageRecord,
   sendingConnection?: Connection,
 ): Promise<void> {
-  context.bus.publish(MESSAGE_TOPIC, [frameType, record.id, record.sender_id, record.recipient_id]);
+  context.bus.publish(MESSAGE_TOPIC, [frameType, record.message.id, record.message.senderId, record.recipientId]);
   return deliverLocally(context, frameType, record, sendingConnection);
 }
 
 async function deliverRemoteEvents(context: ServerContext, events: MessageEvent[]): Promise<void> {
   const messageIds = events.map(([, messageId]) => messageId);
   const records = await loadMessageRecords(selectUnfilteredMessages(context.database).where("id", "in", messageIds));
-  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const recordsById = new Map(records.map((record) => [record.message.id, record]));
   for (const [frameType, messageId] of events) {
     const record = recordsById.get(messageId);
     if (record) await deliverLocally(context, frameType, record);

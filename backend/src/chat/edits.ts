@@ -11,13 +11,13 @@ import { releaseMedia } from "../media/attachments";
 import { lockOpenChat, type ChatRow } from "./chats";
 import { deliverMessage } from "./delivery";
 import { loadMessageRecords, type MessageRecord } from "./messageRecords";
-import { getEditDeadline, presentMessage } from "./presenter";
+import { presentMessage } from "./presenter";
 import { foldSearchText } from "./searchText";
 
 type MessageChanges = Updateable<Tables["messages"]>;
 
 /** Returns undefined when the request has already taken effect, and throws when it is refused. */
-type DecideChanges = (record: MessageRecord, now: Date) => MessageChanges | undefined;
+type DecideChanges = (message: Message, now: Date) => MessageChanges | undefined;
 
 /** Gives the message a new `rev`, and its replies too when their quote changes. Returns them all in `rev` order. */
 async function saveChanges(
@@ -58,9 +58,10 @@ async function changeMessage(
       selectVisibleMessages(transaction, session.userId, now).where("id", "=", messageId),
     );
     if (!record) throw createNotFoundError();
-    if (record.chat_id !== chat?.id) throw new ApiError("not_paired", "This chat is closed, so it can't be changed.");
+    if (record.message.chatId !== chat?.id)
+      throw new ApiError("not_paired", "This chat is closed, so it can't be changed.");
 
-    const changes = decideChanges(record, now);
+    const changes = decideChanges(record.message, now);
     if (!changes) return { record, changedRecords: [] };
     if (changes.unsent_at) await releaseMedia(context, transaction, "message", [messageId]);
     return { record, changedRecords: await saveChanges(transaction, chat, messageId, changes) };
@@ -75,20 +76,20 @@ export function editMessage(
   messageId: string,
   text: string,
 ): Promise<Message> {
-  return changeMessage(context, session, messageId, (record, now) => {
-    if (record.sender_id !== session.userId) throw new ApiError("forbidden", "You can only edit your own messages.");
-    if (record.text === text) return undefined;
-    const deadline = getEditDeadline(record);
-    if (!deadline) throw new ApiError("conflict", "This message has no text to edit.");
-    if (now > deadline) throw new ApiError("forbidden", "A message can be edited for 24 hours after it is sent.");
+  return changeMessage(context, session, messageId, (message, now) => {
+    if (message.senderId !== session.userId) throw new ApiError("forbidden", "You can only edit your own messages.");
+    if (message.text === text) return undefined;
+    if (!message.editableUntil) throw new ApiError("conflict", "This message has no text to edit.");
+    if (now > new Date(message.editableUntil))
+      throw new ApiError("forbidden", "A message can be edited for 24 hours after it is sent.");
     return { text, search_text: foldSearchText(text), edited_at: now };
   });
 }
 
 export function unsendMessage(context: ServerContext, session: Session, messageId: string): Promise<Message> {
-  return changeMessage(context, session, messageId, (record, now) => {
-    if (record.sender_id !== session.userId) throw new ApiError("forbidden", "You can only unsend your own messages.");
-    if (record.unsent_at) return undefined;
+  return changeMessage(context, session, messageId, (message, now) => {
+    if (message.senderId !== session.userId) throw new ApiError("forbidden", "You can only unsend your own messages.");
+    if (message.unsentAt) return undefined;
     return { text: null, search_text: null, reply_to_id: null, reactions: {}, edited_at: null, unsent_at: now };
   });
 }
@@ -99,17 +100,18 @@ export function setMessageReaction(
   messageId: string,
   emoji: string | null,
 ): Promise<Message> {
-  return changeMessage(context, session, messageId, (record) => {
-    const { [session.userId]: currentEmoji = null, ...otherReactions } = record.reactions;
+  return changeMessage(context, session, messageId, (message) => {
+    const reactions = Object.fromEntries(message.reactions.map((reaction) => [reaction.userId, reaction.emoji]));
+    const { [session.userId]: currentEmoji = null, ...otherReactions } = reactions;
     if (currentEmoji === emoji) return undefined;
-    if (record.unsent_at) throw new ApiError("conflict", "This message was unsent.");
+    if (message.unsentAt) throw new ApiError("conflict", "This message was unsent.");
     return { reactions: emoji ? { ...otherReactions, [session.userId]: emoji } : otherReactions };
   });
 }
 
 export function markVoicePlayed(context: ServerContext, session: Session, messageId: string): Promise<Message> {
-  return changeMessage(context, session, messageId, (record, now) => {
-    if (record.kind !== "voice") throw new ApiError("invalid_input", "This isn't a voice message.");
-    return record.recipient_id === session.userId && !record.played_at ? { played_at: now } : undefined;
+  return changeMessage(context, session, messageId, (message, now) => {
+    if (message.kind !== "voice") throw new ApiError("invalid_input", "This isn't a voice message.");
+    return message.senderId !== session.userId && !message.playedAt ? { played_at: now } : undefined;
   });
 }

@@ -8,7 +8,6 @@ import { listMediaMessages, listUndeliveredMessages, searchMessages } from "./fi
 import { registerChatFrames } from "./frameHandlers";
 import { listMessages } from "./history";
 import { getPartnerPresence, purgeStalePresence } from "./presence";
-import { applyCheckedReceipt } from "./receipts";
 import { purgeClosedChats, warnOfExpiringChats } from "./retention";
 import { enqueueUndeliveredMails, sendUndeliveredMail, UNDELIVERED_MAIL_JOB } from "./undeliveredMail";
 
@@ -28,9 +27,6 @@ export const registerChat: Feature = async (registry, context) => {
     listUndeliveredMessages(context, session, query.cursor),
   );
 
-  registry.addRoute(api.sendMessageReceipt, ({ session, params, body }) =>
-    applyCheckedReceipt(context, { userId: session.userId, messageId: params.id, status: body.status }),
-  );
   registry.addRoute(api.editMessage, ({ session, params, body }) =>
     editMessage(context, session, params.id, body.text),
   );

@@ -33,7 +33,7 @@ async function listFilteredMessages(
       .orderBy("seq", "desc")
       .limit(PAGE_SIZE + 1),
   );
-  const { items, nextCursor } = buildPage(records, (record) => [record.seq]);
+  const { items, nextCursor } = buildPage(records, (record) => [record.message.seq]);
   return { items: await presentMessages(context, session, items), nextCursor };
 }
 

@@ -80,6 +80,6 @@ export async function listMessages(
     items: await presentMessages(context, session, records),
     nextCursor: firstSeq > 1 ? `before-${firstSeq}` : null,
     newerCursor: lastSeq < chat.last_seq ? `after-${Math.max(0, lastSeq)}` : null,
-    anchorId: records.find((record) => record.seq === anchorSeq)?.id ?? null,
+    anchorId: records.find(({ message }) => message.seq === anchorSeq)?.message.id ?? null,
   };
 }

@@ -1,9 +1,7 @@
-import { MESSAGE_EDIT_WINDOW_MS, truncateText } from "@moonthread/core";
-import type { MediaRef, Message, MessageQuote } from "@moonthread/core";
+import { truncateText, type MediaRef, type Message, type MessageQuote } from "@moonthread/core";
 
 import { selectVisibleMessages } from "../access/messages";
 import type { Session } from "../auth/Session";
-import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
 import type { Row } from "../database/schema";
 import { loadMediaRefs } from "../media/mediaRefs";
@@ -12,43 +10,6 @@ import type { MessageRecord } from "./messageRecords";
 const QUOTE_EXCERPT_CHARACTERS = 140;
 
 type QuotedRow = Pick<Row<"messages">, "id" | "sender_id" | "kind" | "text" | "unsent_at">;
-
-/** Null when the message cannot be edited at any time. */
-export function getEditDeadline(record: MessageRecord): Date | null {
-  return record.text === null || record.closed_at ? null : addMilliseconds(record.created_at, MESSAGE_EDIT_WINDOW_MS);
-}
-
-/** A plain message has no file and no quote, so `buildMessage` alone presents it, identically for every session. */
-export function isPlainMessage(record: Pick<MessageRecord, "kind" | "reply_to_id">): boolean {
-  return record.kind === "text" && record.reply_to_id === null;
-}
-
-export function buildMessage(
-  record: MessageRecord,
-  media: MediaRef | null = null,
-  replyTo: MessageQuote | null = null,
-): Message {
-  return {
-    id: record.id,
-    chatId: record.chat_id,
-    coupleId: record.couple_id,
-    senderId: record.sender_id,
-    clientId: record.client_id,
-    seq: record.seq,
-    rev: record.rev,
-    kind: record.kind,
-    text: record.text,
-    media,
-    status: record.status,
-    replyTo,
-    reactions: Object.entries(record.reactions).map(([userId, emoji]) => ({ userId, emoji })),
-    editableUntil: getEditDeadline(record)?.toISOString() ?? null,
-    editedAt: record.edited_at?.toISOString() ?? null,
-    unsentAt: record.unsent_at?.toISOString() ?? null,
-    playedAt: record.played_at?.toISOString() ?? null,
-    createdAt: record.created_at.toISOString(),
-  };
-}
 
 function buildQuote(row: QuotedRow, media: MediaRef | null): MessageQuote {
   return {
@@ -66,7 +27,7 @@ async function loadQuotedRows(
   session: Session,
   records: MessageRecord[],
 ): Promise<QuotedRow[]> {
-  const quotedIds = records.flatMap((record) => record.reply_to_id ?? []);
+  const quotedIds = records.flatMap((record) => record.replyToId ?? []);
   if (quotedIds.length === 0) return [];
   return selectVisibleMessages(context.database, session.userId, context.clock.now())
     .select(["id", "sender_id", "kind", "text", "unsent_at"])
@@ -81,12 +42,15 @@ export async function presentMessages(
   records: MessageRecord[],
 ): Promise<Message[]> {
   const quotedRows = await loadQuotedRows(context, session, records);
-  const mediaOwnerIds = new Set([...records, ...quotedRows].filter((row) => row.kind !== "text").map((row) => row.id));
-  const mediaByOwner = await loadMediaRefs(context, session, "message", [...mediaOwnerIds]);
+  const mediaOwnerIds = [...records.map((record) => record.message), ...quotedRows]
+    .filter(({ kind }) => kind !== "text")
+    .map(({ id }) => id);
+  const mediaByOwner = await loadMediaRefs(context, session, "message", mediaOwnerIds);
   const findMedia = (messageId: string): MediaRef | null => mediaByOwner.get(messageId)?.[0] ?? null;
-  return records.map((record) => {
-    const quotedRow = quotedRows.find((row) => row.id === record.reply_to_id);
-    return buildMessage(record, findMedia(record.id), quotedRow && buildQuote(quotedRow, findMedia(quotedRow.id)));
+  return records.map(({ message, replyToId }) => {
+    const quotedRow = quotedRows.find((row) => row.id === replyToId);
+    const replyTo = quotedRow ? buildQuote(quotedRow, findMedia(quotedRow.id)) : null;
+    return { ...message, media: findMedia(message.id), replyTo };
   });
 }
 

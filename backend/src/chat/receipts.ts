@@ -1,7 +1,7 @@
-import { createNotFoundError, RECEIPT_STATUSES, type ReceiptStatus } from "@moonthread/core";
+import { RECEIPT_STATUSES, type ReceiptStatus } from "@moonthread/core";
 import { sql } from "kysely";
 
-import { selectUnfilteredMessages, selectVisibleMessages } from "../access/messages";
+import { selectUnfilteredMessages } from "../access/messages";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/schema";
 
@@ -58,14 +58,4 @@ export async function applyReceipts({ database, sockets }: ServerContext, receip
       if (status === "read") sockets.sendToUsers([watermark.user_id], { type: "chat.read", chatId, seq });
     }
   }
-}
-
-/** Like `applyReceipts`, and answers 404 for a message that the user cannot see. */
-export async function applyCheckedReceipt(context: ServerContext, receipt: Receipt): Promise<void> {
-  const message = await selectVisibleMessages(context.database, receipt.userId, context.clock.now())
-    .select("id")
-    .where("id", "=", receipt.messageId)
-    .executeTakeFirst();
-  if (!message) throw createNotFoundError();
-  await applyReceipts(context, [receipt]);
 }

@@ -5,8 +5,9 @@ import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { attachMedia } from "../media/attachments";
-import { appendToLockedChat, getSendLimit, type MessageDraft } from "./appendMessages";
+import { appendToLockedChat, getSendLimit } from "./appendMessages";
 import { lockOpenChat } from "./chats";
+import type { MessageDraft } from "./drafts";
 import { loadMessageRecords, type MessageRecord } from "./messageRecords";
 
 const MESSAGE_KINDS_BY_MEDIA_KIND: Record<MediaKind, MessageKind> = { image: "image", video: "video", audio: "voice" };
@@ -34,33 +35,35 @@ async function checkQuotedMessage(transaction: Transaction, chat: Row<"chats">, 
   if (!row) throw createNotFoundError();
 }
 
-/** Stores one draft in its own transaction, or throws the reason. A repeated `client_id` returns the original. */
-export function storeMessage(context: ServerContext, draft: MessageDraft, objectKey?: string): Promise<MessageRecord> {
+/** Stores one draft in its own transaction, or throws the reason. A repeated `clientId` returns the original. */
+export function storeMessage(
+  context: ServerContext,
+  draft: MessageDraft,
+  objectKey?: string,
+): Promise<{ record: MessageRecord; isRepeat: boolean }> {
   return runTransaction(context.database, async (transaction) => {
-    const chat = await lockOpenChat(context, transaction, draft.sender_id);
+    const chat = await lockOpenChat(context, transaction, draft.senderId);
     const now = context.clock.now();
     const [original] = await loadMessageRecords(
-      selectVisibleMessages(transaction, draft.sender_id, now)
-        .where("sender_id", "=", draft.sender_id)
-        .where("client_id", "=", draft.client_id),
+      selectVisibleMessages(transaction, draft.senderId, now).where("id", "=", draft.id),
     );
-    if (original) return original;
+    if (original) return { record: original, isRepeat: true };
 
     if (!chat) throw new ApiError("not_paired", "Pair with your partner to chat.");
-    if (draft.expected_couple_id && draft.expected_couple_id !== chat.couple_id) {
+    if (draft.expectedCoupleId && draft.expectedCoupleId !== chat.couple_id) {
       throw new ApiError("not_paired", "This message was written for a chat that has closed.");
     }
-    await checkSendRate(context, transaction, chat, draft.sender_id);
-    if (draft.reply_to_id) await checkQuotedMessage(transaction, chat, draft.reply_to_id);
+    await checkSendRate(context, transaction, chat, draft.senderId);
+    if (draft.replyToId) await checkQuotedMessage(transaction, chat, draft.replyToId);
 
     const record = await appendToLockedChat(transaction, draft, now);
     if (objectKey) {
-      const owner = { type: "message", id: record.id } as const;
-      const [file] = await attachMedia(context, transaction, draft.sender_id, owner, [objectKey]);
+      const owner = { type: "message", id: draft.id } as const;
+      const [file] = await attachMedia(context, transaction, draft.senderId, owner, [objectKey]);
       if (!file || MESSAGE_KINDS_BY_MEDIA_KIND[file.kind] !== draft.kind) {
         throw new ApiError("invalid_input", "That file doesn't match this kind of message.");
       }
     }
-    return record;
+    return { record, isRepeat: false };
   });
 }

@@ -14,7 +14,11 @@ export class Connection {
   ) {}
 
   sendFrame(frame: ServerFrame): void {
+    this.sendSerializedFrame(JSON.stringify(frame));
+  }
+
+  sendSerializedFrame(frameJson: string): void {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
-    else this.socket.send(JSON.stringify(frame));
+    else this.socket.send(frameJson);
   }
 }

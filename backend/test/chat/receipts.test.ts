@@ -4,11 +4,17 @@ import { expect, test } from "vitest";
 import { connectCouple, sendMessage } from "../support/chat";
 import { startServerForFile } from "../support/fixtures";
 import type { TestUser } from "../support/testServer";
+import { waitUntil } from "../support/waitUntil";
 
 const server = await startServerForFile();
 
-function sendReceipt(user: TestUser, id: string, status: "delivered" | "read") {
-  return user.call(api.sendMessageReceipt, { params: { id }, body: { status } });
+/** Sends the receipt from a new socket of `user`, and waits until it has taken effect. */
+async function sendReceipt(user: TestUser, id: string, status: "delivered" | "read") {
+  (await user.openSocket()).sendFrame({ type: "message.receipt", id, status });
+  await waitUntil(`the status ${status}`, async () => {
+    const { items } = await user.call(api.listMessages);
+    return items.some((message) => message.id === id && message.status === status);
+  });
 }
 
 async function collectMailsAfter(minutes: number, user: TestUser) {
@@ -37,11 +43,14 @@ test("a late receipt from a second device never moves a status back", async () =
   const { userA, userB, socketA } = await connectCouple(server);
   const { id } = await sendMessage(socketA, "lunch?");
   await sendReceipt(userB, id, "read");
-  await sendReceipt(await server.signIn(userB.email), id, "delivered");
+  const tabletSocket = await (await server.signIn(userB.email)).openSocket();
+  tabletSocket.sendFrame({ type: "message.receipt", id, status: "delivered" });
+  const nextMessage = await sendMessage(socketA, "at one?");
+  tabletSocket.sendFrame({ type: "message.receipt", id: nextMessage.id, status: "delivered" });
 
-  expect((await userA.call(api.listMessages)).items).toMatchObject([{ status: "read" }]);
-  const statusFrames = (await socketA.drainFrames()).filter((frame) => frame.type === "message.status");
-  expect(statusFrames).toMatchObject([{ status: "read" }]);
+  expect(await socketA.takeFrame("message.status")).toMatchObject({ id, status: "read" });
+  expect(await socketA.takeFrame("message.status")).toMatchObject({ id: nextMessage.id, status: "delivered" });
+  expect((await userA.call(api.listMessages)).items).toMatchObject([{ status: "delivered" }, { status: "read" }]);
 });
 
 test("reading on one device tells the reader's other devices", async () => {

@@ -1,4 +1,4 @@
-import { number, string } from "yup";
+import { number } from "yup";
 
 import type { Instant } from "../dates";
 import { HOUR_MS, MAX_CHARACTERS } from "../limits";
@@ -207,13 +207,6 @@ export const chatRoutes = {
     summary: "For a background check: the partner's messages that no device has received, newest first.",
     query: createObjectSchema(pageQueryShape),
     response: declareResponse<Page<Message>>(),
-  }),
-  sendMessageReceipt: defineRoute({
-    method: "PUT",
-    path: "/messages/:id/receipt",
-    summary: "The `message.receipt` frame, for a device that has no socket open.",
-    body: createObjectSchema({ status: string().defined().oneOf(RECEIPT_STATUSES) }),
-    response: declareResponse(),
   }),
   editMessage: defineRoute({
     method: "PATCH",

@@ -24,7 +24,7 @@ export interface ChatTables {
     chat_id: string;
     seq: number;
     rev: number;
-    id: Generated<string>;
+    id: string;
     sender_id: string;
     created_at: Date;
     client_id: string;
