@@ -44,7 +44,7 @@ test("acceptance 9: C follows A, A posts, and C's notification opens the memory"
   await openTab(page, "Home");
   const memory = await postMemory(userA, "Closed the distance today.");
   await getButton(page, "Notifications, 1 new").click();
-  await page.getByText("Closed the distance today.").last().click();
+  await getButton(page, /Mei posted a new memory/).click();
   await expect(page).toHaveURL(`/memories/${memory.id}`);
   await expect(page.getByLabel("Add a comment")).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from "@moonthread/core";
 import type { api, Feed, FeedUpdates, Memory, Page, RouteQuery } from "@moonthread/core";
 import { sql } from "kysely";
 
-import { selectVisibleMemories, type MemoryQuery } from "../access/memories";
+import { selectUnfilteredMemories, selectVisibleMemories, type MemoryQuery } from "../access/memories";
 import { checkUserIsVisible } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
@@ -14,9 +14,13 @@ import { pageNewestFirst } from "./keyset";
 
 const MAX_UPDATE_AUTHORS = 3;
 
-function selectPublicPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
-  const publicMemories = selectVisibleMemories(database, viewerId).where("memories.visibility", "=", "public");
+function limitToPublicPage(memories: MemoryQuery, cursor?: string): MemoryQuery {
+  const publicMemories = memories.where("memories.visibility", "=", "public").where("memories.deleted_at", "is", null);
   return pageNewestFirst(publicMemories, ["memories.published_at", "memories.id"], cursor);
+}
+
+function selectPublicPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
+  return limitToPublicPage(selectVisibleMemories(database, viewerId), cursor);
 }
 
 /**
@@ -24,8 +28,13 @@ function selectPublicPage(database: Database, viewerId: string, cursor?: string)
  * lookup per followee, so the query's cost does not depend on how many memories are stored.
  */
 function selectFollowingPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
+  // Candidates come from an index-only scan. The final query applies the access rule.
   const selectAuthorPage = (authorIdColumn: string): MemoryQuery =>
-    selectPublicPage(database, viewerId, cursor).where("memories.author_id", "=", sql.ref<string>(authorIdColumn));
+    limitToPublicPage(selectUnfilteredMemories(database), cursor).where(
+      "memories.author_id",
+      "=",
+      sql.ref<string>(authorIdColumn),
+    );
   const latestMemory = selectAuthorPage("follows.followee_id")
     .select(["memories.id", "memories.published_at"])
     .limit(1);

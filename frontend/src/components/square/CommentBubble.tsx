@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     columnGap: spacing.xs,
     maxWidth: "100%",
     minHeight: layout.minTargetSize,

@@ -15,6 +15,7 @@ import { useAccount } from "@/hooks/useAccount";
 import type { CommentRow } from "@/services/square/commentRows";
 
 import { CommentComposer } from "./CommentComposer";
+import { CommentInputContext } from "./CommentInputContext";
 import { PostedComment } from "./PostedComment";
 import { UnsentComment } from "./UnsentComment";
 
@@ -65,7 +66,7 @@ export function CommentList({ memory, header }: { memory: Memory; header: ReactE
         estimatedItemSize={110}
         header={
           <>
-            {header}
+            <CommentInputContext value={inputRef}>{header}</CommentInputContext>
             <SectionHeader title="Comments" />
           </>
         }

@@ -1,7 +1,7 @@
 import type { Memory } from "@moonthread/core/base";
 import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import type { ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/ui/motion/Touchable";
@@ -12,16 +12,23 @@ import { useTheme } from "@/theme/useTheme";
 import { formatCount, formatNumber } from "@/utils/format";
 import { playTapHaptic } from "@/utils/haptics";
 
+import { CommentInputContext } from "./CommentInputContext";
 import { LikeHeart } from "./LikeHeart";
 
 export function EngagementBar({ memory }: { memory: Memory }): ReactNode {
   const { colors } = useTheme();
   const { isLiked, likeCount, toggleLike } = useLike(memory);
+  const commentInputRef = useContext(CommentInputContext);
   if (!memory.canLike) return null;
 
   function handleLikePress(): void {
     playTapHaptic();
     toggleLike();
+  }
+
+  function handleCommentPress(): void {
+    if (commentInputRef) commentInputRef.current?.focus();
+    else router.push(`/memories/${memory.id}`);
   }
 
   return (
@@ -39,7 +46,7 @@ export function EngagementBar({ memory }: { memory: Memory }): ReactNode {
       {memory.canComment && (
         <Touchable
           aria-label={memory.commentCount > 0 ? formatCount(memory.commentCount, "comment") : "Comment"}
-          onPress={() => router.navigate(`/memories/${memory.id}`)}
+          onPress={handleCommentPress}
           style={styles.action}
         >
           <MessageCircle size={21} color={colors.textSecond} />

@@ -10,13 +10,15 @@ import { navigateBack } from "@/utils/navigation";
 import { BarredUserList } from "./BarredUserList";
 import { ReportQueue } from "./ReportQueue";
 
+type Section = "reports" | "barred";
+
 const SECTION_OPTIONS = [
   { value: "reports", label: "Reports" },
   { value: "barred", label: "Barred" },
 ] as const;
 
 export function ModerationScreen(): ReactNode {
-  const [section, setSection] = useState<"reports" | "barred">("reports");
+  const [section, setSection] = useState<Section>("reports");
   return (
     <Screen
       header={
@@ -28,7 +30,7 @@ export function ModerationScreen(): ReactNode {
       }
     >
       <View style={styles.sectionSwitch}>
-        <SegmentedControl label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+        <SegmentedControl<Section> label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
       </View>
       {section === "reports" ? <ReportQueue /> : <BarredUserList />}
     </Screen>
