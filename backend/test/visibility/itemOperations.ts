@@ -102,11 +102,15 @@ export async function reportTarget(model: Model, reporter: ModelUser, target: Re
   if (status === 204) model.reportedIds.add(target.targetId);
 }
 
-export async function takeDownMemory(model: Model, moderator: ModelUser, memory: ModelMemory) {
+export async function resolveReport(model: Model, moderator: ModelUser, targetId: string, takeDown = false) {
   const { items: reports } = await moderator.client.call(api.listReports);
-  const { id } = reports.find((report) => report.targetId === memory.id)!;
-  await moderator.client.call(api.resolveReport, { params: { id }, body: { takeDown: true } });
-  model.reportedIds.delete(memory.id);
+  const { id } = reports.find((report) => report.targetId === targetId)!;
+  await moderator.client.call(api.resolveReport, { params: { id }, body: { takeDown } });
+  model.reportedIds.delete(targetId);
+}
+
+export async function takeDownMemory(model: Model, moderator: ModelUser, memory: ModelMemory) {
+  await resolveReport(model, moderator, memory.id, true);
   memory.isTakenDown = true;
   return recordVisibility(memory, isFromActiveCouple(memory.author, memory) ? "partner" : "private");
 }

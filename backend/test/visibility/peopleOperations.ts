@@ -27,6 +27,10 @@ async function createModelUser(server: TestServer, nickname: string, isModerator
 /** Four unrelated users, of whom the last is a moderator. */
 export async function createModel(server: TestServer): Promise<Model> {
   server.clock.setTime("2030-06-15T12:00:00Z");
+  // A deleted account is not in the model, so any list that shows it differs from the model.
+  const { id: deletedUserId } = await server.createUser("User D");
+  await server.context.pool.query("UPDATE users SET deleted_at = created_at WHERE id = $1", [deletedUserId]);
+
   const nicknames = ["User A", "User B", "User C", "User M"];
   const users = await Promise.all(
     nicknames.map((nickname) => createModelUser(server, nickname, nickname === "User M")),

@@ -68,6 +68,7 @@ test("a scripted history matches the model on every read path", async () => {
 
   // A former partner, and a later partner who was a follower.
   await runSteps(
+    () => items.resolveReport(model, moderator, author.id),
     () => people.endCouple(model, partner),
     () => people.startCouple(author, follower),
     () => items.editMemory(earlierMemory, "partner"),

@@ -15,6 +15,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { useScrollToSavedMemory } from "@/hooks/memories/useScrollToSavedMemory";
 import { useTimeline } from "@/hooks/memories/useTimeline";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { chooseOption } from "@/services/dialogs";
 import type { TimelineFilter } from "@/services/memories/memoryKeys";
 import { timelineScrollTarget, type TimelineRow } from "@/services/memories/timelineRows";
@@ -47,6 +48,9 @@ export function HomeScreen(): ReactNode {
   const listRef = useScrollToSavedMemory(timeline);
   // A search could hide the memory that was just saved.
   useEffect(() => timelineScrollTarget.subscribe(() => setFilter(undefined)), []);
+  useHardwareBack(isSelecting || filter !== undefined, () =>
+    isSelecting ? setIsSelecting(false) : setFilter(undefined),
+  );
 
   if (isSelecting) return <MemorySelection timeline={timeline} onClose={() => setIsSelecting(false)} />;
 

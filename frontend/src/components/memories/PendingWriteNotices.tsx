@@ -26,17 +26,16 @@ export function PendingWriteNotices({
   const isDelayed = useDebouncedValue((entry ?? edit) !== undefined, NOTICE_DELAY_MS);
   if (!isDelayed) return null;
 
-  const outcome =
-    visibilityChange && !deletion
-      ? `changes to “${AUDIENCES[visibilityChange.payload.visibility].label}”`
-      : "is deleted";
+  const nextVisibility = edit?.payload.changes.visibility ?? visibilityChange?.payload.visibility ?? memory.visibility;
+  const isWaiting = entry?.status !== "failed" && (deletion !== undefined || nextVisibility !== memory.visibility);
+  const outcome = deletion ? "is deleted" : `changes to “${AUDIENCES[nextVisibility].label}”`;
   return (
     <>
-      {entry?.status === "sending" && (
+      {isWaiting && (
         <NoticeBox
           icon={Clock}
           title="Not in effect yet"
-          message={`This ${outcome} once you're connected. Until then it stays “${AUDIENCES[memory.visibility].label}”.`}
+          message={`This ${outcome} once your change is sent. Until then it stays “${AUDIENCES[memory.visibility].label}”.`}
         />
       )}
       {entry?.status === "failed" && (

@@ -29,7 +29,7 @@ export const saveMemoryOperation: OutboxOperation<MemoryDraft> = {
   name: "memory.save",
   describeEntry: ({ payload }) => `Memory: ${truncateText(summarizeContent(payload.changes), 60)}`,
   async sendEntry(account, entry, objectKeys) {
-    // An audience change during the upload has removed `visibility` from the stored entry.
+    // An audience change during the upload has replaced `visibility` in the stored entry.
     const { payload } = (account.store.getState().outbox[entry.clientId] ?? entry) as OutboxEntry<MemoryDraft>;
     const { text, date, visibility, media } = payload.changes;
     const uploadedKeys = [...objectKeys];

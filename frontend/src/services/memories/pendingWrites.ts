@@ -17,24 +17,28 @@ export function findPendingEdit(account: Account, memoryId: string): OutboxEntry
   return entries.find((entry) => entry.payload.base?.id === memoryId);
 }
 
-/** An edit that is still uploading must not widen a memory after a later choice of audience. */
-function dropPendingVisibility(account: Account, memoryId: string): void {
+/** Makes an unsent edit of the memory carry `visibility`. Returns true when that edit is being sent. */
+function setPendingEditVisibility(account: Account, memoryId: string, visibility: Visibility): boolean {
   const entry = findPendingEdit(account, memoryId);
-  if (!entry) return;
-  const { visibility, ...changes } = entry.payload.changes;
-  const payload: MemoryDraft = { ...entry.payload, changes };
+  if (!entry) return false;
+  const payload: MemoryDraft = { ...entry.payload, changes: { ...entry.payload.changes, visibility } };
   account.store.dispatch(outboxSlice.actions.updateEntry({ clientId: entry.clientId, changes: { payload } }));
+  return entry.status === "sending";
 }
 
 /** `coupleId` is the couple that the user was shown when choosing; it defaults to the active one. */
 export function enqueueVisibilityChange(
   account: Account,
-  memories: MemoryVersion[],
+  memories: Memory[],
   visibility: Visibility,
   coupleId?: string | null,
 ): void {
-  const remainingMemories = memories.map(({ id, version }) => ({ id, version }));
-  for (const { id } of memories) dropPendingVisibility(account, id);
+  const remainingMemories: MemoryVersion[] = [];
+  for (const { id, version, visibility: currentVisibility } of memories) {
+    const isEditPending = setPendingEditVisibility(account, id, visibility);
+    // The card already shows the edit, which may remove something private, so a widening travels only with it.
+    if (!isEditPending || !isNarrowerVisibility(currentVisibility, visibility)) remainingMemories.push({ id, version });
+  }
   while (remainingMemories.length > 0) {
     const payload = { visibility, memories: remainingMemories.splice(0, MAX_MEMORIES_PER_REQUEST) };
     account.outbox.enqueueEntry(changeVisibilityOperation, payload, { queueKey: MEMORY_QUEUE_KEY, coupleId });
@@ -50,13 +54,16 @@ export function enqueueNewMemory(account: Account, content: MemoryContent): stri
   );
 }
 
-/** A narrowing leaves first, by itself. A widening waits for the content, which may remove what should stay hidden. */
-export function enqueueEdit(account: Account, memory: Memory, allChanges: Partial<MemoryContent>): void {
-  const { visibility, ...contentChanges } = allChanges;
-  const isNarrowing = visibility !== undefined && isNarrowerVisibility(visibility, memory.visibility);
-  if (isNarrowing) enqueueVisibilityChange(account, [memory], visibility);
-  const changes = isNarrowing ? contentChanges : allChanges;
-  if (Object.keys(changes).length === 0) return;
+/**
+ * A narrowing is also sent ahead by itself, so that no upload delays it. The edit still carries its visibility: new
+ * content must never be stored under the old audience, even if that first request fails.
+ */
+export function enqueueEdit(account: Account, memory: Memory, changes: Partial<MemoryContent>): void {
+  const { visibility, ...contentChanges } = changes;
+  if (visibility && isNarrowerVisibility(visibility, memory.visibility)) {
+    enqueueVisibilityChange(account, [memory], visibility);
+    if (Object.keys(contentChanges).length === 0) return;
+  }
   const files = changes.media?.filter(isLocalFile) ?? [];
   const queueKey = files.length === 0 ? MEMORY_QUEUE_KEY : undefined;
   const base = { id: memory.id, version: memory.version };
