@@ -4,10 +4,11 @@ import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { getExtension } from "./contentTypes";
 import { loadDownloadSources, type DownloadSource } from "./downloadSources";
+import type { MediaRuntime } from "./runtime";
 import { readRanges, sliceRanges, sumRangeSizes } from "./storage/byteRanges";
-import type { MediaStorage } from "./storage/MediaStorage";
+import { collectBytes } from "./storage/collectBytes";
 import { readParts, sumPartSizes } from "./storage/readParts";
-import { createNotReadyError, resolveVariant } from "./variants";
+import { createNotReadyError, isThumbnailVariant, resolveVariant } from "./variants";
 
 export interface MediaContent {
   contentType: string;
@@ -20,7 +21,7 @@ export interface MediaContent {
 }
 
 export function createMediaContent(
-  storage: MediaStorage,
+  media: MediaRuntime,
   source: DownloadSource | undefined,
   viewerId: string,
   requestedVariant: MediaVariant,
@@ -35,20 +36,21 @@ export function createMediaContent(
   const originalRanges = variant === "view" ? source.view_ranges : [];
   const sizeBytes = partsSize + sumRangeSizes(originalRanges);
 
-  async function* readWithOriginalRanges(start: number, end: number): AsyncGenerator<Buffer> {
-    yield* readParts(storage, parts, start, end);
-    const ranges = sliceRanges(originalRanges, start - partsSize, end - partsSize);
-    yield* readRanges(ranges, (rangeStart, rangeEnd) => readParts(storage, originalParts, rangeStart, rangeEnd));
+  const version = parts[0].blob_id;
+
+  async function* readThumbnail(start = 0, end = sizeBytes): AsyncGenerator<Buffer> {
+    const bytes = await media.thumbnailCache.getBytes(version, () => collectBytes(readParts(media, parts)));
+    yield bytes.subarray(start, end);
   }
 
-  return {
-    contentType,
-    extension: getExtension(contentType),
-    sizeBytes,
-    version: parts[0].blob_id,
-    readBytes: (start = 0, end = sizeBytes) =>
-      end > partsSize ? readWithOriginalRanges(start, end) : readParts(storage, parts, start, end),
-  };
+  async function* readFullSize(start = 0, end = sizeBytes): AsyncGenerator<Buffer> {
+    yield* readParts(media, parts, start, end);
+    const ranges = sliceRanges(originalRanges, start - partsSize, end - partsSize);
+    yield* readRanges(ranges, (rangeStart, rangeEnd) => readParts(media, originalParts, rangeStart, rangeEnd));
+  }
+
+  const readBytes = isThumbnailVariant(variant) ? readThumbnail : readFullSize;
+  return { contentType, extension: getExtension(contentType), sizeBytes, version, readBytes };
 }
 
 /** Opens a file that `session` may see, under the same rules as a link. A hidden or missing file throws a 404. */

@@ -1,20 +1,44 @@
 import type { MediaVariant } from "@moonthread/core";
-import { sql } from "kysely";
+import { sql, type CompiledQuery } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import { selectVisibleMediaFiles } from "../access/media";
 import type { Session } from "../auth/Session";
+import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
+import type { Database } from "../database/schema";
 import { selectLiveSession } from "./liveSession";
 import { selectStoredParts } from "./parts";
 import type { ByteRange } from "./storage/byteRanges";
 import type { StoredPart } from "./storage/readParts";
-import type { VariantSource } from "./variants";
+import { isThumbnailVariant, type VariantSource } from "./variants";
 
 export interface DownloadSource extends VariantSource {
   id: string;
   view_ranges: ByteRange[];
   parts: (StoredPart & { variant: MediaVariant })[];
+}
+
+// Building the access rules' SQL costs more than running it, so it is compiled once, with placeholders as its values.
+const PLACEHOLDERS = { userId: ":userId", sessionId: ":sessionId", variants: ":variants", objectKeys: ":objectKeys" };
+/** With the epoch as the present, each date that the rules derive from it is its own offset from the present. */
+const PLACEHOLDER_NOW = new Date(0);
+
+let compiledQuery: CompiledQuery | undefined;
+
+function compileQuery(database: Database): CompiledQuery {
+  const variants = sql`${PLACEHOLDERS.variants}::text[]`;
+  const parts = selectStoredParts(database)
+    .select("variant")
+    .where(sql<boolean>`file_id = media_files.id AND variant = ANY(${variants})`)
+    .orderBy("part_index");
+  return selectVisibleMediaFiles(database, PLACEHOLDERS.userId, PLACEHOLDER_NOW)
+    .select(["id", "uploader_id", "status", "original_content_type", "view_content_type"])
+    .select(sql`CASE WHEN 'view' = ANY(${variants}) THEN view_ranges ELSE '[]' END`.as("view_ranges"))
+    .select(jsonArrayFrom(parts).as("parts"))
+    .where(sql<boolean>`media_files.id = ANY(${PLACEHOLDERS.objectKeys})`)
+    .where((builder) => builder.exists(selectLiveSession(database, PLACEHOLDERS.sessionId, PLACEHOLDER_NOW)))
+    .compile();
 }
 
 /** Checks the session and its access, and loads what serving `variant` needs, in one prepared statement. */
@@ -24,25 +48,19 @@ export async function loadDownloadSources(
   variant: MediaVariant,
   objectKeys: string[],
 ): Promise<DownloadSource[]> {
-  const { database } = context;
-  const isFullSize = variant === "original" || variant === "view";
-  const storedVariants: MediaVariant[] = isFullSize ? ["original", "view"] : [variant];
-  const parts = selectStoredParts(database)
-    .select("variant")
-    .where("file_id", "=", sql.ref<string>("media_files.id"))
-    .where((builder) => builder("variant", "=", builder.fn.any(builder.val(storedVariants))))
-    .orderBy("part_index");
-  const query = selectVisibleMediaFiles(database, session.userId, context.clock.now())
-    .select(["id", "uploader_id", "status", "original_content_type", "view_content_type"])
-    .select(sql`CASE WHEN ${isFullSize} THEN view_ranges ELSE '[]' END`.as("view_ranges"))
-    .select(jsonArrayFrom(parts).as("parts"))
-    .where((builder) => builder("id", "=", builder.fn.any(builder.val(objectKeys))))
-    .where((builder) => builder.exists(selectLiveSession(context, session)))
-    .compile();
-  const { rows } = await context.pool.query<DownloadSource>({
-    name: "load_download_sources",
-    text: query.sql,
-    values: [...query.parameters],
-  });
-  return rows;
+  compiledQuery ??= compileQuery(context.database);
+  const now = context.clock.now();
+  const valuesByPlaceholder = new Map<unknown, unknown>([
+    [PLACEHOLDERS.userId, session.userId],
+    [PLACEHOLDERS.sessionId, session.id],
+    [PLACEHOLDERS.variants, isThumbnailVariant(variant) ? [variant] : ["original", "view"]],
+    [PLACEHOLDERS.objectKeys, objectKeys],
+  ]);
+  const values = compiledQuery.parameters.map((parameter) =>
+    parameter instanceof Date
+      ? addMilliseconds(now, parameter.getTime())
+      : (valuesByPlaceholder.get(parameter) ?? parameter),
+  );
+  const statement = { name: "load_download_sources", text: compiledQuery.sql, values };
+  return (await context.pool.query<DownloadSource>(statement)).rows;
 }

@@ -27,7 +27,9 @@ async function authorizeUpload(
   { objectKey, token }: UploadParams,
 ): Promise<{ session: Session; file: MediaFile }> {
   const session = verifyUrlToken(context, "upload", objectKey, token);
-  if (!(await selectLiveSession(context, session).executeTakeFirst())) throw createNotFoundError();
+  await selectLiveSession(context.database, session.id, context.clock.now()).executeTakeFirstOrThrow(
+    createNotFoundError,
+  );
   return { session, file: await getOwnFile(context, session.userId, objectKey) };
 }
 

@@ -2,9 +2,11 @@ import type { Database } from "../database/schema";
 import { checkMasterKey } from "./masterKey";
 import { MediaWorkerPool } from "./MediaWorkerPool";
 import { createMediaStorage, type MediaStorage, type StorageSettings } from "./storage/MediaStorage";
+import { ThumbnailCache } from "./ThumbnailCache";
 
 export interface MediaRuntime extends MediaStorage {
   workers: MediaWorkerPool;
+  thumbnailCache: ThumbnailCache;
   close(): Promise<void>;
 }
 
@@ -19,5 +21,6 @@ export async function openMediaStorage(settings: StorageSettings, database: Data
 export async function openMediaRuntime(settings: StorageSettings, database: Database): Promise<MediaRuntime> {
   const storage = await openMediaStorage(settings, database);
   const workers = new MediaWorkerPool(settings);
-  return { ...storage, workers, close: () => workers.close() };
+  const thumbnailCache = new ThumbnailCache(settings.media.thumbnailCacheBytes);
+  return { ...storage, workers, thumbnailCache, close: () => workers.close() };
 }

@@ -1,6 +1,8 @@
 import { resolve } from "node:path";
 
-import { readOptional, readRequired, readUrl, type Environment } from "../settings/readers";
+import { MEBIBYTE } from "@moonthread/core";
+
+import { readNumber, readOptional, readRequired, readUrl, type Environment } from "../settings/readers";
 
 export interface S3Settings {
   type: "s3";
@@ -15,6 +17,7 @@ export interface MediaSettings {
   store: S3Settings | { type: "local"; directory: string };
   /** Base64. Set while `MASTER_KEY` is being rotated, so that files under either key can be read. */
   previousMasterKey: string | undefined;
+  thumbnailCacheBytes: number;
 }
 
 function readS3Settings(environment: Environment): S3Settings {
@@ -35,5 +38,10 @@ export function readMediaSettings(environment: Environment): MediaSettings {
       ? readS3Settings(environment)
       : { type: "local", directory: resolve(readOptional(environment, "MEDIA_DIR") ?? "data/media") },
     previousMasterKey: readOptional(environment, "PREVIOUS_MASTER_KEY"),
+    thumbnailCacheBytes: readNumber(environment, "THUMBNAIL_CACHE_BYTES", {
+      defaultValue: 32 * MEBIBYTE,
+      expected: "a whole number of bytes",
+      isValid: (value) => Number.isInteger(value) && value >= 0,
+    }),
   };
 }

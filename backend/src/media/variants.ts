@@ -13,11 +13,13 @@ export interface ServedVariant {
   contentType: string;
 }
 
+export function isThumbnailVariant(variant: MediaVariant): boolean {
+  return variant === "thumbnail" || variant === "tile";
+}
+
 /** Decides which stored variant answers a request. This is the only rule that lets an original, with its metadata, out. */
 export function resolveVariant(file: VariantSource, viewerId: string, requested: MediaVariant): ServedVariant {
-  if (requested === "thumbnail" || requested === "tile") {
-    return { variant: requested, contentType: THUMBNAIL_CONTENT_TYPE };
-  }
+  if (isThumbnailVariant(requested)) return { variant: requested, contentType: THUMBNAIL_CONTENT_TYPE };
   const prefersOriginal = requested === "original" || file.status === "converting";
   if (prefersOriginal && file.uploader_id === viewerId && file.original_content_type !== null) {
     return { variant: "original", contentType: file.original_content_type };

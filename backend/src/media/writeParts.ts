@@ -23,6 +23,8 @@ interface NewBlob {
 }
 
 const CHUNKS_PER_PART = UPLOAD_PART_BYTES / CHUNK_BYTES;
+/** Each write wakes a pool thread, so chunks are written in groups. */
+const CHUNKS_PER_WRITE = 4;
 /** How many parts may still be flushing to the store while the next one is received. */
 const MAX_FLUSHING_PARTS = 2;
 
@@ -46,6 +48,7 @@ async function writePart(
   const checksum = new Checksum();
   let sizeBytes = 0;
   async function* encryptPart(): AsyncGenerator<Buffer[]> {
+    const encryptedChunks: Buffer[][] = [];
     for (let chunkIndex = 0, isLast = false; !isLast; chunkIndex++) {
       const pieces = await splitter.readChunk();
       isLast = splitter.isDone || chunkIndex === CHUNKS_PER_PART - 1;
@@ -53,7 +56,8 @@ async function writePart(
         checksum.addBytes(piece);
         sizeBytes += piece.length;
       }
-      yield encryptChunk(blob.key, chunkIndex, isLast, pieces);
+      encryptedChunks.push(encryptChunk(blob.key, chunkIndex, isLast, pieces));
+      if (isLast || encryptedChunks.length === CHUNKS_PER_WRITE) yield encryptedChunks.splice(0).flat();
     }
     onConsumed();
   }

@@ -1,11 +1,14 @@
-import { api, MINUTE_MS } from "@moonthread/core";
+import { api, DAY_MS, MINUTE_MS } from "@moonthread/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { findSession } from "../../src/auth/sessions";
+import { runTransaction } from "../../src/database/transaction";
+import { releaseMedia } from "../../src/media/attachments";
 import { openMediaContent } from "../../src/media/content";
 import { readRanges, sliceRanges, type ByteRange } from "../../src/media/storage/byteRanges";
 import { collectBytes } from "../../src/media/storage/collectBytes";
-import { findSession } from "../../src/auth/sessions";
+import { sendMessage } from "../support/chat";
 import { startServerForFile } from "../support/fixtures";
 import { createTestImage, createTestVideo, downloadMedia, fetchBytes, putBytes, uploadMedia } from "../support/media";
 import { fetchStatus, getStorageUsed, shareMedia, startUpload } from "./helpers";
@@ -87,6 +90,26 @@ describe("access", () => {
     expect(await fetchStatus(url)).toBe(404);
   });
 
+  test("a held link into a closed chat ends with the chat's 30 days", async () => {
+    const couple = await server.createCouple();
+    const { objectKey } = await uploadMedia(couple.userA, image);
+    await sendMessage(await couple.userA.openSocket(), { kind: "image", media: { objectKey } });
+    await couple.userA.call(api.unpair);
+    server.clock.advanceTime(30 * DAY_MS - 10 * MINUTE_MS);
+    const { url } = await couple.userB.call(api.getMediaLink, { params: { objectKey } });
+    expect(await fetchStatus(url)).toBe(200);
+    server.clock.advanceTime(10 * MINUTE_MS);
+    expect(await fetchStatus(url)).toBe(404);
+  });
+
+  test("a thumbnail in the server's cache is still refused after a narrowing", async () => {
+    const { params, memoryId } = await shareWithPartner();
+    const { thumbnailUrl } = await userB.call(api.getMedia, { params });
+    expect(await fetchStatus(thumbnailUrl!)).toBe(200);
+    await userA.call(api.updateMemory, { params: { id: memoryId }, body: { version: 1, visibility: "private" } });
+    expect(await fetchStatus(thumbnailUrl!)).toBe(404);
+  });
+
   test("the links in a record stay the same within a ten-minute window", async () => {
     const { params } = await shareWithPartner();
     server.clock.advanceTime(11 * MINUTE_MS - (server.clock.now().getTime() % (10 * MINUTE_MS)));
@@ -162,13 +185,12 @@ describe("copies", () => {
     { name: "photo", bytes: image },
     { name: "video", bytes: video },
   ])("the partner's copy of a $name outlives its source and never reveals the original", async ({ name, bytes }) => {
-    const { params, url } = await shareWithPartner(bytes);
+    const { params, url, memoryId } = await shareWithPartner(bytes);
     const view = await fetchBytes(url);
     const copy = await userB.call(api.copyMedia, { params, body: { clientId: name } });
-    await server.context.pool.query("UPDATE media_files SET owner_type = NULL, owner_id = NULL WHERE id = $1", [
-      params.objectKey,
-    ]);
-    await userA.call(api.cancelUpload, { params });
+    await runTransaction(server.context.database, (transaction) =>
+      releaseMedia(server.context, transaction, "memory", [memoryId]),
+    );
     await server.waitForJobs();
 
     const copiedBytes = await downloadMedia(userB, copy.objectKey, "original");

@@ -81,7 +81,8 @@ export interface Upload {
   receivedParts: number[];
 }
 
-const signedParamsShape = { objectKey: idSchema, token: createStringSchema(100) };
+/** The token's signature covers the object key, and is checked before either is used. */
+const signedParamsShape = { objectKey: string().defined(), token: string().defined() };
 
 export const mediaRoutes = {
   createUpload: defineRoute({
@@ -164,7 +165,7 @@ export const mediaRoutes = {
     path: "/files/:objectKey/:token/:fileName",
     summary: "A link's target. Every request checks the session and its access again. Supports Range and HEAD.",
     open: true,
-    params: createObjectSchema({ ...signedParamsShape, fileName: createStringSchema(20) }),
+    params: createObjectSchema({ ...signedParamsShape, fileName: string().defined() }),
     response: declareResponse(),
   }),
 };
