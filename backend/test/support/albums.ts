@@ -88,8 +88,8 @@ export async function cloneItem(pool: Pool, item: Identified, count: number) {
        FROM source, items
        RETURNING id
      )
-     INSERT INTO media_parts (file_id, variant, part_index, blob_id, digest)
-     SELECT files.id, variant, part_index, blob_id, digest
+     INSERT INTO media_parts (file_id, variant, part_index, blob_id, size_bytes, digest)
+     SELECT files.id, variant, part_index, blob_id, media_parts.size_bytes, digest
      FROM files, source JOIN media_parts ON file_id = source.id AND variant = 'tile'`,
     [item.id, count],
   );

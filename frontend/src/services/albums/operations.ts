@@ -9,6 +9,9 @@ import { insertCachedItem, refreshAlbum, removeCachedItems, updateCachedAlbum } 
 import { albumKeys } from "./albumKeys";
 import { recordUploadResult } from "./uploadResults";
 
+/** An insertion moves every tile on screen, so most of a large batch reaches the grid through the throttled refetch. */
+const MAX_DIRECT_INSERTS = 6;
+
 interface AlbumPayload {
   albumId: string;
   albumName: string;
@@ -46,7 +49,8 @@ export const uploadOperation: OutboxOperation<AlbumUpload["payload"]> = {
       params: { id: albumId },
       body: { clientId, objectKey, seenVisibility },
     });
-    if (!item.deletedAt) insertCachedItem(account.queryClient, item);
+    const isEndOfBatch = countUploads(account, "sending") <= MAX_DIRECT_INSERTS;
+    if (isEndOfBatch && !item.deletedAt) insertCachedItem(account.queryClient, item);
     recordUploadResult(account, item);
   },
   handleFailure(account, entry) {

@@ -1,6 +1,6 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MediaTile } from "@/components/media/MediaTile";
@@ -13,7 +13,7 @@ import { chooseOption } from "@/services/dialogs";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
-export function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
+export const UploadTile = memo(function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
   const { colors } = useTheme();
   const { outbox } = useAccount();
   const { clientId, files, status } = upload;
@@ -47,7 +47,7 @@ export function UploadTile({ upload }: { upload: AlbumUpload }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1, borderRadius: radius.small, overflow: "hidden" },
