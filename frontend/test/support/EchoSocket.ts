@@ -1,4 +1,7 @@
-import type { ClientFrame, ServerFrame } from "@moonthread/core/base";
+import type { ClientFrame, MessageSendFrame, ServerFrame } from "@moonthread/core/base";
+
+import { createMessage } from "./chatRecords";
+import { PAIRED_USER } from "./records";
 
 /** A local WebSocket that accepts any token and echoes the acknowledgement of each frame. */
 export class EchoSocket {
@@ -6,6 +9,8 @@ export class EchoSocket {
   onopen = null;
   onmessage = null;
   onclose = null;
+  /** The `seq` of the latest echoed message. It starts above any history that a test supplies. */
+  private lastSeq = 100;
 
   constructor() {
     void Promise.resolve().then(() => this.onopen?.());
@@ -29,6 +34,12 @@ export class EchoSocket {
   private createResponse(frame: ClientFrame): ServerFrame | undefined {
     if (frame.type === "auth") return { type: "ready" };
     if (frame.type === "ping") return { type: "pong" };
+    if (frame.type === "message.send") return this.createAck(frame);
     return undefined;
+  }
+
+  private createAck({ clientId, kind, text }: MessageSendFrame): ServerFrame {
+    const message = createMessage(++this.lastSeq, { clientId, kind, text, senderId: PAIRED_USER.id });
+    return { type: "message.ack", clientId, id: message.id, status: "sent", message };
   }
 }

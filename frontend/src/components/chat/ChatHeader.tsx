@@ -8,8 +8,10 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Typography } from "@/components/ui/Typography";
 import { usePartnerPresence } from "@/hooks/chat/usePartnerPresence";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { formatPresence } from "@/services/chat/chatFormat";
 import { layout, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 import { HeartAvatar } from "./hearts/HeartAvatar";
 
@@ -24,10 +26,13 @@ function useCurrentMinute(): Date {
 }
 
 export function ChatHeader({ partner }: { partner: UserSummary }): ReactNode {
+  const { colors } = useTheme();
+  // The Offline banner takes the place of the border.
+  const borderBottomColor = useIsOffline() ? "transparent" : colors.border;
   const presence = usePartnerPresence();
   const presenceText = formatPresence(presence, partner.nickname, useCurrentMinute());
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { borderBottomColor }]}>
       <HeartAvatar partner={partner} size={layout.minTargetSize} isOnline={presence.isOnline} />
       <View style={styles.titles}>
         <Typography role="heading" variant="heading" numberOfLines={1} style={styles.name}>
@@ -46,7 +51,14 @@ export function ChatHeader({ partner }: { partner: UserSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", minHeight: 64, padding: spacing.sm, paddingLeft: spacing.lg },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 64,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderBottomWidth: 1,
+  },
   titles: { flex: 1, marginLeft: spacing.md },
   name: { textAlign: "left" },
 });

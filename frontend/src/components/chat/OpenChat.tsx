@@ -8,6 +8,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useAttachmentPicker } from "@/hooks/chat/useAttachmentPicker";
 import { useIsChatOnScreen } from "@/hooks/chat/useIsChatOnScreen";
 import { useLiveHistory } from "@/hooks/chat/useLiveHistory";
+import { useMessageAnnouncements } from "@/hooks/chat/useMessageAnnouncements";
 import { useReadTracking } from "@/hooks/chat/useReadTracking";
 import { useRouteTarget } from "@/hooks/chat/useRouteTarget";
 import { useThreadNavigation } from "@/hooks/chat/useThreadNavigation";
@@ -35,7 +36,8 @@ export function OpenChat({ state }: { state: ChatState }): ReactNode {
   const trackVisibleSeq = useReadTracking(history, isOnScreen);
   const { isDragging, pickAttachments } = useAttachmentPicker();
   useUnreadScroll(navigation.listRef, unreadAfterSeq, isOnScreen);
-  useRouteTarget(navigation.showTarget);
+  useMessageAnnouncements(partner.nickname, isOnScreen);
+  useRouteTarget(navigation.loadTarget);
 
   const showLatest = (): void => navigation.showLatest(state.recent);
 

@@ -7,13 +7,13 @@ import type { HistoryTarget } from "@/services/chat/MessageHistory";
 type TargetParams = { messageId?: string; date?: string };
 
 /** Follows `/chat?messageId=` and `/chat?date=`, then clears the parameter so that the same link works again. */
-export function useRouteTarget(showTarget: (target: HistoryTarget) => void): void {
+export function useRouteTarget(loadTarget: (target: HistoryTarget) => void): void {
   const { messageId, date } = useLocalSearchParams<TargetParams>();
   const navigation = useNavigation<{ setParams(params: TargetParams): void }>();
   useEffect(() => {
-    if (messageId && isUuid(messageId)) showTarget({ aroundId: messageId });
-    else if (date && isCalendarDate(date)) showTarget({ date });
+    if (messageId && isUuid(messageId)) loadTarget({ aroundId: messageId });
+    else if (date && isCalendarDate(date)) loadTarget({ date });
     else return;
     navigation.setParams({ messageId: undefined, date: undefined });
-  }, [messageId, date, navigation, showTarget]);
+  }, [messageId, date, navigation, loadTarget]);
 }

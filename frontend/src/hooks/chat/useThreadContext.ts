@@ -2,7 +2,6 @@ import type { UserSummary } from "@moonthread/core/base";
 import { createContext } from "react";
 
 import { useRequiredContext } from "@/hooks/useRequiredContext";
-import type { HistoryTarget } from "@/services/chat/MessageHistory";
 
 /** What every row of a thread shares. The `messageKey` parameters are `ThreadMessage.key`. */
 export interface ThreadContextValue {
@@ -10,7 +9,7 @@ export interface ThreadContextValue {
   isReadOnly: boolean;
   openMenu(messageKey: string): void;
   openViewer(messageKey: string): void;
-  showTarget(target: HistoryTarget): void;
+  showMessage(messageId: string): void;
 }
 
 export const ThreadContext = createContext<ThreadContextValue | null>(null);

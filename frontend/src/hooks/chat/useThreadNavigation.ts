@@ -17,8 +17,10 @@ export interface ThreadNavigation extends HistorySnapshot {
   highlightedId: string | null;
   isAtLatest: boolean;
   handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
-  /** Scrolls to `target`, loading it if necessary, and highlights it. */
-  showTarget(target: HistoryTarget): void;
+  /** Opens the list afresh at `target`, and highlights it. */
+  loadTarget(target: HistoryTarget): void;
+  /** Scrolls to a message, loading it if necessary, and highlights it. */
+  showMessage(messageId: string): void;
   /** `recentWindow`, when the device has one, saves a request. */
   showLatest(recentWindow?: MessageWindow): void;
 }
@@ -36,18 +38,21 @@ export function useThreadNavigation(history: MessageHistory): ThreadNavigation {
     return () => clearTimeout(timer);
   }, [highlightedId]);
 
-  const showTarget = useCallback(
+  const loadTarget = useCallback(
     (target: HistoryTarget) => {
-      const { messages } = history.snapshot.getValue().window;
-      const loadedMessage = "aroundId" in target ? messages.find(({ id }) => id === target.aroundId) : undefined;
-      if (loadedMessage) {
-        void listRef.current?.scrollToKey({ key: getMessageKey(loadedMessage), viewPosition: 0.5, animated: false });
-        setHighlightedId(loadedMessage.id);
-      } else {
-        history.jumpTo(target).then(() => setHighlightedId(history.snapshot.getValue().anchorId), showErrorToast);
-      }
+      history.jumpTo(target).then(() => setHighlightedId(history.snapshot.getValue().anchorId), showErrorToast);
     },
     [history],
+  );
+
+  const showMessage = useCallback(
+    (messageId: string) => {
+      const message = history.snapshot.getValue().window.messages.find(({ id }) => id === messageId);
+      if (!message) return loadTarget({ aroundId: messageId });
+      void listRef.current?.scrollToKey({ key: getMessageKey(message), viewPosition: 0.5, animated: false });
+      setHighlightedId(messageId);
+    },
+    [history, loadTarget],
   );
 
   function showLatest(recentWindow?: MessageWindow): void {
@@ -63,5 +68,15 @@ export function useThreadNavigation(history: MessageHistory): ThreadNavigation {
   }
 
   const isAtLatest = endsChat && isAtListEnd;
-  return { ...snapshot, history, listRef, highlightedId, isAtLatest, handleScroll, showTarget, showLatest };
+  return {
+    ...snapshot,
+    history,
+    listRef,
+    highlightedId,
+    isAtLatest,
+    handleScroll,
+    loadTarget,
+    showMessage,
+    showLatest,
+  };
 }

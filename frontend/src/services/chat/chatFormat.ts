@@ -1,7 +1,8 @@
 import { countDaysBetween, formatDate, formatInstant, splitDate } from "@moonthread/core/base";
 import type { CalendarDate, Instant, PartnerPresence, UserSummary } from "@moonthread/core/base";
 
-import { formatCount, formatTimeAgo } from "@/utils/format";
+import type { DisplayMedia } from "@/services/media/LocalFile";
+import { formatCount, formatDuration, formatTimeAgo } from "@/utils/format";
 
 import type { ThreadMessage } from "./threadMessages";
 
@@ -15,6 +16,12 @@ export const STATUS_LABELS: Record<ThreadMessage["status"], string> = {
 
 export function getSenderName(senderId: string, partner: UserSummary): string {
   return senderId === partner.id ? partner.nickname : "You";
+}
+
+/** For example "photo" or "video, 0:07". */
+export function describeMedia({ kind, durationSec }: DisplayMedia): string {
+  if (kind === "image") return "photo";
+  return durationSec ? `video, ${formatDuration(durationSec)}` : "video";
 }
 
 export function formatMessageTime(instant: Instant): string {

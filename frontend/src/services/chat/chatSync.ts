@@ -1,4 +1,4 @@
-import type { Message } from "@moonthread/core/base";
+import { MINUTE_MS, type Message } from "@moonthread/core/base";
 
 import { refreshQueries } from "@/api/refreshQueries";
 import type { Account } from "@/services/account/Account";
@@ -11,18 +11,26 @@ import { removeQuoteFromDraft } from "./draft";
 import { startPresenceSync } from "./presenceSync";
 import { startReceiptSync } from "./receiptSync";
 
+const CATCH_UP_INTERVAL_MS = MINUTE_MS;
+
 /** Keeps the chat current. Nothing that it imports needs React Native, so it also runs under Node. */
 export function startChatSync(account: Account): Cleanup {
   const { socket } = account;
   const replica = getChatReplica(account);
   const applyMessage = ({ message }: { message: Message }): void => replica.applyMessage(message);
+  const catchUp = (): void => void replica.catchUp();
+  const catchUpTimer = setInterval(catchUp, CATCH_UP_INTERVAL_MS);
 
   return combineCleanups(
     persistReplica(account, replica),
     startReceiptSync(account),
     startPresenceSync(account),
-    socket.status.subscribe(() => void replica.catchUp()),
-    socket.onFrame("couple.started", () => void replica.catchUp()),
+    socket.status.subscribe(catchUp),
+    // The partner's server process can die between its ack and its broadcast, which leaves no gap to detect. The
+    // partner's reconnect reveals that at once, and the timer covers a partner who hides their presence.
+    socket.onFrame("presence.changed", catchUp),
+    () => clearInterval(catchUpTimer),
+    socket.onFrame("couple.started", catchUp),
     socket.onFrame("couple.ended", () => replica.clearState()),
     socket.onFrame("message.ack", applyMessage),
     socket.onFrame("message.new", applyMessage),

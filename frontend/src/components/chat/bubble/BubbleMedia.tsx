@@ -6,6 +6,7 @@ import { UploadOverlay } from "@/components/media/UploadOverlay";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { useThreadContext } from "@/hooks/chat/useThreadContext";
 import { useAccount } from "@/hooks/useAccount";
+import { describeMedia } from "@/services/chat/chatFormat";
 import { fillChatDraft } from "@/services/chat/draft";
 import type { ThreadMessage } from "@/services/chat/threadMessages";
 import type { DisplayMedia } from "@/services/media/LocalFile";
@@ -33,11 +34,7 @@ export function BubbleMedia({ message, media, size }: Props): ReactNode {
 
   return (
     <View style={message.replyTo && styles.belowQuote}>
-      <Touchable
-        feedback="fade"
-        aria-label={message.kind === "video" ? "Open video" : "Open photo"}
-        onPress={() => openViewer(message.key)}
-      >
+      <Touchable feedback="fade" aria-label={`Open ${describeMedia(media)}`} onPress={() => openViewer(message.key)}>
         <MediaTile media={media} style={[styles.tile, size]} />
       </Touchable>
       {"name" in media && message.status === "sending" && <UploadOverlay files={[media]} onCancel={cancelUpload} />}
@@ -55,8 +52,8 @@ const styles = StyleSheet.create({
   tile: { borderRadius: 0 },
   metaPill: {
     position: "absolute",
-    right: spacing.sm,
-    bottom: spacing.sm,
+    right: 6,
+    bottom: 6,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radius.pill,

@@ -10,12 +10,12 @@ import { QuoteCard } from "./QuoteCard";
 
 /** The quote at the top of a reply. It leads to the original message. */
 export function BubbleQuote({ quote, isOwn }: { quote: MessageQuote; isOwn: boolean }): ReactNode {
-  const { partner, showTarget } = useThreadContext();
+  const { partner, showMessage } = useThreadContext();
   return (
     <Touchable
       feedback="fade"
       accessibilityHint="Shows the original message"
-      onPress={() => showTarget({ aroundId: quote.id })}
+      onPress={() => showMessage(quote.id)}
       style={styles.quote}
     >
       <QuoteCard title={getSenderName(quote.senderId, partner)} quote={quote} isOnAccent={isOwn} />

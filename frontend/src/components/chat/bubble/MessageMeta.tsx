@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { Typography, type TextColor } from "@/components/ui/Typography";
 import { formatMessageTime, STATUS_LABELS } from "@/services/chat/chatFormat";
 import type { ThreadMessage } from "@/services/chat/threadMessages";
+import { darkColors } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 const STATUS_ICONS = { sending: Clock, sent: Check, delivered: CheckCheck, read: CheckCheck, failed: CircleAlert };
@@ -18,6 +19,7 @@ export function MessageMeta({ message, color }: { message: ThreadMessage; color:
   const { status, isOwn, isEdited, createdAt } = message;
   const StatusIcon = STATUS_ICONS[status];
   const isRead = status === "read";
+  const readColor = color === "onButton" ? darkColors.moon : colors.accent;
   return (
     <View style={styles.meta}>
       <Typography variant="caption" color={color} style={styles.time}>
@@ -26,7 +28,7 @@ export function MessageMeta({ message, color }: { message: ThreadMessage; color:
       </Typography>
       {isOwn && (
         <View accessible role="img" aria-label={STATUS_LABELS[status]}>
-          <StatusIcon size={14} strokeWidth={isRead ? 3 : 2} color={isRead ? colors.moon : colors[color]} />
+          <StatusIcon size={14} strokeWidth={isRead ? 3 : 2} color={isRead ? readColor : colors[color]} />
         </View>
       )}
     </View>

@@ -45,7 +45,10 @@ export function ChatComposer({ partner, onAttach, onSent }: Props): ReactNode {
 
   const targetMessageId = draft.edit?.messageId ?? draft.replyTo?.id;
   useEffect(() => {
-    if (targetMessageId) inputRef.current?.focus();
+    if (!targetMessageId) return undefined;
+    // The message menu restores the previous focus as it closes, so this waits one frame.
+    const frameId = requestAnimationFrame(() => inputRef.current?.focus());
+    return () => cancelAnimationFrame(frameId);
   }, [targetMessageId]);
 
   function handleSendPress(): void {

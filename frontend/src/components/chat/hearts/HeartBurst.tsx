@@ -1,3 +1,4 @@
+import { BlurView } from "expo-blur";
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, {
@@ -48,6 +49,7 @@ export function HeartBurst({ caption }: { caption: string }): ReactNode {
 
   return (
     <Animated.View style={[styles.layer, fadeStyle]}>
+      <BlurView intensity={40} style={StyleSheet.absoluteFill} />
       <View style={[styles.backdrop, { backgroundColor: colors.ground[0] }]} />
       <View aria-hidden style={styles.stage}>
         {Array.from({ length: PARTICLE_COUNT }, (_, index) => (

@@ -4,9 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { MediaTile } from "@/components/media/MediaTile";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { Typography } from "@/components/ui/Typography";
-import { formatMessageDateTime } from "@/services/chat/chatFormat";
+import { describeMedia, formatMessageDateTime } from "@/services/chat/chatFormat";
 import { MEDIA_COLUMN_COUNT, type MediaRow } from "@/services/chat/mediaRows";
-import { summarizeMessage } from "@/services/chat/messageSummary";
 import { radius, spacing } from "@/theme/tokens";
 
 export function ChatMediaRow({ row, onOpen }: { row: MediaRow; onOpen(messageKey: string): void }): ReactNode {
@@ -23,7 +22,7 @@ export function ChatMediaRow({ row, onOpen }: { row: MediaRow; onOpen(messageKey
           <View key={message?.key ?? index} style={styles.cell}>
             {message?.media && (
               <Touchable
-                aria-label={`${summarizeMessage(message)}, ${formatMessageDateTime(message.createdAt)}`}
+                aria-label={`Open ${describeMedia(message.media)}, sent ${formatMessageDateTime(message.createdAt)}`}
                 onPress={() => onOpen(message.key)}
               >
                 <MediaTile media={message.media} compact style={styles.tile} />

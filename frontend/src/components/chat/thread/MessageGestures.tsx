@@ -10,7 +10,7 @@ import { motion, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { playTapHaptic } from "@/utils/haptics";
 
-const LONG_PRESS_MS = 350;
+export const LONG_PRESS_MS = 350;
 const REPLY_DISTANCE = 56;
 const MAX_SWIPE_DISTANCE = 76;
 

@@ -1,11 +1,12 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Reply from "lucide-react-native/icons/reply";
-import { useState, type MouseEvent, type ReactNode } from "react";
+import { useRef, useState, type MouseEvent, type ReactNode, type TouchEvent } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { useLayout } from "@/hooks/useLayout";
 
+import { LONG_PRESS_MS } from "./MessageGestures";
 import type { MessageLineProps } from "./MessageLineProps";
 
 /** On a touch screen, a long press would select a word as well as open the menu. */
@@ -16,6 +17,7 @@ export function MessageLine({ isOwn, menuLabel, onOpenMenu, onReply, children }:
   const { isWide } = useLayout();
   const [isHovered, setIsHovered] = useState(false);
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
+  const pressStartMs = useRef(0);
   const flexDirection = isOwn ? "row-reverse" : "row";
 
   function handleContextMenu(event: MouseEvent): void {
@@ -25,13 +27,21 @@ export function MessageLine({ isOwn, menuLabel, onOpenMenu, onReply, children }:
     onOpenMenu();
   }
 
+  function handleTouchEnd(event: TouchEvent): void {
+    // Lifting the finger after a long press would click the menu item that has opened under it.
+    if (event.cancelable && performance.now() - pressStartMs.current >= LONG_PRESS_MS) event.preventDefault();
+  }
+
   return (
     <div
+      onTouchStart={(event) => (pressStartMs.current = event.timeStamp)}
+      onTouchEnd={handleTouchEnd}
       onPointerEnter={(event) => setIsHovered(event.pointerType === "mouse")}
       onPointerLeave={() => setIsHovered(false)}
       onFocus={(event) => setHasKeyboardFocus(event.target.matches(":focus-visible"))}
       onBlur={() => setHasKeyboardFocus(false)}
-      onContextMenu={handleContextMenu}
+      // The gesture detector stops this event before it bubbles to React.
+      onContextMenuCapture={handleContextMenu}
       style={{
         display: "flex",
         flexDirection,

@@ -45,6 +45,9 @@ export function MessageList({ rows, navigation, onVisibleSeqChange }: Props): Re
   const olderPageLoad = useSubmission(() => history.loadPage("older"));
   const newerPageLoad = useSubmission(() => history.loadPage("newer"));
   const endsChat = window.lastSeq === null;
+  // Following starts only once the chat's end has been in view; otherwise the last page to load would be skipped.
+  const [followsEnd, setFollowsEnd] = useState(endsChat);
+  if (followsEnd && !endsChat) setFollowsEnd(false);
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactNode {
     if (row.type === "day") return <DayDivider date={row.date} />;
@@ -53,6 +56,7 @@ export function MessageList({ rows, navigation, onVisibleSeqChange }: Props): Re
   }
 
   function handleVisibleRows({ viewableItems }: OnViewableItemsChangedInfo<ThreadRow>): void {
+    if (endsChat && viewableItems.some(({ key }) => key === rows.at(-1)?.key)) setFollowsEnd(true);
     const seqs = viewableItems.flatMap(({ item: row }) => (row.type === "message" && row.stored ? row.stored.seq : []));
     if (seqs.length === 0) return;
     history.setVisibleSeq(Math.max(...seqs));
@@ -62,7 +66,8 @@ export function MessageList({ rows, navigation, onVisibleSeqChange }: Props): Re
   return (
     <KeyboardList
       ref={listRef}
-      testID="message-list"
+      role="region"
+      aria-label="Messages"
       data={rows}
       extraData={highlightedId}
       renderItem={renderRow}
@@ -74,7 +79,7 @@ export function MessageList({ rows, navigation, onVisibleSeqChange }: Props): Re
       alignItemsAtEnd
       initialScrollIndex={initialPosition}
       initialScrollAtEnd={!initialPosition}
-      maintainScrollAtEnd={endsChat}
+      maintainScrollAtEnd={followsEnd}
       maintainVisibleContentPosition
       onScroll={handleScroll}
       onStartReached={() => olderPageLoad.submit()}

@@ -8,6 +8,7 @@ import type { ThreadNavigation } from "@/hooks/chat/useThreadNavigation";
 import { useThreadRows } from "@/hooks/chat/useThreadRows";
 
 import { MessageList } from "./MessageList";
+import { TypingIndicator } from "./TypingIndicator";
 
 interface Props {
   chat: Chat;
@@ -19,7 +20,7 @@ interface Props {
 
 /** The messages of an open or closed chat, with their menu and media viewer. */
 export function MessageThread({ chat, navigation, empty, unreadAfterSeq, onVisibleSeqChange }: Props): ReactNode {
-  const { window, jumpCount, showTarget } = navigation;
+  const { window, jumpCount, showMessage } = navigation;
   const rows = useThreadRows(chat, window, unreadAfterSeq);
   const messages = useMemo(() => rows.filter((row) => row.type === "message"), [rows]);
   const [menuKey, setMenuKey] = useState<string>();
@@ -29,14 +30,17 @@ export function MessageThread({ chat, navigation, empty, unreadAfterSeq, onVisib
   const { partner } = chat;
   const isReadOnly = chat.closedAt !== null;
   const context = useMemo(
-    () => ({ partner, isReadOnly, showTarget, openMenu: setMenuKey, openViewer: setViewerKey }),
-    [partner, isReadOnly, showTarget],
+    () => ({ partner, isReadOnly, showMessage, openMenu: setMenuKey, openViewer: setViewerKey }),
+    [partner, isReadOnly, showMessage],
   );
 
   return (
     <ThreadContext value={context}>
       {rows.length === 0 ? (
-        empty
+        <>
+          {empty}
+          <TypingIndicator />
+        </>
       ) : (
         <MessageList key={jumpCount} rows={rows} navigation={navigation} onVisibleSeqChange={onVisibleSeqChange} />
       )}
