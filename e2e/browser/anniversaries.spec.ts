@@ -27,10 +27,10 @@ test("acceptance 4: a repeating lunar 8/15 shows this year's solar date and its 
   const { userA } = await server.createCouple();
   const page = await openApp(userA, "/anniversaries");
   await setDeviceTime(page, NOW);
-  await expect(getButton(page, "Add your first date")).toBeVisible();
+  await expect(getButton(page, "Add a date")).toBeVisible();
   await checkScreen(page, "anniversaries-empty");
 
-  await getButton(page, "Add your first date").click();
+  await getButton(page, "Add a date").click();
   await getButton(page, "Save for the two of us").click();
   await expect(page.getByText("A title can't be empty.")).toBeVisible();
   await page.getByLabel("Title").fill("Moon festival");
@@ -100,9 +100,9 @@ test("the list sorts by days left, counts on offline past midnight, and loses wh
   const page = await openApp(userA);
   await setDeviceTime(page, NOW);
   await expect(getButton(page, /^\d+ days/)).toHaveText([
-    /^20 daysJun's birthday/,
-    /^38 daysFirst date/,
-    /^61 daysThe surprise/,
+    /^20daysJun's birthday/,
+    /^38daysFirst date/,
+    /^61daysThe surprise/,
   ]);
   await checkScreen(page, "anniversaries-home");
 

@@ -58,8 +58,10 @@ export const pushService: PushService = {
         await Notifications.setNotificationChannelAsync(id, { name, importance: Notifications.AndroidImportance.HIGH });
       }
     }
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted ? getInstallationId() : null;
+    // This runs on each return to the foreground, and on Android a request can itself pause and resume the app.
+    const isGranted =
+      (await Notifications.getPermissionsAsync()).granted || (await Notifications.requestPermissionsAsync()).granted;
+    return isGranted ? getInstallationId() : null;
   },
 
   async showLocal(payload) {

@@ -1,6 +1,6 @@
 import { getSessionExpiryCutoff } from "../auth/sessions";
 import type { Database, Transaction } from "../database/schema";
-import { enqueueJob, type JobType } from "../jobs/queue";
+import { enqueueJobs, type JobType } from "../jobs/queue";
 import type { CreatedNotification } from "../notifications/create";
 
 export const REMINDER_MAIL_JOB: JobType<{ userId: string }> = { name: "send_reminder_mail" };
@@ -32,7 +32,6 @@ export async function enqueueReminderMails(
     .execute();
   const scheduledKeys = new Set(schedules.flatMap((row) => row.alert_ids.map((alertId) => row.user_id + alertId)));
   const unscheduledReminders = reminders.filter(({ userId, dedupeKey }) => !scheduledKeys.has(userId + dedupeKey));
-  for (const userId of new Set(unscheduledReminders.map((reminder) => reminder.userId))) {
-    await enqueueJob(transaction, REMINDER_MAIL_JOB, { userId }, { maxAttempts: MAX_MAIL_ATTEMPTS });
-  }
+  const payloads = [...new Set(unscheduledReminders.map(({ userId }) => userId))].map((userId) => ({ userId }));
+  await enqueueJobs(transaction, REMINDER_MAIL_JOB, payloads, MAX_MAIL_ATTEMPTS);
 }

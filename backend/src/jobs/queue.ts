@@ -30,3 +30,22 @@ export async function enqueueJob<Payload>(
       queue_name => ${queueName ?? null}, max_attempts => ${maxAttempts ?? null}, job_key => ${jobKey ?? null}
     )`.execute(database);
 }
+
+/** Queues one job for each payload in one statement. They run after jobs from `enqueueJob`, so a burst delays none. */
+export async function enqueueJobs<Payload>(
+  database: Database,
+  jobType: JobType<Payload>,
+  payloads: Payload[],
+  maxAttempts: number,
+): Promise<void> {
+  const specs = payloads.map((payload) => ({
+    identifier: jobType.name,
+    payload,
+    max_attempts: maxAttempts,
+    priority: 1,
+  }));
+  await sql`
+    SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+      SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)})
+    ))`.execute(database);
+}

@@ -18,7 +18,7 @@ const PAGE_STYLE = `
     color: #FFFFFF; background: linear-gradient(135deg, #D62F3D, #9B2333); font: 700 1rem system-ui, sans-serif }`;
 
 const CONFIRMATION_HTML = `<h1>Stop these e-mails?</h1>
-  <p>We write only when messages are waiting or a reminder is due and your app is closed. Sign-in codes will still arrive.</p>
+  <p>We write only when messages are waiting or a reminder is due and your app is closed. You'll still get sign-in codes.</p>
   <form method="post"><button>Unsubscribe</button></form>`;
 
 const RESULT_HTML = `<h1>You're unsubscribed</h1>

@@ -64,8 +64,8 @@ export function AnniversariesScreen(): ReactNode {
           <EmptyState
             icon={CalendarHeart}
             title="Days worth counting to"
-            message="A first date, a birthday, a festival: add one by the sun or the moon, and we'll remind you."
-            action={{ label: "Add your first date", onPress: openEditor }}
+            message="Keep a birthday or a first date by the sun or the moon, and we'll remind you."
+            action={{ label: "Add a date", onPress: openEditor }}
           />
         }
       />

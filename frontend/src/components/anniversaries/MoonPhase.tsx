@@ -4,6 +4,11 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { useTheme } from "@/theme/useTheme";
 
 const FULL_MOON_DAY = 15;
+const CRATERS = [
+  { cx: -3.5, cy: -3.5, r: 2.4 },
+  { cx: 4.5, cy: 0, r: 1.4 },
+  { cx: -0.5, cy: 5, r: 1.8 },
+];
 
 /** The moon on a day of the lunar month, as seen from the northern hemisphere. */
 export function MoonPhase({ day, size }: { day: number; size: number }): ReactNode {
@@ -18,6 +23,9 @@ export function MoonPhase({ day, size }: { day: number; size: number }): ReactNo
     <Svg width={size} height={size} viewBox="-10 -10 20 20">
       <Circle r={10} fill={colors.outline} opacity={0.3} />
       <Path d={limb + terminator} fill={colors.moon} />
+      {CRATERS.map((crater) => (
+        <Circle key={crater.cx} {...crater} fill={colors.card} opacity={0.2} />
+      ))}
     </Svg>
   );
 }

@@ -32,7 +32,7 @@ export function OptionGrid({
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map((option) => (
-        <View key={option.label} style={{ minWidth: `${100 / columnCount}%` }}>
+        <View key={option.label} style={{ flexBasis: `${100 / columnCount}%`, minWidth: "auto" }}>
           <Touchable
             role="radio"
             aria-checked={option.isSelected}

@@ -1,6 +1,6 @@
 import { formatDate } from "@moonthread/core/base";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AUDIENCES } from "@/components/audience/audiences";
 import { Card } from "@/components/ui/Card";
@@ -13,7 +13,7 @@ import { useTheme } from "@/theme/useTheme";
 import { AnniversaryLink } from "./AnniversaryLink";
 import { CALENDAR_ICONS, DateCaption } from "./DateCaption";
 
-const MIN_TILE_WIDTH = 84;
+const MIN_TILE_WIDTH = 96;
 
 export function UpcomingTile({ anniversary }: { anniversary: LocalAnniversary }): ReactNode {
   const { colors } = useTheme();
@@ -24,12 +24,14 @@ export function UpcomingTile({ anniversary }: { anniversary: LocalAnniversary })
   return (
     <AnniversaryLink anniversary={anniversary} style={[styles.target, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
       <Card style={[styles.card, isToday && { borderColor: colors.thread }]}>
-        <Typography variant="serifTitle" color={isToday ? "accent" : "textMain"}>
-          {amount}
-          <Typography variant="caption" color="textSecond">
-            {unit && ` ${unit}`}
+        <View style={styles.countdown}>
+          <Typography variant="serifTitle" color={isToday ? "accent" : "textMain"}>
+            {amount}
           </Typography>
-        </Typography>
+          <Typography variant="caption" color="textSecond">
+            {unit}
+          </Typography>
+        </View>
         <Typography variant="smallStrong" numberOfLines={2} style={styles.title}>
           {anniversary.title}
         </Typography>
@@ -41,6 +43,7 @@ export function UpcomingTile({ anniversary }: { anniversary: LocalAnniversary })
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1, minWidth: "auto", maxWidth: "100%" },
-  card: { flexGrow: 1, padding: spacing.md, gap: spacing.xs },
+  card: { flexGrow: 1, padding: spacing.md, paddingRight: 2, gap: spacing.xs },
+  countdown: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
   title: { flexGrow: 1 },
 });

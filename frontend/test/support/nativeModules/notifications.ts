@@ -1,9 +1,8 @@
 jest.mock("expo-notifications", () => {
-  const { AndroidImportance, SchedulableTriggerInputTypes } = jest.requireActual("expo-notifications");
   const grantedPermission = { status: "granted", granted: true, canAskAgain: true };
   return {
-    AndroidImportance,
-    SchedulableTriggerInputTypes,
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { CALENDAR: "calendar", DATE: "date" },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(async () => null),
     getPermissionsAsync: jest.fn(async () => grantedPermission),
