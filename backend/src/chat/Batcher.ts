@@ -1,7 +1,7 @@
 import { setImmediate as waitForNextTurn } from "node:timers/promises";
 
 /** Under load, a bound keeps the database and the server busy at once; with one unbounded batch they take turns. */
-const MAX_BATCH_SIZE = 128;
+const MAX_BATCH_SIZE = 200;
 
 interface PendingItem<Item, Result> {
   item: Item;

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { selectUnfilteredMessages } from "../access/messages";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/schema";
+import { runTransaction } from "../database/transaction";
 
 export interface Receipt {
   userId: string;
@@ -52,7 +53,11 @@ export async function applyReceipts({ database, sockets }: ServerContext, receip
   for (const status of RECEIPT_STATUSES) {
     const statusReceipts = receipts.filter((receipt) => receipt.status === status);
     if (statusReceipts.length === 0) continue;
-    for (const watermark of await advanceWatermarks(database, status, statusReceipts)) {
+    // runTransaction retries if the batch deadlocks with another update of several member rows.
+    const watermarks = await runTransaction(database, (transaction) =>
+      advanceWatermarks(transaction, status, statusReceipts),
+    );
+    for (const watermark of watermarks) {
       const { chat_id: chatId, message_id: id, seq } = watermark;
       sockets.sendToUsers([watermark.partner_id], { type: "message.status", id, status, chatId, seq });
       if (status === "read") sockets.sendToUsers([watermark.user_id], { type: "chat.read", chatId, seq });

@@ -44,29 +44,36 @@ export function startSocketServer(
   const server = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
   const socketsAwaitingPong = new WeakSet<WebSocket>();
 
-  async function dispatchFrame(connection: Connection, data: RawData): Promise<void> {
-    const frame = parseFrame(data);
-    try {
-      if (frame?.type === "ping") return connection.sendFrame({ type: "pong" });
-      const handler = frame && frameHandlers.get(frame.type);
-      if (!handler) throw new ApiError("invalid_input", "A frame must be a JSON object with a known type.");
-      await handler(connection, frame);
-    } catch (error) {
-      const { code, message } = convertToApiError(error, context.logger);
-      const clientId = clientIdSchema.isValidSync(frame?.clientId, { strict: true }) ? frame.clientId : undefined;
-      connection.sendFrame({ type: "error", clientId, error: { code, message } });
-    }
+  function dispatchFrame(connection: Connection, frame: UncheckedFrame | undefined): void | Promise<void> {
+    if (frame?.type === "ping") return connection.sendFrame({ type: "pong" });
+    const handler = frame && frameHandlers.get(frame.type);
+    if (!handler) throw new ApiError("invalid_input", "A frame must be a JSON object with a known type.");
+    return handler(connection, frame);
+  }
+
+  function refuseFrame(connection: Connection, frame: UncheckedFrame | undefined, error: unknown): void {
+    const { code, message } = convertToApiError(error, context.logger);
+    const clientId = clientIdSchema.isValidSync(frame?.clientId, { strict: true }) ? frame.clientId : undefined;
+    connection.sendFrame({ type: "error", clientId, error: { code, message } });
   }
 
   function serveConnection(connection: Connection): void {
     const { socket } = connection;
     let pendingFrameCount = 0;
-    socket.on("message", async (data) => {
-      // A revoked client can keep writing until the closing handshake times out.
-      if (socket.readyState !== WebSocket.OPEN) return;
+    async function handleFrame(frame: UncheckedFrame | undefined): Promise<void> {
       if (++pendingFrameCount === MAX_PENDING_FRAMES) socket.pause();
-      await dispatchFrame(connection, data);
+      try {
+        await dispatchFrame(connection, frame);
+      } catch (error) {
+        refuseFrame(connection, frame, error);
+      }
       if (pendingFrameCount-- === MAX_PENDING_FRAMES) socket.resume();
+    }
+
+    // Synchronous, so that the receive buffer is not retained while the handler waits for the database.
+    socket.on("message", (data) => {
+      // A revoked client can keep writing until the closing handshake times out.
+      if (socket.readyState === WebSocket.OPEN) void handleFrame(parseFrame(data));
     });
     socket.on("close", () => context.sockets.removeConnection(connection));
     connection.sendFrame({ type: "ready" });
