@@ -60,3 +60,19 @@ CREATE TABLE job_worker_heartbeats (
   worker_pool_id text PRIMARY KEY,
   seen_at timestamptz(3) NOT NULL
 );
+
+-- Only issuer plus subject identifies a person: an e-mail address can pass to someone else.
+CREATE TABLE identities (
+  issuer text NOT NULL,
+  subject text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (issuer, subject)
+);
+CREATE INDEX identities_user ON identities (user_id);
+
+-- The steps of a social sign-in, each readable once by whichever process the next request reaches.
+CREATE TABLE one_time_values (
+  key_hash bytea PRIMARY KEY,
+  value jsonb NOT NULL,
+  expires_at timestamptz(3) NOT NULL
+);

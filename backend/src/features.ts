@@ -3,6 +3,7 @@ import { registerAlbums } from "./albums/feature";
 import { registerAnniversaries } from "./anniversaries/feature";
 import { registerAssistant } from "./assistant/feature";
 import { registerAuth } from "./auth/feature";
+import { registerSocialSignIn } from "./auth/social/feature";
 import { registerChat } from "./chat/feature";
 import { registerMedia } from "./media/feature";
 import { registerMemories } from "./memories/feature";
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   registerMemories,
   registerNotifications,
   registerPairing,
+  registerSocialSignIn,
   registerSquare,
   registerUsers,
 ];

@@ -8,6 +8,7 @@ export const ports = {
   app: firstPort + 1,
   toolsPage: firstPort + 2,
   smtp: firstPort + 3,
+  oidc: firstPort + 4,
 } as const;
 
 export const appUrl = `http://localhost:${ports.app}`;

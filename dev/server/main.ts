@@ -18,6 +18,7 @@ import { DEMO_PEOPLE } from "./demo/people";
 import { seedDemo } from "./demo/seedDemo";
 import { DATA_DIRECTORY, loadMasterKey, prepareDatabase } from "./localState";
 import { startMailInbox } from "./mailInbox";
+import { startOidcProvider } from "./oidcProvider";
 import { startToolsPage } from "./toolsPage";
 
 function startExpo(): ChildProcess {
@@ -37,8 +38,11 @@ function startExpo(): ChildProcess {
 }
 
 async function runDevEnvironment(): Promise<void> {
+  const publicUrl = `http://localhost:${ports.api}`;
+  const oidcProvider = await startOidcProvider(ports.oidc, publicUrl);
   const settings = readSettings({
-    PUBLIC_URL: `http://localhost:${ports.api}`,
+    ...oidcProvider.environment,
+    PUBLIC_URL: publicUrl,
     WEB_ORIGINS: appUrl,
     // A phone on the same network must reach the API.
     HOST: "0.0.0.0",

@@ -2,7 +2,7 @@ import { GIBIBYTE, normalizeEmail } from "@moonthread/core";
 
 import { readMediaSettings, type MediaSettings } from "../media/settings";
 import { readAssistantSettings, type AssistantSettings } from "../assistant/settings";
-import { readAccountSettings, type AccountSettings } from "../account/settings";
+import { readSocialSignInSettings, type SocialSignInSettings } from "../auth/social/settings";
 import { readOperationsSettings, type OperationsSettings } from "../operations/settings";
 import { readList, readNumber, readOptional, readPositiveNumber, readRequired, readUrl } from "./readers";
 import type { Environment } from "./readers";
@@ -21,7 +21,7 @@ export interface Settings {
   rateLimitScale: number;
   storageQuotaBytes: number;
   moderatorEmails: string[];
-  account: AccountSettings;
+  socialSignIn: SocialSignInSettings;
   assistant: AssistantSettings;
   media: MediaSettings;
   operations: OperationsSettings;
@@ -57,7 +57,7 @@ export function readSettings(environment: Environment): Settings {
     rateLimitScale: readPositiveNumber(environment, "RATE_LIMIT_SCALE", 1),
     storageQuotaBytes: readPositiveNumber(environment, "STORAGE_QUOTA_BYTES", 50 * GIBIBYTE),
     moderatorEmails: readList(environment, "MODERATOR_EMAILS").map(normalizeEmail),
-    account: readAccountSettings(environment),
+    socialSignIn: readSocialSignInSettings(environment),
     assistant: readAssistantSettings(environment),
     media: readMediaSettings(environment),
     operations: readOperationsSettings(environment),

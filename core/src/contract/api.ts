@@ -4,11 +4,13 @@ import { anniversaryRoutes } from "./anniversaries";
 import { assistantRoutes } from "./assistant";
 import { authRoutes } from "./auth";
 import { chatRoutes } from "./chat";
+import { deviceRoutes } from "./devices";
 import { healthRoutes } from "./health";
 import { mediaRoutes } from "./media";
 import { memoryRoutes } from "./memories";
 import { notificationRoutes } from "./notifications";
 import { pairingRoutes } from "./pairing";
+import { socialSignInRoutes } from "./socialSignIn";
 import { squareRoutes } from "./square";
 import { userRoutes } from "./users";
 
@@ -20,11 +22,13 @@ export const api = {
   ...assistantRoutes,
   ...authRoutes,
   ...chatRoutes,
+  ...deviceRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...memoryRoutes,
   ...notificationRoutes,
   ...pairingRoutes,
+  ...socialSignInRoutes,
   ...squareRoutes,
   ...userRoutes,
 };

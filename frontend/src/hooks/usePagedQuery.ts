@@ -8,6 +8,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<Page<Item>>;
   enabled?: boolean;
+  staleTime?: number;
   meta?: QueryMeta;
 }
 

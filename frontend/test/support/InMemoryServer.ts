@@ -19,6 +19,11 @@ interface RecordedRequest<Route extends RouteDefinition> {
   body: RouteBody<Route>;
 }
 
+/** As in the real router, a static segment wins over a parameter. */
+const ROUTES = Object.values<RouteDefinition>(api).sort(
+  (left, right) => left.path.split(":").length - right.path.split(":").length,
+);
+
 /** Serves the contract's routes from handlers that a test supplies. It validates input, and holds no server rule. */
 export class InMemoryServer {
   readonly sockets: EchoSocket[] = [];
@@ -65,7 +70,7 @@ export class InMemoryServer {
   private async answerRequest({ method, url, data }) {
     const [path, queryString] = url.split("?");
     try {
-      for (const route of Object.values(api) as RouteDefinition[]) {
+      for (const route of ROUTES) {
         const match = new RegExp(`^${API_PREFIX}${route.path.replace(/:(\w+)/g, "(?<$1>[^/]+)")}$`).exec(path);
         if (!match || route.method !== method.toUpperCase()) continue;
         const request = {
@@ -74,7 +79,7 @@ export class InMemoryServer {
           body: route.body && parseInput(route.body, JSON.parse(data ?? "{}")),
         };
         this.requests.push({ route, request });
-        if (!this.handlers.has(route)) continue;
+        if (!this.handlers.has(route)) break;
         const response = await this.handlers.get(route)(request);
         return { status: response === undefined ? 204 : 200, data: JSON.stringify(response) };
       }

@@ -20,6 +20,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomValues: (bytes) => jest.requireActual("node:crypto").randomFillSync(bytes),
+  digestStringAsync: async (_algorithm, text, { encoding }) =>
+    jest.requireActual("node:crypto").hash("sha256", text, encoding),
 }));
 
 jest.mock("@react-native-community/datetimepicker", () => ({

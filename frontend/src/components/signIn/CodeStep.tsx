@@ -5,6 +5,7 @@ import {
   parseInput,
   SIGN_IN_CODE_LENGTH,
   signInCodeSchema,
+  type SignInResult,
 } from "@moonthread/core/base";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +14,6 @@ import type { ApiClient } from "@/api/ApiClient";
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { Typography } from "@/components/ui/Typography";
-import { useSessionManager } from "@/hooks/useSession";
 import { useSubmission } from "@/hooks/useSubmission";
 import { describeSignInDevice } from "@/services/session/signInDevice";
 import { showToast } from "@/services/toasts";
@@ -22,15 +22,15 @@ interface Props {
   client: ApiClient;
   email: string;
   onChangeEmail(): void;
+  onSignedIn(session: SignInResult): Promise<void>;
 }
 
-export function CodeStep({ client, email, onChangeEmail }: Props): ReactNode {
-  const sessionManager = useSessionManager();
+export function CodeStep({ client, email, onChangeEmail, onSignedIn }: Props): ReactNode {
   const [code, setCode] = useState("");
 
   const verification = useSubmission(async (typedCode: string) => {
     const body = { email, code: parseInput(signInCodeSchema, typedCode), ...describeSignInDevice() };
-    await sessionManager.startSession(await client.call(api.verifyEmailCode, { body }));
+    await onSignedIn(await client.call(api.verifyEmailCode, { body }));
   });
   const resend = useSubmission(async () => {
     await client.call(api.requestEmailCode, { body: { email } });

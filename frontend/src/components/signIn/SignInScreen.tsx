@@ -1,3 +1,4 @@
+import type { SignInResult } from "@moonthread/core/base";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
@@ -8,11 +9,13 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Typography } from "@/components/ui/Typography";
 import { useAppDependencies } from "@/hooks/useAppDependencies";
+import { useSessionManager } from "@/hooks/useSession";
 import { fonts, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
+import { SocialSignIn } from "./SocialSignIn";
 
 export function SignInScreen(): ReactNode {
   const { colors } = useTheme();
@@ -21,6 +24,8 @@ export function SignInScreen(): ReactNode {
   const client = useMemo(() => new ApiClient(network), [network]);
   const [email, setEmail] = useState("");
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const sessionManager = useSessionManager();
+  const startSession = (session: SignInResult): Promise<void> => sessionManager.startSession(session);
 
   return (
     <Screen>
@@ -38,10 +43,16 @@ export function SignInScreen(): ReactNode {
         </Entrance>
         <View style={styles.form}>
           {isCodeSent ? (
-            <CodeStep client={client} email={email} onChangeEmail={() => setIsCodeSent(false)} />
+            <CodeStep
+              onSignedIn={startSession}
+              client={client}
+              email={email}
+              onChangeEmail={() => setIsCodeSent(false)}
+            />
           ) : (
             <EmailStep client={client} email={email} onChangeEmail={setEmail} onCodeSent={() => setIsCodeSent(true)} />
           )}
+          {!isCodeSent && <SocialSignIn client={client} onSignedIn={startSession} />}
         </View>
       </ScrollBody>
     </Screen>

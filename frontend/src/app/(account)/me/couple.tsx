@@ -1,0 +1,1 @@
+export { CoupleScreen as default } from "@/components/me/CoupleScreen";

@@ -1,0 +1,43 @@
+import { api, type SignInResult, type SocialProvider } from "@moonthread/core/base";
+import { useEffect, useState, type ReactNode } from "react";
+import { Platform } from "react-native";
+
+import type { ApiClient } from "@/api/ApiClient";
+import { Typography } from "@/components/ui/Typography";
+import { useIsAppInForeground } from "@/hooks/useIsAppInForeground";
+
+import { ProviderButton } from "./ProviderButton";
+
+interface Props {
+  client: ApiClient;
+  onSignedIn(session: SignInResult): Promise<void>;
+}
+
+/** One button for each provider that the operator has set up. */
+export function SocialSignIn({ client, onSignedIn }: Props): ReactNode {
+  const [providers, setProviders] = useState<SocialProvider[]>([]);
+  const isInForeground = useIsAppInForeground();
+  useEffect(() => {
+    // When the server is unreachable the e-mail form reports it, and the next foreground asks again.
+    if (isInForeground)
+      client.call(api.listSocialProviders).then(
+        ({ items }) => setProviders(items),
+        () => undefined,
+      );
+  }, [client, isInForeground]);
+
+  if (providers.length === 0) return null;
+  // PKCE needs `crypto.subtle`, which browsers withhold outside https and localhost.
+  const isAvailable = Platform.OS !== "web" || window.isSecureContext;
+  return (
+    <>
+      <Typography variant="small" color="textSecond" centered>
+        {isAvailable ? "or" : "Other ways to sign in need a secure (https) address."}
+      </Typography>
+      {isAvailable &&
+        providers.map((provider) => (
+          <ProviderButton key={provider.id} provider={provider} client={client} onSignedIn={onSignedIn} />
+        ))}
+    </>
+  );
+}
