@@ -146,6 +146,19 @@ test("the feed keeps its position, and a pill leads to new memories", async ({ s
   await expect(getButton(page, "1 new memory")).toHaveCount(0);
 });
 
+test("the cached feed shows under the Offline banner when the server is unreachable", async ({ server, openApp }) => {
+  const author = await server.createUser("Mei");
+  await postMemory(author, "Saved for later");
+  const page = await openApp(author, "/square");
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("Saved for later");
+
+  await page.route("**/api/**", (route) => route.abort());
+  await page.routeWebSocket("**/api/socket", (socket) => socket.close());
+  await page.reload();
+  await expect(getVisibleText(page, "Offline")).toBeVisible();
+  await expect(getVisibleText(page, "Saved for later")).toBeVisible();
+});
+
 test("a like and a reply made offline show at once and arrive after reconnecting", async ({ server, openApp }) => {
   const [author, writer, reader] = await Promise.all(
     ["Mei", "ليلى", "Cleo"].map((nickname) => server.createUser(nickname)),

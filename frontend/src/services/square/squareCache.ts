@@ -35,6 +35,8 @@ export function cacheFollow(queryClient: QueryClient, userId: string, isFollowed
     (memory) => ({ ...memory, followsAuthor: isFollowed }),
   );
   restartFetches(queryClient, queryKeys.memories);
+  // The updates above mark these lists as fresh, but their members have changed too.
+  refreshQueries(queryClient, queryKeys.people);
 }
 
 /** The position within the cached pages is irrelevant: `buildCommentRows` groups comments into threads. */
