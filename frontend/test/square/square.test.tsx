@@ -1,6 +1,7 @@
 import { api, ApiError, type Comment, type Memory, type Profile } from "@moonthread/core/base";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton, pressModalButton } from "../support/actions";
 import { InMemoryServer } from "../support/InMemoryServer";
 import { createPage, createUuid, PAIRED_USER, PARTNER } from "../support/records";
 import { advanceTime, renderApp } from "../support/renderApp";
@@ -89,10 +90,9 @@ function createPendingHandler() {
   };
 }
 
-/** Presses a button, and waits for any sheet to open or close. */
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(500);
+async function pressButtonOnceLoaded(name: string) {
+  await screen.findByLabelText(name);
+  await pressButton(name);
 }
 
 test.each([
@@ -113,13 +113,13 @@ test("a feed that failed to load offers a retry", async () => {
   await screen.findByText("That didn't load");
   server.setHandler(api.listSquare, () => createPage([MEMORY]));
   await pressButton("Try again");
-  expect(screen.getByText(MEMORY.text)).toBeOnTheScreen();
+  expect(await screen.findByText(MEMORY.text)).toBeOnTheScreen();
 });
 
 test("a like shows before the server answers, and is undone by a refusal", async () => {
   const { handler, refuseRequest } = createPendingHandler();
   await renderApp("/square", { server: createServer().setHandler(api.likeMemory, handler) });
-  await pressButton("Like, 4 likes");
+  await pressButtonOnceLoaded("Like, 4 likes");
   expect(screen.getByLabelText("Unlike, 5 likes")).toBeOnTheScreen();
   await refuseRequest();
   expect(screen.getByLabelText("Like, 4 likes")).toBeOnTheScreen();
@@ -128,7 +128,7 @@ test("a like shows before the server answers, and is undone by a refusal", async
 test("a follow counts before the server answers, and is undone by a refusal", async () => {
   const { handler, refuseRequest } = createPendingHandler();
   await renderApp(`/users/${AUTHOR.id}`, { server: createServer().setHandler(api.followUser, handler) });
-  await pressButton("Follow Theo");
+  await pressButtonOnceLoaded("Follow Theo");
   expect(screen.getByLabelText("4 followers")).toBeOnTheScreen();
   await refuseRequest();
   expect(screen.getByLabelText("3 followers")).toBeOnTheScreen();
@@ -138,7 +138,7 @@ test("a refused reply stays in view, and Retry sends the same request", async ()
   const { handler, refuseRequest } = createPendingHandler();
   const server = createServer().setHandler(api.createComment, handler);
   await renderApp(`/memories/${MEMORY.id}`, { server });
-  await pressButton("Reply to Jun");
+  await pressButtonOnceLoaded("Reply to Jun");
   fireEvent.changeText(screen.getByLabelText("Add a comment"), " Up the hill ");
   await pressButton("Send comment");
   await refuseRequest();
@@ -159,7 +159,9 @@ test("a comment over the limit names the limit and cannot be sent", async () => 
 test("a deleted comment disappears once confirmed, before the server answers", async () => {
   const server = createServer().setHandler(api.deleteComment, createPendingHandler().handler);
   await renderApp(`/memories/${MEMORY.id}`, { server });
-  for (const name of ["More about Jun's comment", "Delete comment", "Delete"]) await pressButton(name);
+  await pressButtonOnceLoaded("More about Jun's comment");
+  await pressModalButton("Delete comment");
+  await pressModalButton("Delete");
   expect(screen.queryByText(COMMENT.text)).toBeNull();
   expect(server.listRequests(api.deleteComment)).toMatchObject([{ params: { id: COMMENT.id } }]);
 });
@@ -167,18 +169,20 @@ test("a deleted comment disappears once confirmed, before the server answers", a
 test("the confirmation for blocking the partner says that it unpairs", async () => {
   const server = createServer().setHandler(api.getProfile, () => ({ ...AUTHOR, ...PARTNER, isPartner: true }));
   await renderApp(`/users/${PARTNER.id}`, { server });
-  for (const name of ["Block or report", "Block Jun"]) await pressButton(name);
+  await pressButtonOnceLoaded("Block or report");
+  await pressModalButton("Block Jun");
   expect(screen.getByRole("button", { name: "Unpair and block" })).toBeOnTheScreen();
 });
 
 test("a block made offline says that it is not in effect yet", async () => {
   const server = createServer();
   await renderApp(`/users/${AUTHOR.id}`, { server });
-  for (const name of ["Block or report", "Block Theo"]) await pressButton(name);
+  await pressButtonOnceLoaded("Block or report");
+  await pressModalButton("Block Theo");
   // Every later connection attempt hangs.
   server.network.createWebSocket = () => ({ close: jest.fn() }) as unknown as WebSocket;
   act(() => server.sockets.at(-1).close());
-  await pressButton("Block");
+  await pressModalButton("Block");
   expect(screen.getByText(/Your block isn't in effect yet/)).toBeOnTheScreen();
   expect(server.listRequests(api.blockUser)).toEqual([]);
 });
