@@ -18,9 +18,16 @@ const DEVICE_COUNT = 4;
 const database = await createTestDatabase();
 let server = await startTestServer({ environment: { DATABASE_URL: database.url, PORT: String(await findFreePort()) } });
 afterAll(async () => {
-  await server.stop();
+  await crashServer();
   await database.drop();
 });
+
+/** Cuts the requests in progress instead of draining them. */
+async function crashServer() {
+  const cutTimer = setInterval(() => server.registry.app.server.closeAllConnections(), 5);
+  await server.stop();
+  clearInterval(cutTimer);
+}
 
 interface Participant {
   device: HeadlessDevice;
@@ -64,10 +71,7 @@ const STEPS: Record<string, { weight: number; run(participant: Participant): unk
   restartServer: {
     weight: 1,
     async run() {
-      // As in a crash, requests in progress are cut, not drained.
-      const cutTimer = setInterval(() => server.registry.app.server.closeAllConnections(), 5);
-      await server.stop();
-      clearInterval(cutTimer);
+      await crashServer();
       server = await startTestServer({ environment: server.sharedEnvironment });
     },
   },

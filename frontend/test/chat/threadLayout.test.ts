@@ -46,8 +46,8 @@ test.each([
 
 test.each([
   ["(see https://example.com/a_(b)).", ["https://example.com/a_(b)"]],
-  ["看这个 example.com/菜单", ["http://example.com/菜单"]],
-  ["看这个https://example.com/a", ["https://example.com/a"]],
+  ["example.com/menu, or jun@example.com", ["http://example.com/menu", "mailto:jun@example.com"]],
+  ["看这个https://example.com/a，好看吗", ["https://example.com/a"]],
   ["javascript:alert(1) moonthread://me/delete", []],
 ])("the links in %s are %j", (text, expectedUrls) => {
   const segments = splitLinks(text);

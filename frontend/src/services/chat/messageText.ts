@@ -7,6 +7,9 @@ const MAX_LARGE_EMOJI_COUNT = 3;
 const EMOJI_ONLY_PATTERN =
   /^(?:\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}]|[\u{1f3fb}-\u{1f3ff}]|\u200d|\ufe0f)+$/u;
 
+/** Chinese and Japanese put no space around a link, so their characters and punctuation delimit it. */
+const CJK_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/g;
+
 const linkFinder = new LinkifyIt({ fuzzyLink: true }).add("ftp:", null).add("//", null);
 
 export interface TextSegment {
@@ -22,7 +25,7 @@ export function isLargeEmojiText(text: string): boolean {
 export function splitLinks(text: string): TextSegment[] {
   const segments: TextSegment[] = [];
   let offset = 0;
-  for (const { index, lastIndex, raw, url } of linkFinder.match(text) ?? []) {
+  for (const { index, lastIndex, raw, url } of linkFinder.match(text.replace(CJK_PATTERN, " ")) ?? []) {
     segments.push({ text: text.slice(offset, index) }, { text: raw, url });
     offset = lastIndex;
   }
