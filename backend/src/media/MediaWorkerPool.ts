@@ -9,10 +9,14 @@ import type { ProcessedUpload, TaskOutcome, Thumbnails, UploadTask } from "./pro
 import type { StorageSettings } from "./storage/MediaStorage";
 import { StorageError } from "./storage/StorageError";
 
-function unwrapOutcome<Result>(outcome: TaskOutcome<Result>): Result {
-  if ("refusal" in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal.message);
-  if ("storageFailure" in outcome) throw new StorageError(outcome.storageFailure.reason, outcome.storageFailure.detail);
-  return outcome.result;
+/** Includes the time in the queue. It keeps a file that sends a parser into a loop from holding a worker for good. */
+const TASK_TIMEOUT_MS = 5 * MINUTE_MS;
+
+function throwWorkerFailure(error: NodeJS.ErrnoException): never {
+  if (error.code === "ERR_WORKER_OUT_OF_MEMORY") throw new ApiError("too_large", "That file is too complex to open.");
+  if (error.name === "AbortError")
+    throw new ApiError("unavailable", "That file took too long to open. Please try again.");
+  throw error;
 }
 
 /** Runs parsing and decoding off the thread that serves chat, on half of the cores at most. */
@@ -29,18 +33,28 @@ export class MediaWorkerPool {
       idleTimeout: MINUTE_MS,
       resourceLimits: { maxOldGenerationSizeMb: 512 },
     });
+    // Emitted when an idle worker dies, which affects no request. Without a listener it would end the process.
+    this.pool.on("error", () => undefined);
   }
 
   /** A queued task holds only the list of parts; the worker reads the bytes when it starts. */
-  async processUpload(task: UploadTask): Promise<ProcessedUpload> {
-    return unwrapOutcome(await this.pool.run(task, { name: "processUpload" }));
+  processUpload(task: UploadTask): Promise<ProcessedUpload> {
+    return this.runTask("processUpload", task);
   }
 
-  async processPoster(bytes: Uint8Array): Promise<Thumbnails> {
-    return unwrapOutcome(await this.pool.run(bytes, { name: "processPoster" }));
+  processPoster(bytes: Uint8Array): Promise<Thumbnails> {
+    return this.runTask("processPoster", bytes);
   }
 
   close(): Promise<void> {
     return this.pool.close();
+  }
+
+  private async runTask<Result>(name: string, input: unknown): Promise<Result> {
+    const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+    const outcome: TaskOutcome<Result> = await this.pool.run(input, { name, signal }).catch(throwWorkerFailure);
+    if ("result" in outcome) return outcome.result;
+    if ("refusal" in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal.message);
+    throw new StorageError(outcome.storageFailure.reason, outcome.storageFailure.detail);
   }
 }

@@ -34,7 +34,7 @@ export async function deleteUnreferencedBlobs({ database, media }: ServerContext
   await database.deleteFrom("media_blobs").where("id", "in", unreferencedIds).execute();
 }
 
-/** Finds the blobs of replaced parts, and of writes whose process died. */
+/** Finds the blobs of writes that lost a race or whose process died. */
 export async function sweepOrphanedBlobs({ database, clock }: ServerContext): Promise<void> {
   const blobs = await database
     .selectFrom("media_blobs")

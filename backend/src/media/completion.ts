@@ -4,6 +4,7 @@ import { ApiError, hasErrorCode, type MediaRef } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import type { Database } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { enqueueJob } from "../jobs/queue";
 import { convertVideoJob } from "./conversion";
@@ -34,10 +35,18 @@ function computeContentHash(parts: WrittenPart[]): Buffer {
   return hash("sha256", Buffer.concat(parts.map((part) => part.digest)), "buffer");
 }
 
+/** A part that is sent again during processing replaces the bytes being read, and their blob is deleted. */
+async function checkPartsUnchanged(database: Database, fileId: string, parts: WrittenPart[]): Promise<void> {
+  const currentParts = await loadOriginalParts(database, fileId);
+  if (parts.some((part, index) => part.blob_id !== currentParts[index]?.blob_id)) {
+    throw new ApiError("conflict", "That file changed while it was being checked. Please try again.");
+  }
+}
+
 async function saveProcessedUpload(
   context: ServerContext,
   { id: fileId, uploader_id: uploaderId }: MediaFile,
-  contentHash: Buffer,
+  parts: WrittenPart[],
   processed: ProcessedUpload,
 ): Promise<MediaFile> {
   const derivedParts = await writeVariants(context, processed.variants);
@@ -45,9 +54,7 @@ async function saveProcessedUpload(
   return runTransaction(context.database, async (transaction) => {
     const file = await lockOwnFile(transaction, uploaderId, fileId);
     if (file.status !== "uploading") return file;
-    if (!computeContentHash(await loadOriginalParts(transaction, fileId)).equals(contentHash)) {
-      throw new ApiError("conflict", "That file changed while it was being checked. Please try again.");
-    }
+    await checkPartsUnchanged(transaction, fileId, parts);
     await recordParts(transaction, fileId, derivedParts);
     if (!hasView) await enqueueJob(transaction, convertVideoJob, { fileId, uploaderId });
     return transaction
@@ -64,7 +71,7 @@ async function saveProcessedUpload(
         thumbhash: processed.thumbhash,
         waveform: processed.waveform,
         taken_at: processed.takenAt,
-        content_hash: contentHash,
+        content_hash: computeContentHash(parts),
       })
       .where("id", "=", fileId)
       .returning(MEDIA_FILE_COLUMNS)
@@ -84,7 +91,12 @@ export async function completeUpload(context: ServerContext, session: Session, o
     .where("id", "=", session.userId)
     .executeTakeFirstOrThrow();
   const task = { parts, timeZone, now: context.clock.now() };
-  const processed = await releaseOnRefusal(context, file, () => context.media.workers.processUpload(task));
-  const completedFile = await saveProcessedUpload(context, file, computeContentHash(parts), processed);
+  const processed = await releaseOnRefusal(context, file, () =>
+    context.media.workers.processUpload(task).catch(async (error: unknown) => {
+      await checkPartsUnchanged(context.database, file.id, parts);
+      throw error;
+    }),
+  );
+  const completedFile = await saveProcessedUpload(context, file, parts, processed);
   return presentMediaRef(context, session, completedFile);
 }

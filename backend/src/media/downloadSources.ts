@@ -27,7 +27,9 @@ const PLACEHOLDER_NOW = new Date(0);
 let compiledQuery: CompiledQuery | undefined;
 
 function compileQuery(database: Database): CompiledQuery {
-  const variants = sql`${PLACEHOLDERS.variants}::text[]`;
+  // The subqueries hide the arrays' lengths. If the planner sees them, it plans every execution afresh.
+  const variants = sql`(SELECT ${PLACEHOLDERS.variants}::text[])::text[]`;
+  const objectKeys = sql`(SELECT ${PLACEHOLDERS.objectKeys}::uuid[])::uuid[]`;
   const parts = selectStoredParts(database)
     .select("variant")
     .where(sql<boolean>`file_id = media_files.id AND variant = ANY(${variants})`)
@@ -36,7 +38,7 @@ function compileQuery(database: Database): CompiledQuery {
     .select(["id", "uploader_id", "status", "original_content_type", "view_content_type"])
     .select(sql`CASE WHEN 'view' = ANY(${variants}) THEN view_ranges ELSE '[]' END`.as("view_ranges"))
     .select(jsonArrayFrom(parts).as("parts"))
-    .where(sql<boolean>`media_files.id = ANY(${PLACEHOLDERS.objectKeys})`)
+    .where(sql<boolean>`media_files.id = ANY(${objectKeys})`)
     .where((builder) => builder.exists(selectLiveSession(database, PLACEHOLDERS.sessionId, PLACEHOLDER_NOW)))
     .compile();
 }

@@ -2,6 +2,7 @@ import type { MediaVariant } from "@moonthread/core";
 import type { SelectQueryBuilder } from "kysely";
 
 import type { Database, Row, Tables, Transaction } from "../database/schema";
+import { enqueueBlobDeletion } from "./blobCleanup";
 import type { StoredPart } from "./storage/readParts";
 
 export type WrittenPart = Omit<Row<"media_parts">, "file_id" | "variant">;
@@ -25,18 +26,22 @@ export function loadOriginalParts(database: Database, fileId: string): Promise<(
     .execute();
 }
 
-/** Replaces parts of the same variant and index. A replaced blob stays readable until the orphan sweep. */
+/** Replaces parts of the same variant and index, and deletes their blobs. The caller holds the file's row lock. */
 export async function recordParts(transaction: Transaction, fileId: string, parts: VariantPart[]): Promise<void> {
   if (parts.length === 0) return;
+  const replacedParts = await transaction
+    .deleteFrom("media_parts")
+    .where("file_id", "=", fileId)
+    .where((builder) => {
+      const keys = parts.map((part) => builder.tuple(part.variant, part.part_index));
+      return builder(builder.refTuple("variant", "part_index"), "in", keys);
+    })
+    .returning("blob_id")
+    .execute();
   await transaction
     .insertInto("media_parts")
     .values(parts.map((part) => ({ ...part, file_id: fileId })))
-    .onConflict((conflict) =>
-      conflict.columns(["file_id", "variant", "part_index"]).doUpdateSet((builder) => ({
-        blob_id: builder.ref("excluded.blob_id"),
-        size_bytes: builder.ref("excluded.size_bytes"),
-        digest: builder.ref("excluded.digest"),
-      })),
-    )
     .execute();
+  const replacedBlobIds = replacedParts.map((part) => part.blob_id);
+  await enqueueBlobDeletion(transaction, replacedBlobIds);
 }

@@ -25,7 +25,8 @@ function signClaims(context: ServerContext, purpose: TokenPurpose, objectKey: st
 }
 
 function readUuid(claims: Buffer, offset: number): string {
-  return claims.toString("hex", offset, offset + 16).replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+  const hex = claims.toString("hex", offset, offset + 16);
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
 }
 
 /** The token only identifies the session: whoever accepts it must check that the session is live and has access. */

@@ -128,8 +128,7 @@ describe("access", () => {
 });
 
 describe("HTTP", async () => {
-  const { url } = await uploadMedia(userA, video, "video");
-  const view = await fetchBytes(url);
+  const view = await fetchBytes((await uploadMedia(userA, video, "video")).url);
 
   test.each([
     { range: "0-1", start: 0, end: 2 },

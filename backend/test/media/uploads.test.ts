@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import { api, MEBIBYTE, UPLOAD_PART_BYTES } from "@moonthread/core";
+import fc from "fast-check";
 import { ALL_FORMATS, BufferSource, Input } from "mediabunny";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
@@ -95,6 +96,17 @@ describe("processing", () => {
     const user = await server.createUser();
     await expect(uploadMedia(user, await createFile())).rejects.toThrow(message);
     expect(await getStorageUsed(user)).toBe(0);
+  });
+
+  test("a video with random damage to its index is accepted or refused, never a server error", async () => {
+    const offsets = fc.integer({ min: video.indexOf("moov"), max: video.length - 1 });
+    const damages = fc.array(fc.tuple(offsets, fc.nat(255)), { minLength: 1, maxLength: 4 });
+    for (const damage of fc.sample(fc.noBias(damages), { seed: 1, numRuns: 20 })) {
+      const damagedVideo = Buffer.from(video);
+      for (const [offset, value] of damage) damagedVideo[offset] = value;
+      const outcome = await uploadMedia(userA, damagedVideo, "video").catch((error) => error);
+      expect(["video", "unsupported_media", "too_large"]).toContain(outcome.kind ?? outcome.code);
+    }
   });
 
   test("the bytes decide the kind, the displayed size and the duration", async () => {

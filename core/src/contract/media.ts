@@ -1,4 +1,4 @@
-import { array, number, string } from "yup";
+import { array, number, object, string } from "yup";
 
 import type { Instant } from "../dates";
 import { GIBIBYTE, MEBIBYTE } from "../limits";
@@ -81,8 +81,8 @@ export interface Upload {
   receivedParts: number[];
 }
 
-/** The token's signature covers the object key, and is checked before either is used. */
-const signedParamsShape = { objectKey: string().defined(), token: string().defined() };
+/** Accepts any path parameters: the token's signature covers the object key, and is checked before either is used. */
+const signedParamsSchema = object();
 
 export const mediaRoutes = {
   createUpload: defineRoute({
@@ -109,7 +109,7 @@ export const mediaRoutes = {
     path: "/uploads/:objectKey/:token",
     summary: "The upload URL: store the request body as the whole file, and complete the upload.",
     open: true,
-    params: createObjectSchema(signedParamsShape),
+    params: signedParamsSchema,
     response: declareResponse<MediaRef>(),
   }),
   uploadPart: defineRoute({
@@ -117,7 +117,7 @@ export const mediaRoutes = {
     path: "/uploads/:objectKey/:token/parts/:index",
     summary: "Store the request body as one part. Parts can be repeated, and sent in any order.",
     open: true,
-    params: createObjectSchema({ ...signedParamsShape, index: createStringSchema(4).matches(/^\d+$/) }),
+    params: signedParamsSchema.shape({ index: createStringSchema(4).matches(/^\d+$/) }),
     response: declareResponse(),
   }),
   uploadPoster: defineRoute({
@@ -125,7 +125,7 @@ export const mediaRoutes = {
     path: "/uploads/:objectKey/:token/poster",
     summary: "Make a video's thumbnails from the image in the request body.",
     open: true,
-    params: createObjectSchema(signedParamsShape),
+    params: signedParamsSchema,
     response: declareResponse(),
   }),
   completeUpload: defineRoute({
@@ -165,7 +165,7 @@ export const mediaRoutes = {
     path: "/files/:objectKey/:token/:fileName",
     summary: "A link's target. Every request checks the session and its access again. Supports Range and HEAD.",
     open: true,
-    params: createObjectSchema({ ...signedParamsShape, fileName: string().defined() }),
+    params: signedParamsSchema,
     response: declareResponse(),
   }),
 };

@@ -1,5 +1,5 @@
 import { MEBIBYTE } from "@moonthread/core/base";
-import { ADTS, CustomSource, Input, MATROSKA, MP4, OGG, QTFF, WEBM } from "mediabunny";
+import { ADTS, CustomSource, Input, Logging, LogLevel, MATROSKA, MP4, OGG, QTFF, WEBM } from "mediabunny";
 import type { InputAudioTrack, InputVideoTrack } from "mediabunny";
 
 import type { SourceFile } from "./SourceFile";
@@ -16,6 +16,9 @@ export interface Container {
 
 const READ_CACHE_BYTES = 4 * MEBIBYTE;
 
+// Its console messages quote bytes of users' files, and would break the JSON log.
+Logging.level = LogLevel.Silent;
+
 export async function openContainer(file: SourceFile): Promise<Container> {
   const input = new Input({
     formats: [MP4, QTFF, WEBM, MATROSKA, OGG, ADTS],
@@ -24,6 +27,8 @@ export async function openContainer(file: SourceFile): Promise<Container> {
       read: file.readBytes,
       maxCacheSize: READ_CACHE_BYTES,
       prefetchProfile: "fileSystem",
+      // A failed prefetch would be an unhandled rejection. A later read of those bytes reports the fault.
+      handleUnhandledError: () => undefined,
     }),
   });
   const [videoTrack, audioTrack] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
