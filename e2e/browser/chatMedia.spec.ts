@@ -2,7 +2,6 @@ import { createTestImage, createTestVideo } from "@moonthread/backend/test/suppo
 import { api } from "@moonthread/core";
 import type { Page } from "@playwright/test";
 
-import { getVisibleText } from "../support/actions";
 import {
   attachFiles,
   getComposer,

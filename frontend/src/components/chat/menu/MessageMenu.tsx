@@ -28,6 +28,7 @@ export function MessageMenu({ message, onDismissed }: { message: ThreadMessage; 
   const [isVisible, setIsVisible] = useState(true);
   const [chosenAction, setChosenAction] = useState<MessageAction>();
   const { stored } = message;
+  const actions = listMessageActions(account, message, isReadOnly);
 
   function closeMenu(action?: MessageAction): void {
     setChosenAction(action);
@@ -59,20 +60,22 @@ export function MessageMenu({ message, onDismissed }: { message: ThreadMessage; 
             <ReactionBar selectedEmoji={message.ownReaction} onSelect={(emoji) => setReaction(stored.id, emoji)} />
           )}
           <MessagePreview message={message} />
-          <View style={styles.actions}>
-            <ListGroup>
-              {listMessageActions(account, message, isReadOnly).map((action) => (
-                <ListRow
-                  key={action.label}
-                  title={action.label}
-                  icon={action.icon}
-                  destructive={action.destructive}
-                  trailing={null}
-                  onPress={() => closeMenu(action)}
-                />
-              ))}
-            </ListGroup>
-          </View>
+          {actions.length > 0 && (
+            <View style={styles.actions}>
+              <ListGroup>
+                {actions.map((action) => (
+                  <ListRow
+                    key={action.label}
+                    title={action.label}
+                    icon={action.icon}
+                    destructive={action.destructive}
+                    trailing={null}
+                    onPress={() => closeMenu(action)}
+                  />
+                ))}
+              </ListGroup>
+            </View>
+          )}
         </Entrance>
         <Pressable role="button" aria-label="Close" onPress={() => closeMenu()} style={StyleSheet.absoluteFill} />
       </ScrollView>
