@@ -4,7 +4,7 @@ import type { ServerContext, ServerDependencies } from "./context";
 import { connectDatabase } from "./database/connection";
 import { FeatureRegistry } from "./FeatureRegistry";
 import { features } from "./features";
-import { createHttpApp, drainHttpApp } from "./http/app";
+import { createHttpApp } from "./http/app";
 import { startJobWorker, type JobWorkerOptions } from "./jobs/worker";
 import { openMediaRuntime } from "./media/runtime";
 import { ProcessBus } from "./realtime/ProcessBus";
@@ -60,7 +60,7 @@ export async function startServer(
         `Cannot listen on ${settings.host}:${settings.port} (${error.code}): change HOST or PORT.`,
       );
     });
-    cleanupStack.push(() => drainHttpApp(app));
+    cleanupStack.push(() => app.close());
 
     const socketServer = startSocketServer(context, app.server, registry.frameHandlers);
     cleanupStack.push(() => socketServer.stop());

@@ -2,6 +2,7 @@ import { createTestImage } from "@moonthread/backend/test/support/media";
 import { api } from "@moonthread/core";
 
 import { getVisibleText, openTab, signUp } from "../support/actions";
+import { uploadFiles } from "../support/albums";
 import { checkScreen } from "../support/checkScreen";
 import { expect, test } from "../support/fixtures";
 
@@ -57,15 +58,7 @@ test("sign-out warns of unsent items, and the next account sends none of them", 
   await page.routeWebSocket("**/api/socket", (socket) => (isSocketBlocked ? socket.close() : socket.connectToServer()));
   await page.reload();
   await getVisibleText(page, "Offline").waitFor();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    page
-      .getByRole("button", { name: /^Add photos/ })
-      .first()
-      .click(),
-  ]);
-  const createFile = async (name) => ({ name, mimeType: "image/jpeg", buffer: await createTestImage() });
-  await fileChooser.setFiles([await createFile("a.jpg"), await createFile("b.jpg")]);
+  await uploadFiles(page, [await createTestImage(), await createTestImage()]);
   await expect
     .poll(() =>
       page.evaluate((key) => Object.keys(JSON.parse(localStorage[key] ?? "{}")).length, `moonthread:${user.id}:outbox`),

@@ -3,12 +3,10 @@ import { HOUR_MS, SECOND_MS } from "@moonthread/core";
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 
 import type { ServerContext } from "../context";
+import { drainOnClose } from "./drain";
 import { sendError } from "./errors";
 import { addSecurityHeaders } from "./securityHeaders";
 import { serveWebApp } from "./webApp";
-
-const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
-const IDLE_CHECK_INTERVAL_MS = 50;
 
 export async function createHttpApp(context: ServerContext): Promise<FastifyInstance> {
   const { trustedProxies } = context.settings.operations;
@@ -30,6 +28,7 @@ export async function createHttpApp(context: ServerContext): Promise<FastifyInst
     context.logger[statusCode >= 500 ? "warn" : "debug"](fields, "request completed");
     done();
   });
+  drainOnClose(app);
   addSecurityHeaders(app, context.settings.publicUrl);
 
   // Many HTTP clients send the JSON content type on requests without a body, which the default parser rejects.
@@ -47,14 +46,4 @@ export async function createHttpApp(context: ServerContext): Promise<FastifyInst
   }
   await serveWebApp(app);
   return app;
-}
-
-/** Stops listening, and waits for requests in progress up to a timeout. A transfer that is cut resumes elsewhere. */
-export async function drainHttpApp(app: FastifyInstance): Promise<void> {
-  // A keep-alive connection whose request finishes after `close` was called would otherwise stay open.
-  const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const timeoutTimer = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
-  await app.close();
-  clearInterval(idleTimer);
-  clearTimeout(timeoutTimer);
 }
