@@ -4,4 +4,5 @@ import { register } from "tsx/esm/api";
 
 register();
 
+/** @public Piscina looks these up by name. */
 export const { processUpload, processPoster } = await import("./processing/tasks.ts");

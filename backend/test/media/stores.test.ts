@@ -8,7 +8,7 @@ import { createLogger } from "../../src/logger";
 import { CHUNK_BYTES, TAG_BYTES } from "../../src/media/storage/chunkCipher";
 import { verifyStoredFiles } from "../../src/media/verification";
 import { startServerForTest } from "../support/fixtures";
-import { createTestImage, createTestVideo, downloadMedia, fetchBytes, putBytes, uploadMedia } from "../support/media";
+import { createTestImage, createTestVideo, downloadMedia, fetchBytes, uploadMedia } from "../support/media";
 import { createTestBucket, s3Endpoint } from "../support/s3";
 import { TestClient } from "../support/TestClient";
 import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
