@@ -7,12 +7,14 @@ import { combineCleanups, type Cleanup } from "@/utils/cleanup";
 
 import { discardCachedAlbum, findCachedAlbum, refreshAlbum, removeCachedItems, updateCachedAlbum } from "./albumCache";
 import { albumKeys } from "./albumKeys";
+import { removeUploadResults } from "./uploadResults";
 
 /** An upload of hundreds of files sends a frame for each. */
 const MIN_REFRESH_INTERVAL_MS = SECOND_MS;
 
 /** Discards the cached album if the user may no longer see it. After any other failure the next connection asks again. */
-async function checkAlbumAccess({ client, queryClient }: Account, albumId: string): Promise<void> {
+async function checkAlbumAccess(account: Account, albumId: string): Promise<void> {
+  const { client, queryClient } = account;
   try {
     const album = await client.call(api.getAlbum, { params: { id: albumId } });
     if (album.role !== findCachedAlbum(queryClient, albumId)?.role) {
@@ -20,7 +22,9 @@ async function checkAlbumAccess({ client, queryClient }: Account, albumId: strin
       updateCachedAlbum(queryClient, albumId, album);
     }
   } catch (error) {
-    if (hasErrorCode(error, "not_found")) discardCachedAlbum(queryClient, albumId);
+    if (!hasErrorCode(error, "not_found")) return;
+    discardCachedAlbum(queryClient, albumId);
+    removeUploadResults(account, (item) => item.albumId === albumId);
   }
 }
 

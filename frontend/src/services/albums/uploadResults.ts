@@ -17,7 +17,7 @@ export function recordUploadResult(account: Account, item: AddedAlbumItem): void
   results.setValue([...results.getValue(), item]);
 }
 
-export function removeUploadResults(account: Account, items: AddedAlbumItem[]): void {
+export function removeUploadResults(account: Account, predicate: (item: AddedAlbumItem) => boolean): void {
   const results = getUploadResults(account);
-  results.setValue(results.getValue().filter((item) => !items.includes(item)));
+  results.setValue(results.getValue().filter((item) => !predicate(item)));
 }

@@ -7,7 +7,7 @@ import { formatCount } from "@/utils/format";
 
 import { chooseAlbum } from "./chooseAlbum";
 import { countUploads, uploadOperation, type AlbumUpload } from "./operations";
-import { getUploadResults } from "./uploadResults";
+import { removeUploadResults } from "./uploadResults";
 
 /** Browsers open six connections to a host. Two photo queues and one video queue leave three for everything else. */
 const PHOTO_QUEUE_COUNT = 2;
@@ -24,10 +24,7 @@ function chooseQueueKey(file: LocalFile): string {
 /** One outbox entry for each file, so that a refused file stops no other. */
 export function enqueueUploads(account: Account, album: Album, files: LocalFile[]): void {
   // A new batch counts from zero. Duplicates stay until the user dismisses them.
-  if (countUploads(account, "sending") === 0) {
-    const results = getUploadResults(account);
-    results.setValue(results.getValue().filter((item) => item.isDuplicate));
-  }
+  if (countUploads(account, "sending") === 0) removeUploadResults(account, (item) => !item.isDuplicate);
 
   const payload = { albumId: album.id, albumName: album.name, seenVisibility: album.visibility };
   for (const file of files) {

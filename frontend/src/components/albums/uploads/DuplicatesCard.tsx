@@ -23,7 +23,13 @@ export function DuplicatesCard({ items }: { items: AddedAlbumItem[] }): ReactNod
       icon={CopyCheck}
       title={`${formatCount(items.length, "was", "were")} already in the album`}
       detail="Nothing is stored twice."
-      trailing={<IconButton icon={X} label="Dismiss" onPress={() => removeUploadResults(account, items)} />}
+      trailing={
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          onPress={() => removeUploadResults(account, (item) => items.includes(item))}
+        />
+      }
     >
       <TileRow columnCount={PREVIEW_COUNT} gap={spacing.xs}>
         {items.slice(0, PREVIEW_COUNT).map((item, index) => (
