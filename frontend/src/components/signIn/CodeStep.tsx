@@ -21,7 +21,7 @@ import { showToast } from "@/services/toasts";
 interface Props {
   client: ApiClient;
   email: string;
-  onChangeEmail(): void;
+  onChangeEmail?(): void;
   onSignedIn(session: SignInResult): Promise<void>;
 }
 
@@ -65,7 +65,7 @@ export function CodeStep({ client, email, onChangeEmail, onSignedIn }: Props): R
       <Button label="Sign in" loading={verification.isPending} onPress={() => verification.submit(code)} />
       <View style={styles.links}>
         <Button label="Send a new code" variant="plain" compact loading={resend.isPending} onPress={resend.submit} />
-        <Button label="Change e-mail" variant="plain" compact onPress={onChangeEmail} />
+        {onChangeEmail && <Button label="Change e-mail" variant="plain" compact onPress={onChangeEmail} />}
       </View>
     </>
   );
