@@ -9,6 +9,7 @@ const server = await startServerForFile();
 
 /** Each of these is public, or is authorized by a code, signature or token of its own. */
 const OPEN_ROUTE_NAMES = [
+  "downloadExport",
   "downloadMedia",
   "getHealth",
   "getMetrics",

@@ -8,3 +8,5 @@ jest.mock("expo-auth-session", () => ({
   ...jest.requireActual("expo-auth-session"),
   makeRedirectUri: ({ path }) => `moonthread://${path}`,
 }));
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));

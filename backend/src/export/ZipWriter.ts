@@ -1,0 +1,34 @@
+import { PassThrough, Readable } from "node:stream";
+import { finished } from "node:stream/promises";
+
+import { ZipFile } from "yazl";
+
+type EntryContent = string | Buffer | AsyncIterable<string | Buffer>;
+
+/** Writes a ZIP archive one entry at a time, at the speed of whoever reads `output`. yazl switches to ZIP64 as needed. */
+export class ZipWriter {
+  readonly output = new PassThrough();
+  private readonly zipFile = new ZipFile();
+  private readonly closeController = new AbortController();
+
+  constructor(private readonly modifiedAt: Date) {
+    this.zipFile.outputStream.pipe(this.output);
+    this.zipFile.on("error", (error: Error) => this.output.destroy(error));
+    this.output.once("close", () => this.closeController.abort());
+  }
+
+  /** Resolves once `content` is consumed. Rejects when reading it fails, or when `output` is destroyed. */
+  async addEntry(path: string, content: EntryContent, { compress = true } = {}): Promise<void> {
+    const { signal } = this.closeController;
+    signal.throwIfAborted();
+    const chunks = typeof content === "string" || Buffer.isBuffer(content) ? [content] : content;
+    const stream = Readable.from(chunks, { objectMode: false, signal });
+    this.zipFile.addReadStream(stream, path, { compress, mtime: this.modifiedAt });
+    await finished(stream);
+  }
+
+  /** Appends the central directory. An archive without one does not open, so a failed export can't pass as whole. */
+  finishArchive(): void {
+    this.zipFile.end();
+  }
+}

@@ -1,0 +1,74 @@
+import type { CalendarDate } from "@moonthread/core";
+
+import type { Collection, CollectionSummary } from "./Collection";
+import { checkSessionIsLive, type ExportScope } from "./ExportScope";
+import { FileWriter } from "./FileWriter";
+import {
+  CONTENTS_FILE_NAME,
+  getPageFileName,
+  renderCollectionPage,
+  renderContentsPage,
+} from "./keepsake/collectionPages";
+import type { ZipWriter } from "./ZipWriter";
+
+/** One short query a page, so no database connection is held while the client downloads. */
+async function* readPages(
+  scope: ExportScope,
+  collection: Collection,
+): AsyncGenerator<{ items: { id: string }[]; hasNextPage: boolean }> {
+  let items: { id: string }[] = [];
+  for (let hasNextPage = true; hasNextPage;) {
+    await checkSessionIsLive(scope.context, scope.session);
+    const loadedItems = await collection.loadItems(items.at(-1), collection.pageSize + 1);
+    items = loadedItems.slice(0, collection.pageSize);
+    hasNextPage = loadedItems.length > items.length;
+    if (items.length > 0) yield { items, hasNextPage };
+  }
+}
+
+/** Reads the items a second time: ZIP entries cannot interleave, and the whole list may not fit in memory. */
+async function* generateJson(
+  scope: ExportScope,
+  collection: Collection,
+  fileWriter: FileWriter,
+): AsyncGenerator<string> {
+  yield `{"metadata": ${JSON.stringify({ title: collection.title, ...collection.metadata })}, "items": [`;
+  let separator = "\n";
+  for await (const { items } of readPages(scope, collection)) {
+    const lines = items.map((item) => JSON.stringify({ ...item, files: fileWriter.getFiles(item.id) }));
+    yield separator + lines.join(",\n");
+    separator = ",\n";
+  }
+  yield "\n]}\n";
+}
+
+/** Writes a collection's files, keepsake pages and `data.json`. */
+export async function writeCollection(
+  scope: ExportScope,
+  zip: ZipWriter,
+  collection: Collection,
+): Promise<CollectionSummary> {
+  const { section, directory, title, fileOwnerType } = collection;
+  const summary: CollectionSummary = { section, directory, title, itemCount: 0, coverPath: undefined };
+  const fileWriter = new FileWriter(scope, zip, directory);
+  const pageStartDates: CalendarDate[] = [];
+
+  for await (const page of readPages(scope, collection)) {
+    if (fileOwnerType) await fileWriter.writeFiles(fileOwnerType, page.items, collection.getDate);
+    const items = page.items.map((item) => ({ ...item, files: fileWriter.getFiles(item.id) }));
+    const pageNumber = pageStartDates.push(...items.slice(0, 1).map(collection.getDate));
+    const content = collection.renderItems(items);
+    await zip.addEntry(
+      `${directory}/${getPageFileName(pageNumber)}`,
+      renderCollectionPage(collection, { pageNumber, hasNextPage: page.hasNextPage }, content),
+    );
+    summary.itemCount += items.length;
+    summary.coverPath ??= items.flatMap((item) => item.files.flatMap((file) => file.previewPath ?? []))[0];
+  }
+
+  if (pageStartDates.length > 1) {
+    await zip.addEntry(`${directory}/${CONTENTS_FILE_NAME}`, renderContentsPage(collection, pageStartDates));
+  }
+  await zip.addEntry(`${directory}/data.json`, generateJson(scope, collection, fileWriter));
+  return summary;
+}

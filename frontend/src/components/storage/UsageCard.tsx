@@ -1,0 +1,77 @@
+import { STORAGE_CATEGORIES, type StorageCategory, type StorageUsage } from "@moonthread/core/base";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FramedCard } from "@/components/ui/FramedCard";
+import { Typography } from "@/components/ui/Typography";
+import { radius, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { formatBytes } from "@/utils/format";
+
+export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
+  const { colors } = useTheme();
+  const { usedBytes, quotaBytes, bytesByCategory } = usage;
+  const freeBytes = Math.max(0, quotaBytes - usedBytes);
+  const legend: Record<StorageCategory, { label: string; color: string }> = {
+    albums: { label: "Albums", color: colors.thread },
+    memories: { label: "Memories", color: colors.moon },
+    chat: { label: "Chat", color: colors.partner },
+    bin: { label: "Bin", color: colors.outline },
+    other: { label: "Profile photo and unsent", color: colors.success },
+  };
+  const segments = STORAGE_CATEGORIES.filter((category) => category !== "other" || bytesByCategory.other > 0).map(
+    (category) => ({ ...legend[category], sizeBytes: bytesByCategory[category] }),
+  );
+  const getPercentage = (sizeBytes: number): number => (100 * sizeBytes) / quotaBytes;
+
+  return (
+    <FramedCard style={styles.card}>
+      <View>
+        <Typography variant="eyebrow" color="textSecond">
+          Used
+        </Typography>
+        <Typography variant="serifTitle" style={styles.total}>
+          {formatBytes(usedBytes)}
+        </Typography>
+        <Typography color="textSecond">{`of ${formatBytes(quotaBytes)} · ${formatBytes(freeBytes)} free`}</Typography>
+      </View>
+      <View aria-hidden style={styles.bar}>
+        {segments.map(
+          ({ label, color, sizeBytes }) =>
+            sizeBytes > 0 && (
+              <View
+                key={label}
+                style={[styles.segment, { flexGrow: getPercentage(sizeBytes), backgroundColor: color }]}
+              />
+            ),
+        )}
+        <View style={{ flexGrow: getPercentage(freeBytes), backgroundColor: colors.border }} />
+      </View>
+      {segments.map(({ label, color, sizeBytes }) => (
+        <View key={label} accessible style={styles.legendRow}>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <Typography style={styles.label}>{label}</Typography>
+          <Typography variant="bodyStrong">{formatBytes(sizeBytes)}</Typography>
+        </View>
+      ))}
+    </FramedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  total: { fontSize: 40, lineHeight: 52 },
+  bar: {
+    flexDirection: "row",
+    gap: 2,
+    height: 14,
+    marginVertical: spacing.xs,
+    borderRadius: radius.pill,
+    overflow: "hidden",
+  },
+  // A few photos in 50 GB would otherwise draw nothing.
+  segment: { minWidth: 6 },
+  legendRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  swatch: { width: 10, height: 10, borderRadius: radius.pill },
+  label: { flex: 1 },
+});
