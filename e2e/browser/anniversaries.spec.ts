@@ -74,7 +74,8 @@ test("acceptance 5: an anniversary dated today sends a push at 09:00 that opens 
     .getByRole("alert")
     .filter({ hasText: "First date is today" })
     .getByRole("button", { name: "View" })
-    .click();
+    // A click can miss a toast that is still sliding in.
+    .press("Enter");
   await expect(getButton(page, "Help me plan this")).toBeVisible();
   await expect(getVisibleText(page, "Today")).toBeVisible();
 });
@@ -183,7 +184,7 @@ test("a deleted anniversary comes back with Undo, or later from Recently deleted
   const countAnniversaries = async () => (await user.call(api.listAnniversaries)).items.length;
   await getButton(page, "Delete anniversary").click();
   const restoration = page.waitForResponse(/\/restore$/);
-  await getButton(page, "Undo").click();
+  await getButton(page, "Undo").press("Enter");
   await restoration;
   await expect(getButton(page, /First date/)).toBeVisible();
 

@@ -14,14 +14,6 @@ export async function getNotificationSettings(database: Database, userId: string
   return Object.fromEntries(NOTIFICATION_KINDS.map((kind) => [kind, !mutedKinds.has(kind)])) as NotificationSettings;
 }
 
-export async function isNotificationEnabled(
-  database: Database,
-  userId: string,
-  kind: NotificationKind,
-): Promise<boolean> {
-  return (await getNotificationSettings(database, userId))[kind];
-}
-
 /** Those of `userIds` who have `kind` switched on. */
 export async function filterEnabledUserIds(
   database: Database,
