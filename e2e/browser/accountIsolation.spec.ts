@@ -1,5 +1,5 @@
-import { createMemory, listHomeTexts } from "@moonthread/backend/test/support/memories";
 import { createTestImage } from "@moonthread/backend/test/support/media";
+import { createMemory, listHomeTexts } from "@moonthread/backend/test/support/memories";
 import { api } from "@moonthread/core";
 
 import { getVisibleText, signInByEmail } from "../support/actions";

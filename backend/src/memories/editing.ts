@@ -1,4 +1,4 @@
-import { ApiError, createNotFoundError, isNarrowerVisibility } from "@moonthread/core";
+import { ApiError, createNotFoundError } from "@moonthread/core";
 import type { api, Memory, RouteBody } from "@moonthread/core";
 
 import { selectOwnMemories } from "../access/memories";

@@ -3,10 +3,17 @@ import type { api, CalendarDate, Memory, Page, RouteQuery } from "@moonthread/co
 import type { SelectQueryBuilder } from "kysely";
 
 import { findActiveCouple, type ActiveCouple } from "../access/couples";
-import { selectHomeMemories, selectVisibleMemories, STRANGER_ID, type MemoryQuery } from "../access/memories";
+import {
+  selectHomeMemories,
+  selectVisibleMemories,
+  selectVisibleMemoriesByAuthor,
+  STRANGER_ID,
+  type MemoryQuery,
+} from "../access/memories";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { buildPage, decodeCursor } from "../database/pagination";
+import { assumeUnselective } from "../database/planner";
 import type { Database, Row, Tables } from "../database/schema";
 import { containsText } from "../database/textSearch";
 import { getUserTimeZone } from "../users/timeZone";
@@ -64,7 +71,8 @@ export async function listHomeMemories(
   const couple = await findActiveCouple(context.database, session.userId);
   let queries = listHomeQueries(context.database, session.userId, couple);
   if (visibility) queries = queries.map((query) => query.where("memories.visibility", "=", visibility));
-  if (searchText) queries = queries.map((query) => query.where(containsText("memories.text", searchText)));
+  if (searchText)
+    queries = queries.map((query) => query.where(assumeUnselective(containsText("memories.text", searchText))));
   return loadTimelinePage(context, session, queries, cursor);
 }
 
@@ -105,7 +113,7 @@ export async function previewMemories(
   const viewerId =
     viewer === "partner" ? (await findActiveCouple(context.database, session.userId))?.partnerId : STRANGER_ID;
   if (!viewerId) throw new ApiError("not_paired", "Pair with your partner to see what they would see.");
-  const query = selectVisibleMemories(context.database, viewerId).where("memories.author_id", "=", session.userId);
+  const query = selectVisibleMemoriesByAuthor(context.database, viewerId, session.userId);
   return loadTimelinePage(context, session, [query], cursor);
 }
 

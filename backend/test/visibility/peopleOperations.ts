@@ -67,7 +67,10 @@ export async function endCouple(model: Model, actor: ModelUser) {
 
 export async function toggleBlock(model: Model, blocker: ModelUser, target: ModelUser) {
   const params = { id: target.id };
-  if (blocker.blocked.delete(target)) return blocker.client.call(api.unblockUser, { params });
+  if (blocker.blocked.delete(target)) {
+    await blocker.client.call(api.unblockUser, { params });
+    return;
+  }
   await blocker.client.call(api.blockUser, { params });
   blocker.blocked.add(target);
   blocker.following.delete(target);
@@ -78,7 +81,10 @@ export async function toggleBlock(model: Model, blocker: ModelUser, target: Mode
 
 export async function toggleFollow(follower: ModelUser, target: ModelUser) {
   const params = { id: target.id };
-  if (follower.following.delete(target)) return follower.client.call(api.unfollowUser, { params });
+  if (follower.following.delete(target)) {
+    await follower.client.call(api.unfollowUser, { params });
+    return;
+  }
   await follower.client.call(api.followUser, { params });
   follower.following.add(target);
 }

@@ -210,6 +210,25 @@ test("a reconnect removes a memory that was narrowed meanwhile, even when its li
   expect(screen.getByText(OWN_MEMORY.text)).toBeOnTheScreen();
 });
 
+test("an offline search finds matches among the loaded memories", async () => {
+  await renderApp("/", { server: createServer() });
+  await screen.findByText(PARTNER_MEMORY.text);
+  await setOnline(false);
+  await pressButton("Search and filter memories");
+  fireEvent.changeText(screen.getByLabelText("Search memories"), "FERRY");
+  await advanceTime(1000);
+  expect(screen.getByTestId("memory-card")).toHaveTextContent(/The last ferry/);
+});
+
+test("choosing public and going back does not make the next memory public", async () => {
+  await renderApp("/", { server: createServer() });
+  act(() => router.push("/memories/new"));
+  fireEvent.press(await screen.findByText("Everyone"));
+  act(() => router.back());
+  act(() => router.push("/memories/new"));
+  expect(await screen.findByText("Save for the two of us")).toBeOnTheScreen();
+});
+
 test("a memory on Home opens offline", async () => {
   await renderApp("/", { server: createServer() });
   await screen.findByText(PARTNER_MEMORY.text);

@@ -5,6 +5,7 @@ import {
   trimText,
   type Memory,
 } from "@moonthread/core/base";
+import { useEffect, useEffectEvent } from "react";
 
 import { useAccount } from "@/hooks/useAccount";
 import { useDraft } from "@/hooks/useDraft";
@@ -83,6 +84,13 @@ export function useMemoryEditor(draftId: string, memory: Memory | undefined): Me
       : getValidationMessage(calendarDateSchema, content.date);
   const hasContent = trimText(content.text) !== "" || content.media.length > 0;
 
+  const hasDraft = draft !== undefined && (hasContent || memory !== undefined);
+  // A draft that holds only an audience would preselect it, even public, for the next memory.
+  const discardEmptyDraft = useEffectEvent(() => {
+    if (draft && !hasDraft) setDraft(undefined);
+  });
+  useEffect(() => () => discardEmptyDraft(), []);
+
   /** Reads the store, because a picker resolves many renders after it was opened. */
   function readLatestContent(): MemoryContent {
     return { ...original, ...readChanges(readDraft(account, draftKey), getCachedUser(account).coupleId) };
@@ -108,7 +116,7 @@ export function useMemoryEditor(draftId: string, memory: Memory | undefined): Me
 
   return {
     content,
-    hasDraft: draft !== undefined && (hasContent || memory !== undefined),
+    hasDraft,
     isStale: memory !== undefined && base !== undefined && skipOwnWrites(account, base).version < memory.version,
     wasMadePrivate: changes.visibility !== draft?.value.changes.visibility,
     textError,

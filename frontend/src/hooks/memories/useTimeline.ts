@@ -13,14 +13,33 @@ export interface Timeline extends PagedQuery<Memory> {
   isFiltered: boolean;
 }
 
-export function useTimeline(filter: TimelineFilter): Timeline {
+function matchesFilter(memory: Memory, { query = "", visibility = memory.visibility }: TimelineFilter): boolean {
+  return memory.visibility === visibility && memory.text.toLowerCase().includes(query.toLowerCase());
+}
+
+export function useTimeline({ query: searchText, visibility }: TimelineFilter): Timeline {
   const { client } = useAccount();
-  const isFiltered = Boolean(filter.query || filter.visibility);
-  const { items, query } = usePagedQuery({
-    queryKey: isFiltered ? memoryKeys.search(filter) : memoryKeys.home,
-    fetchPage: (cursor, signal) => client.call(api.listMemories, { query: { ...filter, cursor }, signal }),
-    meta: { persistence: isFiltered ? "never" : "essential" },
+  const filter = useMemo(() => ({ query: searchText, visibility }), [searchText, visibility]);
+  const isFiltered = Boolean(searchText || visibility);
+  const home = usePagedQuery({
+    queryKey: memoryKeys.home,
+    fetchPage: (cursor, signal) => client.call(api.listMemories, { query: { cursor }, signal }),
+    meta: { persistence: "essential" },
   });
+  const search = usePagedQuery({
+    queryKey: memoryKeys.search(filter),
+    fetchPage: (cursor, signal) => client.call(api.listMemories, { query: { ...filter, cursor }, signal }),
+    enabled: isFiltered,
+    meta: { persistence: "never" },
+  });
+  // Until the server answers a search, and while offline, the matches among the loaded pages stand in.
+  const loadedMatches = useMemo(
+    () => home.items.filter((memory) => matchesFilter(memory, filter)),
+    [filter, home.items],
+  );
+  const items = search.query.data ? search.items : loadedMatches;
+  const { query } = isFiltered ? search : home;
+
   const entries = useOutboxEntries(saveMemoryOperation);
   const rows = useMemo(() => {
     const newEntries = entries.filter((entry) => !isFiltered && !entry.payload.base && entry.status === "sending");
