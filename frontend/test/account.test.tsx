@@ -52,7 +52,7 @@ test("storage shows the total and each category", async () => {
   const bytesByCategory = { albums: 2 * GIBIBYTE, memories: 0, chat: 512 * MEBIBYTE, bin: 0, other: 0 };
   const usage = { usedBytes: 2.5 * GIBIBYTE, quotaBytes: 50 * GIBIBYTE, bytesByCategory, largestFiles: [] };
   await renderApp("/me/storage", { server: new InMemoryServer().setHandler(api.getStorageUsage, () => usage) });
-  for (const text of ["2.5 GB", "of 50 GB · 47.5 GB free", "2 GB", "512 MB"]) {
+  for (const text of ["2.5 GB", "of 50 GB · 5% full", "2 GB", "512 MB"]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });

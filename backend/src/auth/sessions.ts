@@ -1,9 +1,10 @@
 import { hash, randomBytes } from "node:crypto";
 
-import { DAY_MS, HOUR_MS, type SignInResult } from "@moonthread/core";
+import { ApiError, DAY_MS, HOUR_MS, type SignInResult } from "@moonthread/core";
 
 import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
+import { runTransaction } from "../database/transaction";
 import { getCurrentUser } from "../users/profile";
 import type { Session } from "./Session";
 
@@ -27,17 +28,27 @@ export async function createSession(
 ): Promise<SignInResult> {
   const token = randomBytes(32).toString("base64url");
   const now = context.clock.now();
-  const { id } = await context.database
-    .insertInto("sessions")
-    .values({
-      user_id: userId,
-      token_hash: hashToken(token),
-      device_name: deviceName,
-      created_at: now,
-      last_used_at: now,
-    })
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  const { id } = await runTransaction(context.database, async (transaction) => {
+    // With this lock, a concurrent account deletion either revokes the new session or is seen here.
+    await transaction
+      .selectFrom("users")
+      .select("id")
+      .where("id", "=", userId)
+      .where("deleted_at", "is", null)
+      .forShare()
+      .executeTakeFirstOrThrow(() => new ApiError("conflict", "This account has just been deleted."));
+    return transaction
+      .insertInto("sessions")
+      .values({
+        user_id: userId,
+        token_hash: hashToken(token),
+        device_name: deviceName,
+        created_at: now,
+        last_used_at: now,
+      })
+      .returning("id")
+      .executeTakeFirstOrThrow();
+  });
   return { token, user: await getCurrentUser(context, { id, userId }) };
 }
 

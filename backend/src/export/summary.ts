@@ -10,8 +10,8 @@ import { selectExportedAlbumItems, selectExportedMemories, selectExportedMessage
 
 // Typical sizes inside the archive.
 const ASSET_BYTES = 100_000;
-const PREVIEW_BYTES = 30_000;
-const ITEM_BYTES = 80;
+const PREVIEW_BYTES = 20_000;
+const ITEM_BYTES = 45;
 
 function listIdQueries(scope: ExportScope): [ExportSection, Expression<{ id: string }>][] {
   const { database } = scope.context;

@@ -56,7 +56,8 @@ export async function writeCollection(
   for await (const page of readPages(scope, collection)) {
     if (fileOwnerType) await fileWriter.writeFiles(fileOwnerType, page.items, collection.getDate);
     const items = page.items.map((item) => ({ ...item, files: fileWriter.getFiles(item.id) }));
-    const pageNumber = pageStartDates.push(...items.slice(0, 1).map(collection.getDate));
+    if (items[0]) pageStartDates.push(collection.getDate(items[0]));
+    const pageNumber = pageStartDates.length;
     const content = collection.renderItems(items);
     await zip.addEntry(
       `${directory}/${getPageFileName(pageNumber)}`,

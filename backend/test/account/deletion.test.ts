@@ -3,6 +3,7 @@ import { readdir } from "node:fs/promises";
 import { api, DAY_MS, MINUTE_MS } from "@moonthread/core";
 import { expect, onTestFinished, test } from "vitest";
 
+import { createSession } from "../../src/auth/sessions";
 import { createLogger } from "../../src/logger";
 import { addPhoto, createAlbum, listItemIds, setMember, uploadPhoto } from "../support/albums";
 import { createAnniversary } from "../support/anniversaries";
@@ -197,6 +198,12 @@ test("the address can sign up again at once, to an empty account", async () => {
   const newUser = await sharedServer.signIn(userA.email);
   expect(newUser.id).not.toBe(userA.id);
   expect((await newUser.call(api.listClosedChats)).items).toEqual([]);
+});
+
+test("a sign-in that found the user before the deletion gets no session", async () => {
+  const { userA } = await sharedServer.createCouple();
+  await userA.call(api.deleteMe);
+  await expect(createSession(sharedServer.context, userA.id)).rejects.toMatchObject({ code: "conflict" });
 });
 
 test("a closed chat is purged early once both accounts are deleted", async () => {

@@ -7,6 +7,7 @@ import { startTimeZoneSync } from "./account/timeZoneSync";
 import { startAlbumSync } from "./albums/albumSync";
 import { startAnniversarySync } from "./anniversaries/anniversarySync";
 import { startChatSync } from "./chat/chatSync";
+import { startExportCleanup } from "./export/exportCleanup";
 import { startMediaSync } from "./media/mediaSync";
 import { startMemorySync } from "./memories/memorySync";
 import { startNotificationSync } from "./notifications/notificationSync";
@@ -21,6 +22,7 @@ export const accountServices: AccountService[] = [
   startAlbumSync,
   startAnniversarySync,
   startChatSync,
+  startExportCleanup,
   startMediaSync,
   startMemorySync,
   startNotificationSync,

@@ -23,7 +23,7 @@ function renderAnniversary(anniversary: ExportedAnniversary, today: CalendarDate
   const details = [
     formatDate(date, "YYYY"),
     calendar === "lunar" && `Lunar ${isLeapMonth ? "leap " : ""}${month}/${day}`,
-    repeatYearly && "every year",
+    repeatYearly && "yearly",
   ];
   return buildHtml`<article class="card anniversary">
     <time datetime="${date}"><b>${formatDate(date, "D")}</b><span class="eyebrow">${formatDate(date, "MMM")}</span></time>

@@ -18,7 +18,7 @@ interface ExportedMemory {
 
 function renderMemory({ author, date, text, visibility, files }: WithFiles<ExportedMemory>): Html {
   return buildHtml`<article class="card memory">
-    <header><span class="eyebrow">${formatDate(date, "dddd D MMMM")} · <bdi>${author}</bdi></span>${renderAudience(visibility)}</header>
+    <header><span class="eyebrow">${formatDate(date, "ddd D MMM")} · <bdi>${author}</bdi></span>${renderAudience(visibility)}</header>
     ${renderUserText(text)}
     ${files.length > 0 && buildHtml`<div class="collage">${files.map(renderFile)}</div>`}
   </article>`;

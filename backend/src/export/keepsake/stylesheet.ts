@@ -54,6 +54,10 @@ main > .eyebrow { margin: 44px 0 12px; }
 .collection .quiet { padding: 0 16px 14px; }
 .picture { position: relative; display: grid; place-items: center; aspect-ratio: 4 / 3; background: var(--wash); }
 .picture img { position: absolute; width: 100%; height: 100%; object-fit: cover; }
+@media (max-width: 660px) {
+  .collection:last-child:nth-child(odd) { grid-column: 1 / -1; }
+  .collection:last-child:nth-child(odd) .picture { aspect-ratio: 8 / 3; }
+}
 footer { margin-top: 64px; text-align: center; }
 
 .masthead { padding-block: 16px; text-align: center; }

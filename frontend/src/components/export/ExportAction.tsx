@@ -15,6 +15,7 @@ import { exportTransfer } from "@/services/export/exportTransfer";
 import { showErrorToast } from "@/services/toasts";
 import { spacing } from "@/theme/tokens";
 import { formatBytes, formatCount } from "@/utils/format";
+import { navigateBack } from "@/utils/navigation";
 
 /** The total is an estimate, so the bar is never full before the end. */
 const MAX_RUNNING_FRACTION = 0.99;
@@ -57,6 +58,7 @@ export function ExportAction({ chatId, summary }: { chatId?: string; summary: Ex
             onPress={() => shareArchive(state.fileName).catch(showErrorToast)}
           />
         )}
+        <Button label="Done" variant="outlined" onPress={navigateBack} />
       </FramedCard>
     );
   }

@@ -39,7 +39,7 @@ export function ExportScreen(): ReactNode {
                 Yours to keep
               </Typography>
               <Typography color="textSecond" centered style={styles.description}>
-                One ZIP file with every word, photo and video, and a keepsake that opens in any browser, for good.
+                Every word, photo and video in one ZIP file, with a keepsake that opens in any browser.
               </Typography>
             </View>
             <ExportAction chatId={chatId} summary={summary} />

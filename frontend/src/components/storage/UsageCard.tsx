@@ -11,18 +11,17 @@ import { formatBytes } from "@/utils/format";
 export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
   const { colors } = useTheme();
   const { usedBytes, quotaBytes, bytesByCategory } = usage;
-  const freeBytes = Math.max(0, quotaBytes - usedBytes);
+  const usedPercentage = Math.floor((100 * usedBytes) / quotaBytes);
   const legend: Record<StorageCategory, { label: string; color: string }> = {
     albums: { label: "Albums", color: colors.thread },
     memories: { label: "Memories", color: colors.moon },
     chat: { label: "Chat", color: colors.partner },
     bin: { label: "Bin", color: colors.outline },
-    other: { label: "Profile photo and unsent", color: colors.success },
+    other: { label: "Other", color: colors.me },
   };
   const segments = STORAGE_CATEGORIES.filter((category) => category !== "other" || bytesByCategory.other > 0).map(
     (category) => ({ ...legend[category], sizeBytes: bytesByCategory[category] }),
   );
-  const getPercentage = (sizeBytes: number): number => (100 * sizeBytes) / quotaBytes;
 
   return (
     <FramedCard style={styles.card}>
@@ -33,7 +32,7 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
         <Typography variant="serifTitle" style={styles.total}>
           {formatBytes(usedBytes)}
         </Typography>
-        <Typography color="textSecond">{`of ${formatBytes(quotaBytes)} · ${formatBytes(freeBytes)} free`}</Typography>
+        <Typography color="textSecond">{`of ${formatBytes(quotaBytes)} · ${usedPercentage || "under 1"}% full`}</Typography>
       </View>
       <View aria-hidden style={styles.bar}>
         {segments.map(
@@ -41,11 +40,10 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
             sizeBytes > 0 && (
               <View
                 key={label}
-                style={[styles.segment, { flexGrow: getPercentage(sizeBytes), backgroundColor: color }]}
+                style={[styles.segment, { flexGrow: (100 * sizeBytes) / usedBytes, backgroundColor: color }]}
               />
             ),
         )}
-        <View style={{ flexGrow: getPercentage(freeBytes), backgroundColor: colors.border }} />
       </View>
       {segments.map(({ label, color, sizeBytes }) => (
         <View key={label} accessible style={styles.legendRow}>
@@ -69,7 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     overflow: "hidden",
   },
-  // A few photos in 50 GB would otherwise draw nothing.
   segment: { minWidth: 6 },
   legendRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   swatch: { width: 10, height: 10, borderRadius: radius.pill },

@@ -4,7 +4,7 @@ import { shareAsync } from "expo-sharing";
 
 import { formatBytes } from "@/utils/format";
 
-import type { ExportTransfer } from "./ExportDownload";
+import type { ExportTransfer } from "./transferTypes";
 
 /** A ZIP archive without a comment ends in a record of this size that starts with this signature. */
 const END_RECORD_BYTES = 22;

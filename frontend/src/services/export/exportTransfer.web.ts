@@ -1,6 +1,6 @@
 import { saveFromUrl } from "@/services/media/deviceLibrary";
 
-import type { ExportTransfer } from "./ExportDownload";
+import type { ExportTransfer } from "./transferTypes";
 
 export const exportTransfer: ExportTransfer = {
   isManagedByBrowser: true,
