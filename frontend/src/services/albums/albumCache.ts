@@ -21,13 +21,17 @@ export function updateCachedAlbum(queryClient: QueryClient, albumId: string, cha
   );
 }
 
+async function clearQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // Cancel first: a fetch that is cancelled later reverts its query to the data that it started with.
+  await queryClient.cancelQueries({ queryKey });
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) query.setState({ data: undefined });
+  refreshQueries(queryClient, queryKey);
+}
+
 export function discardCachedAlbum(queryClient: QueryClient, albumId: string): void {
   updatePagedItems<Album>(queryClient, albumKeys.lists, (album) => (album.id === albumId ? null : album));
-  // A query restored from storage resets to the restored data, so the data is cleared directly.
-  for (const queryKey of [albumKeys.detail(albumId), albumKeys.contents(albumId)]) {
-    for (const query of queryClient.getQueryCache().findAll({ queryKey })) query.setState({ data: undefined });
-    refreshQueries(queryClient, queryKey);
-  }
+  void clearQueries(queryClient, albumKeys.detail(albumId));
+  void clearQueries(queryClient, albumKeys.contents(albumId));
 }
 
 /** Refetches everything that a change to the album can affect, storage used included. */
