@@ -2,6 +2,7 @@ import type { AppDependencies } from "@/hooks/useAppDependencies";
 import { startApp } from "@/startApp";
 
 import { registerBackgroundCheck } from "./device/backgroundTask";
+import { enableOfflineSupport } from "./device/offlineSupport";
 import { pushService } from "./device/pushService";
 import { serverUrl } from "./device/serverUrl";
 
@@ -11,4 +12,5 @@ const dependencies: AppDependencies = {
 };
 
 registerBackgroundCheck(dependencies);
+enableOfflineSupport();
 startApp(dependencies);

@@ -108,6 +108,22 @@ test("on a touch screen, lifting the finger after a long press does not choose a
   await expect(getVisibleText(page, "Replying to yourself")).toBeVisible();
 });
 
+test("on a touch screen, a swipe to the right replies to the message", async ({ server, openApp }) => {
+  const { userA } = await server.createCouple();
+  await sendMessage(await userA.openSocket(), "Good night");
+  const page = await openApp(userA, "/chat", { hasTouch: true, isMobile: true, reducedMotion: "no-preference" });
+  await getMessage(page, "Good night").tap({ trial: true });
+  const { y } = await getVisibleText(page, "Good night").boundingBox();
+  const session = await page.context().newCDPSession(page);
+  // With timers paused, a slow machine cannot turn the swipe into a long press.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x: 100, y }] });
+  await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [{ x: 220, y }] });
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await page.clock.resume();
+  await expect(getVisibleText(page, "Replying to yourself")).toBeVisible();
+});
+
 test("the server decides the order when a device's clock is wrong", async ({ server, openApp }) => {
   const { userA, userB } = await server.createCouple();
   const page = await openApp(userA, "/chat");

@@ -7,8 +7,10 @@ import {
 import { api } from "@moonthread/core";
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from "@playwright/test";
 
-/** Chromium logs every 4xx and every request made offline; tests cause both on purpose. */
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+import { createStorageState } from "./storageState";
+
+/** Chromium logs every 4xx, every request made offline and a blocked service worker; tests cause these on purpose. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to|Service Worker registration blocked)/;
 
 interface Fixtures {
   serverOptions: TestServerOptions;
@@ -16,14 +18,6 @@ interface Fixtures {
   server: TestServer;
   /** Opens the app in a new browser context, signed in as `user` unless that is null. */
   openApp(user: TestUser | null, path?: string, options?: BrowserContextOptions): Promise<Page>;
-}
-
-async function createStorageState(origin: string, user: TestUser) {
-  const localStorage = [
-    { name: "moonthread.token", value: user.token },
-    { name: "moonthread.user", value: JSON.stringify(await user.call(api.getMe)) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 export const test = base.extend<Fixtures>({
@@ -44,7 +38,9 @@ export const test = base.extend<Fixtures>({
         viewport: { width: 390, height: 844 },
         timezoneId: "UTC",
         reducedMotion: "reduce",
-        storageState: user ? await createStorageState(server.url, user) : undefined,
+        // The worker would download the whole app again in every test.
+        serviceWorkers: "block",
+        storageState: user ? createStorageState(server.url, user.token, await user.call(api.getMe)) : undefined,
         ...options,
       });
       contexts.push(context);

@@ -6,6 +6,7 @@ import "./nativeModules/notifications";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 // Each mock below is the one that its library ships.
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -45,6 +46,9 @@ jest.mock("@legendapp/list/react-native", () => {
   const actual = jest.requireActual("@legendapp/list/react-native");
   return { ...actual, LegendList: jest.requireActual("./UnvirtualizedList").UnvirtualizedList };
 });
+
+// An animation frame would update components outside `act`.
+jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
 configure({ asyncUtilTimeout: 5000 });
 beforeEach(async () => {

@@ -1,12 +1,13 @@
 import { useEffect, type ReactNode } from "react";
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
+import { Easing } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { createTiming, reducedMotion } from "@/components/ui/motion/animation";
+import { useAnimatedValue } from "@/components/ui/motion/useAnimatedValue";
 import { useTheme } from "@/theme/useTheme";
 
+import { KnotStroke, STROKE_TIMING } from "./KnotStroke";
 import { KNOT_PATH, KNOT_PATH_LENGTH } from "./shapes";
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface Props {
   width: number;
@@ -17,9 +18,12 @@ interface Props {
 /** The thread between two avatars. */
 export function ThreadKnot({ width, state = "tied" }: Props): ReactNode {
   const { colors } = useTheme();
-  const progress = useSharedValue(state === "tying" ? 0 : 1);
-  useEffect(() => progress.set(withTiming(1, { duration: 1400 })), [progress]);
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: KNOT_PATH_LENGTH * (1 - progress.get()) }));
+  const isAnimated = state === "tying" && !reducedMotion.getValue();
+  const progress = useAnimatedValue(isAnimated ? 0 : 1);
+  useEffect(() => {
+    if (isAnimated) createTiming(progress, 1400, { ...STROKE_TIMING, easing: Easing.inOut(Easing.quad) }).start();
+  }, [isAnimated, progress]);
+  const dashOffset = progress.interpolate({ inputRange: [0, 1], outputRange: [KNOT_PATH_LENGTH, 0] });
   return (
     <Svg aria-hidden width={width} height={width * 0.4} viewBox="0 0 120 48" fill="none" stroke={colors.thread}>
       {state === "glowing" &&
@@ -29,13 +33,7 @@ export function ThreadKnot({ width, state = "tied" }: Props): ReactNode {
       {state === "loose" ? (
         <Path d={KNOT_PATH} strokeWidth={1.8} strokeLinecap="round" strokeDasharray={[1, 5]} />
       ) : (
-        <AnimatedPath
-          d={KNOT_PATH}
-          strokeWidth={1.8}
-          strokeLinejoin="round"
-          strokeDasharray={[KNOT_PATH_LENGTH, KNOT_PATH_LENGTH]}
-          animatedProps={animatedProps}
-        />
+        <KnotStroke strokeWidth={1.8} strokeDashoffset={dashOffset} />
       )}
     </Svg>
   );

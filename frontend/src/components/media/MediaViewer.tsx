@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
 
 import { ThreadLoader } from "@/components/brand/ThreadLoader";
 import { Overlay } from "@/components/ui/Overlay";
@@ -26,11 +25,10 @@ export function MediaViewer({ index, ...props }: ViewerProps & { index: number |
   return (
     <ThemeContext value={darkTheme}>
       <Overlay visible={isOpen} label="Viewer" onClose={props.onClose}>
-        {/* An Android modal is outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.ground}>
+        <View style={styles.ground}>
           {!viewerModule && <ThreadLoader style={styles.loader} />}
           {viewerModule && isOpen && <viewerModule.Viewer {...props} initialIndex={index} />}
-        </GestureHandlerRootView>
+        </View>
       </Overlay>
     </ThemeContext>
   );

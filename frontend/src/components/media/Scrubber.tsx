@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { layout } from "@/theme/tokens";
 import { formatDuration } from "@/utils/format";
 
 import { createKeyDownProps } from "./keyDownProps";
+import { ScrubGestures } from "./ScrubGestures";
 
 const STEPS_PER_DURATION = 10;
 
@@ -20,26 +20,15 @@ interface Props {
 /** A playback position that a tap, a drag, the arrow keys or a screen reader can change. */
 export function Scrubber({ positionSec, durationSec, onSeek, renderTrack }: Props): ReactNode {
   const [width, setWidth] = useState(1);
-  const [dragFraction, setDragFraction] = useState<number>();
+  const [dragX, setDragX] = useState<number>();
   const playedFraction = durationSec > 0 ? positionSec / durationSec : 0;
 
   const clampFraction = (fraction: number): number => Math.min(1, Math.max(0, fraction));
   const seekToFraction = (fraction: number): void => onSeek(clampFraction(fraction) * durationSec);
   const seekBySteps = (stepCount: number): void => seekToFraction(playedFraction + stepCount / STEPS_PER_DURATION);
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-4, 4])
-    .failOffsetY([-12, 12])
-    .onUpdate((event) => setDragFraction(event.x / width))
-    .onEnd((event) => seekToFraction(event.x / width))
-    .onFinalize(() => setDragFraction(undefined));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart((event) => seekToFraction(event.x / width));
-
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <ScrubGestures onDrag={setDragX} onSelect={(x) => seekToFraction(x / width)}>
       <View
         accessible
         role="slider"
@@ -55,9 +44,9 @@ export function Scrubber({ positionSec, durationSec, onSeek, renderTrack }: Prop
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={styles.target}
       >
-        {renderTrack(clampFraction(dragFraction ?? playedFraction))}
+        {renderTrack(clampFraction(dragX === undefined ? playedFraction : dragX / width))}
       </View>
-    </GestureDetector>
+    </ScrubGestures>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/ToastHost";
@@ -8,6 +7,8 @@ import { useAppDependencies } from "@/hooks/useAppDependencies";
 import { SessionManagerContext } from "@/hooks/useSession";
 import { SessionManager } from "@/services/session/SessionManager";
 import { SystemThemeProvider } from "@/theme/SystemThemeProvider";
+
+import { GestureRoot } from "./GestureRoot";
 
 export function RootProviders({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useAppDependencies();
@@ -18,14 +19,14 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
   }, [sessionManager]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <KeyboardProvider>
         <SystemThemeProvider>
           <SessionManagerContext value={sessionManager}>{children}</SessionManagerContext>
           <ToastHost />
         </SystemThemeProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
-import { useLoopingProgress } from "./motion/useLoopingProgress";
+import { usePulsingOpacity } from "./motion/usePulsingOpacity";
 
 interface Props {
   blockCount?: number;
@@ -17,10 +16,9 @@ interface Props {
 /** Pulsing blocks in the shape of the content that is loading. */
 export function Skeleton({ blockCount = 3, blockHeight = 96, style, blockStyle }: Props): ReactNode {
   const { colors } = useTheme();
-  const progress = useLoopingProgress(900, true);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() / 2 }));
+  const opacity = usePulsingOpacity(1800, 0.5);
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.container, style, pulseStyle]}>
+    <Animated.View role="progressbar" aria-label="Loading" style={[styles.container, style, { opacity }]}>
       {Array.from({ length: blockCount }, (_, index) => (
         <View key={index} style={[styles.block, { height: blockHeight, backgroundColor: colors.border }, blockStyle]} />
       ))}

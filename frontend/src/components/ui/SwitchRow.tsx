@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 
-import { motion, radius } from "@/theme/tokens";
+import { radius } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { ListRow, type ListRowProps } from "./ListRow";
 import { Touchable } from "./motion/Touchable";
+import { useSpringValue } from "./motion/useSpringValue";
 
 const THUMB_TRAVEL = 20;
 
@@ -18,12 +18,10 @@ interface Props extends Pick<ListRowProps, "title" | "detail" | "icon" | "disabl
 /** A row that is one switch: the whole row is the press target. */
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props): ReactNode {
   const { colors } = useTheme();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, motion.quickSpring) }],
-  }));
+  const translateX = useSpringValue(value ? THUMB_TRAVEL : 0);
   const track = (
     <View style={[styles.track, { backgroundColor: value ? colors.button[0] : colors.outline }]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.onButton }, thumbStyle]} />
+      <Animated.View style={[styles.thumb, { backgroundColor: colors.onButton, transform: [{ translateX }] }]} />
     </View>
   );
   return (

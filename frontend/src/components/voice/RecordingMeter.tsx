@@ -1,9 +1,8 @@
 import { MAX_RECORDING_SECONDS } from "@moonthread/core/base";
 import { useSyncExternalStore, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 
-import { useLoopingProgress } from "@/components/ui/motion/useLoopingProgress";
+import { usePulsingOpacity } from "@/components/ui/motion/usePulsingOpacity";
 import { Typography } from "@/components/ui/Typography";
 import type { VoiceRecorderControls } from "@/hooks/media/useVoiceRecorder";
 import { radius, spacing } from "@/theme/tokens";
@@ -18,15 +17,14 @@ const WARNING_SECONDS = 10;
 export function RecordingMeter({ meter }: Pick<VoiceRecorderControls, "meter">): ReactNode {
   const { colors } = useTheme();
   const { durationSec, levels } = useSyncExternalStore(meter.subscribe, meter.getValue);
-  const pulse = useLoopingProgress(700, true);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - 0.6 * pulse.get() }));
+  const opacity = usePulsingOpacity(1400, 0.4);
   const isNearLimit = durationSec >= MAX_RECORDING_SECONDS - WARNING_SECONDS;
   const getLatestLevels = (barCount: number): number[] =>
     Array.from({ length: barCount }, (_, index) => levels[levels.length - barCount + index] ?? 0);
 
   return (
     <View style={styles.meter}>
-      <Animated.View style={[styles.dot, { backgroundColor: colors.thread }, pulseStyle]} />
+      <Animated.View style={[styles.dot, { backgroundColor: colors.thread, opacity }]} />
       <Typography role="timer" variant="timer" color={isNearLimit ? "accent" : "textMain"}>
         {formatDuration(Math.floor(durationSec))}
       </Typography>

@@ -3,13 +3,13 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Lock from "lucide-react-native/icons/lock";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 
 import { createKeyDownProps } from "@/components/media/keyDownProps";
 import { AccentFill } from "@/components/ui/AccentFill";
+import { useSpringValue } from "@/components/ui/motion/useSpringValue";
 import type { VoiceRecorderControls } from "@/hooks/media/useVoiceRecorder";
-import { layout, motion, radius, spacing } from "@/theme/tokens";
+import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { useRecordGesture } from "./useRecordGesture";
@@ -23,13 +23,7 @@ export function VoiceRecorderButton({ recorder }: { recorder: VoiceRecorderContr
   const isHeld = recorder.mode === "held";
   const isSend = recorder.isActive && !isHeld;
   const Icon = isSend ? ArrowUp : Mic;
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: offsetX.get() },
-      { translateY: offsetY.get() },
-      { scale: withSpring(isHeld ? HELD_SCALE : 1, motion.quickSpring) },
-    ],
-  }));
+  const scale = useSpringValue(isHeld ? HELD_SCALE : 1);
 
   /** A keyboard or a screen reader cannot hold, so it starts a locked recording. */
   function handleActivation(): void {
@@ -56,7 +50,9 @@ export function VoiceRecorderButton({ recorder }: { recorder: VoiceRecorderContr
           <ChevronUp size={16} color={colors.textSecond} />
         </View>
       )}
-      <Animated.View style={[styles.face, animatedStyle]}>
+      <Animated.View
+        style={[styles.face, { transform: [{ translateX: offsetX }, { translateY: offsetY }, { scale }] }]}
+      >
         <AccentFill style={styles.circle}>
           <Icon size={22} color={colors.onButton} />
         </AccentFill>

@@ -1,10 +1,11 @@
 import { useRef } from "react";
-import { Platform, type GestureResponderEvent, type GestureResponderHandlers } from "react-native";
-import { useSharedValue, withSpring, type SharedValue } from "react-native-reanimated";
+import { Platform, type Animated, type GestureResponderEvent, type GestureResponderHandlers } from "react-native";
 
+import { springTo } from "@/components/ui/motion/animation";
+import { useAnimatedValue } from "@/components/ui/motion/useAnimatedValue";
 import type { VoiceRecorderControls } from "@/hooks/media/useVoiceRecorder";
 import { MIN_RECORDING_SECONDS } from "@/services/voice/VoiceRecorder";
-import { layout, motion } from "@/theme/tokens";
+import { layout } from "@/theme/tokens";
 
 const CANCEL_DISTANCE = 110;
 const LOCK_DISTANCE = 64;
@@ -12,20 +13,20 @@ const LOCK_DISTANCE = 64;
 interface RecordGesture {
   handlers: GestureResponderHandlers;
   /** How far the finger has slid towards Cancel and towards Lock; both are zero or negative. */
-  offsetX: SharedValue<number>;
-  offsetY: SharedValue<number>;
+  offsetX: Animated.Value;
+  offsetY: Animated.Value;
 }
 
 /** Hold to record and let go to send; slide left to cancel or up to lock. A press on a locked recording sends it. */
 export function useRecordGesture(recorder: VoiceRecorderControls): RecordGesture {
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const offsetX = useAnimatedValue(0);
+  const offsetY = useAnimatedValue(0);
   const press = useRef<{ pageX: number; pageY: number; isHold: boolean }>(undefined);
 
   function endPress(action?: () => void): void {
     press.current = undefined;
-    offsetX.set(withSpring(0, motion.quickSpring));
-    offsetY.set(withSpring(0, motion.quickSpring));
+    springTo(offsetX, 0);
+    springTo(offsetY, 0);
     action?.();
   }
 
@@ -44,8 +45,8 @@ export function useRecordGesture(recorder: VoiceRecorderControls): RecordGesture
     }
     if (deltaX <= -CANCEL_DISTANCE) return endPress(recorder.discardRecording);
     if (deltaY <= -LOCK_DISTANCE) return endPress(recorder.lockRecording);
-    offsetX.set(deltaX < deltaY ? Math.min(0, deltaX) : 0);
-    offsetY.set(deltaX < deltaY ? 0 : Math.min(0, deltaY));
+    offsetX.setValue(deltaX < deltaY ? Math.min(0, deltaX) : 0);
+    offsetY.setValue(deltaX < deltaY ? 0 : Math.min(0, deltaY));
   }
 
   function handleRelease(): void {

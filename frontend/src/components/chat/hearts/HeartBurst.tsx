@@ -1,16 +1,10 @@
 import { BlurView } from "expo-blur";
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import Animated, {
-  Easing,
-  interpolate,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { createTiming, reducedMotion } from "@/components/ui/motion/animation";
+import { useAnimatedValue } from "@/components/ui/motion/useAnimatedValue";
 import { Typography } from "@/components/ui/Typography";
 import { HEART_ANIMATION_MS } from "@/services/chat/hearts";
 import { spacing } from "@/theme/tokens";
@@ -29,33 +23,28 @@ const BEAT_SCALES = [0.2, 1.15, 1, 1, 1.14, 1.02, 1.18, 1, 1, 1.14, 1.02, 1.18, 
 /** A beating heart over the whole screen. With reduced motion it only fades in and out. */
 export function HeartBurst({ caption }: { caption: string }): ReactNode {
   const { colors } = useTheme();
-  const motionProgress = useSharedValue(0);
-  const fadeProgress = useSharedValue(0);
+  const motionProgress = useAnimatedValue(reducedMotion.getValue() ? 1 : 0);
+  const fadeProgress = useAnimatedValue(0);
 
   useEffect(() => {
-    const timing = { duration: HEART_ANIMATION_MS, easing: Easing.linear };
-    motionProgress.set(withTiming(1, timing));
-    fadeProgress.set(withTiming(1, { ...timing, reduceMotion: ReduceMotion.Never }));
+    if (!reducedMotion.getValue()) createTiming(motionProgress, HEART_ANIMATION_MS).start();
+    createTiming(fadeProgress, HEART_ANIMATION_MS).start();
     playSuccessHaptic();
     AccessibilityInfo.announceForAccessibility(caption);
   }, [caption, fadeProgress, motionProgress]);
 
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(fadeProgress.get(), [0, 0.07, 0.84, 1], [0, 1, 1, 0]),
-  }));
-  const beatStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(motionProgress.get(), BEAT_KEYFRAMES, BEAT_SCALES) }],
-  }));
+  const opacity = fadeProgress.interpolate({ inputRange: [0, 0.07, 0.84, 1], outputRange: [0, 1, 1, 0] });
+  const scale = motionProgress.interpolate({ inputRange: BEAT_KEYFRAMES, outputRange: BEAT_SCALES });
 
   return (
-    <Animated.View style={[styles.layer, fadeStyle]}>
+    <Animated.View style={[styles.layer, { opacity }]}>
       <BlurView intensity={40} style={StyleSheet.absoluteFill} />
       <View style={[styles.backdrop, { backgroundColor: colors.ground[0] }]} />
       <View aria-hidden style={styles.stage}>
         {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
           <RisingParticle key={index} index={index} progress={motionProgress} />
         ))}
-        <Animated.View style={beatStyle}>
+        <Animated.View style={{ transform: [{ scale }] }}>
           <Svg width={168} height={168} viewBox="-14 -14 28 28" fill={colors.thread} strokeLinejoin="round">
             {GLOW_WIDTHS.map((glowWidth) => (
               <Path

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import { Animated, StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { SPARKLE_PATH } from "@/components/brand/shapes";
+import { interpolateCurve } from "@/components/ui/motion/animation";
 import { useTheme } from "@/theme/useTheme";
 
 import { HEART_PATH } from "./heartShape";
@@ -12,7 +12,7 @@ import { HEART_PATH } from "./heartShape";
 const GOLDEN_RATIO = 1.618;
 
 /** A small heart or star that drifts up and outwards from the centre as `progress` runs from 0 to 1. */
-export function RisingParticle({ index, progress }: { index: number; progress: SharedValue<number> }): ReactNode {
+export function RisingParticle({ index, progress }: { index: number; progress: Animated.Value }): ReactNode {
   const { colors } = useTheme();
   const direction = ((index * GOLDEN_RATIO) % 1) * 2 - 1;
   const startProgress = index * 0.018;
@@ -20,19 +20,21 @@ export function RisingParticle({ index, progress }: { index: number; progress: S
   const size = 16 + (index % 4) * 7;
   const isStar = index % 3 === 2;
 
-  const animatedStyle = useAnimatedStyle(() => {
-    const ownProgress = interpolate(progress.get(), [startProgress, startProgress + 0.62], [0, 1], "clamp");
-    const sway = Math.sin(ownProgress * 7 + index) * 12;
-    return {
-      opacity: interpolate(ownProgress, [0, 0.12, 0.65, 1], [0, 1, 0.9, 0]),
-      transform: [
-        { translateX: direction * 170 * Math.sqrt(ownProgress) + sway },
-        { translateY: -riseDistance * ownProgress },
-        { rotate: `${direction * 24 + sway}deg` },
-        { scale: 0.5 + ownProgress * 0.7 },
-      ],
-    };
+  const ownProgress = progress.interpolate<number>({
+    inputRange: [startProgress, startProgress + 0.62],
+    outputRange: [0, 1],
+    extrapolate: "clamp",
   });
+  const getSway = (time: number): number => Math.sin(time * 7 + index) * 12;
+  const animatedStyle = {
+    opacity: ownProgress.interpolate({ inputRange: [0, 0.12, 0.65, 1], outputRange: [0, 1, 0.9, 0] }),
+    transform: [
+      { translateX: interpolateCurve(ownProgress, (time) => direction * 170 * Math.sqrt(time) + getSway(time)) },
+      { translateY: Animated.multiply(ownProgress, -riseDistance) },
+      { rotate: interpolateCurve(ownProgress, (time) => `${(direction * 24 + getSway(time)).toFixed(1)}deg`) },
+      { scale: ownProgress.interpolate({ inputRange: [0, 1], outputRange: [0.5, 1.2] }) },
+    ],
+  };
 
   return (
     <Animated.View style={[styles.particle, animatedStyle]}>

@@ -1,25 +1,25 @@
 import Reply from "lucide-react-native/icons/reply";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector, PointerType } from "react-native-gesture-handler";
 import type { GestureStateManager, GestureTouchEvent } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { motion, spacing } from "@/theme/tokens";
+import { motion } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { playTapHaptic } from "@/utils/haptics";
 
-export const LONG_PRESS_MS = 350;
-const REPLY_DISTANCE = 56;
-const MAX_SWIPE_DISTANCE = 76;
-
-interface Props {
-  onLongPress(): void;
-  /** Undefined disables the swipe. */
-  onSwipe?(): void;
-  children: ReactNode;
-}
+import {
+  clampSwipeOffset,
+  gestureStyles,
+  getReplyIconStyle,
+  LONG_PRESS_MS,
+  REPLY_DISTANCE,
+  SWIPE_FAIL_DISTANCE,
+  SWIPE_START_DISTANCE,
+  type MessageGesturesProps,
+} from "./messageGestureConfig";
 
 /** A mouse drag selects text. */
 function failForMouse(event: GestureTouchEvent, stateManager: GestureStateManager): void {
@@ -28,7 +28,7 @@ function failForMouse(event: GestureTouchEvent, stateManager: GestureStateManage
 }
 
 /** The touch gestures of a message row: a long press, and a swipe to the right. */
-export function MessageGestures({ onLongPress, onSwipe, children }: Props): ReactNode {
+export function MessageGestures({ onLongPress, onSwipe, children }: MessageGesturesProps): ReactNode {
   const { colors } = useTheme();
   const offset = useSharedValue(0);
 
@@ -41,12 +41,12 @@ export function MessageGestures({ onLongPress, onSwipe, children }: Props): Reac
     });
   const swipe = Gesture.Pan()
     .enabled(onSwipe !== undefined)
-    .activeOffsetX(spacing.lg)
-    .failOffsetY([-spacing.md, spacing.md])
+    .activeOffsetX(SWIPE_START_DISTANCE)
+    .failOffsetY([-SWIPE_FAIL_DISTANCE, SWIPE_FAIL_DISTANCE])
     .onTouchesDown(failForMouse)
     .onUpdate(({ translationX }) => {
       if (offset.get() < REPLY_DISTANCE && translationX >= REPLY_DISTANCE) scheduleOnRN(playTapHaptic);
-      offset.set(Math.min(MAX_SWIPE_DISTANCE, Math.max(0, translationX)));
+      offset.set(clampSwipeOffset(translationX));
     })
     .onEnd((_event, isCompleted) => {
       if (onSwipe && isCompleted && offset.get() >= REPLY_DISTANCE) scheduleOnRN(onSwipe);
@@ -54,15 +54,12 @@ export function MessageGestures({ onLongPress, onSwipe, children }: Props): Reac
     });
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const iconStyle = useAnimatedStyle(() => {
-    const progress = Math.min(1, offset.get() / REPLY_DISTANCE);
-    return { opacity: progress, transform: [{ scale: 0.6 + 0.4 * progress }] };
-  });
+  const iconStyle = useAnimatedStyle(() => getReplyIconStyle(offset.get()));
 
   return (
     <GestureDetector gesture={Gesture.Race(longPress, swipe)} touchAction="pan-y" userSelect="auto" enableContextMenu>
       <View collapsable={false}>
-        <Animated.View aria-hidden style={[styles.replyIcon, iconStyle]}>
+        <Animated.View aria-hidden style={[gestureStyles.replyIcon, iconStyle]}>
           <Reply size={20} color={colors.accent} />
         </Animated.View>
         <Animated.View style={contentStyle}>{children}</Animated.View>
@@ -70,7 +67,3 @@ export function MessageGestures({ onLongPress, onSwipe, children }: Props): Reac
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  replyIcon: { position: "absolute", top: 0, bottom: 0, left: spacing.md, justifyContent: "center" },
-});

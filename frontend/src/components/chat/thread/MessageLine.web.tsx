@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { useLayout } from "@/hooks/useLayout";
 
-import { LONG_PRESS_MS } from "./MessageGestures";
+import { LONG_PRESS_MS } from "./messageGestureConfig";
 import type { MessageLineProps } from "./MessageLineProps";
 
 /** On a touch screen, a long press would select a word as well as open the menu. */
@@ -40,7 +40,7 @@ export function MessageLine({ isOwn, menuLabel, onOpenMenu, onReply, children }:
       onPointerLeave={() => setIsHovered(false)}
       onFocus={(event) => setHasKeyboardFocus(event.target.matches(":focus-visible"))}
       onBlur={() => setHasKeyboardFocus(false)}
-      // The gesture detector stops this event before it bubbles to React.
+      // A pressable bubble stops this event before it bubbles.
       onContextMenuCapture={handleContextMenu}
       style={{
         display: "flex",

@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useActiveIndex } from "./useActiveIndex";
 import { useWindowKeys } from "./useWindowKeys";
@@ -20,19 +21,22 @@ export function Viewer({ items, initialIndex, onClose, ...props }: ViewerProps &
 
   const media = items[index];
   if (!media) return null;
+  // An Android modal is outside the app's gesture root, and a browser has none.
   return (
-    <ViewerPage
-      media={media}
-      index={index}
-      itemCount={items.length}
-      caption={props.getCaption?.(index) ?? {}}
-      actions={props.actions?.(index) ?? []}
-      showsControls={showsControls}
-      onIndexChange={setIndex}
-      onClose={onClose}
-    >
-      <StatusBar style="light" hidden={!showsControls} />
-      <ViewerGallery items={items} index={index} onIndexChange={setIndex} onTap={toggleControls} onClose={onClose} />
-    </ViewerPage>
+    <GestureHandlerRootView>
+      <ViewerPage
+        media={media}
+        index={index}
+        itemCount={items.length}
+        caption={props.getCaption?.(index) ?? {}}
+        actions={props.actions?.(index) ?? []}
+        showsControls={showsControls}
+        onIndexChange={setIndex}
+        onClose={onClose}
+      >
+        <StatusBar style="light" hidden={!showsControls} />
+        <ViewerGallery items={items} index={index} onIndexChange={setIndex} onTap={toggleControls} onClose={onClose} />
+      </ViewerPage>
+    </GestureHandlerRootView>
   );
 }

@@ -1,8 +1,10 @@
 import { useEffect, type ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } from "react-native-reanimated";
+import { Animated, type StyleProp, type ViewStyle } from "react-native";
 
 import { motion, spacing } from "@/theme/tokens";
+
+import { reducedMotion, springTo } from "./animation";
+import { useAnimatedValue } from "./useAnimatedValue";
 
 interface Props {
   children: ReactNode;
@@ -11,15 +13,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Fades and lifts its children in. Reanimated skips the animation when the system reduces motion. */
+/** Fades and lifts its children in, unless the system reduces motion. */
 export function Entrance({ children, index = 0, style }: Props): ReactNode {
-  const progress = useSharedValue(0);
+  const progress = useAnimatedValue(reducedMotion.getValue() ? 1 : 0);
   useEffect(() => {
-    progress.set(withDelay(index * motion.staggerMs, withSpring(1, motion.softSpring)));
+    springTo(progress, 1, { ...motion.softSpring, delay: index * motion.staggerMs });
   }, [index, progress]);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * spacing.md }],
-  }));
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.md, 0] });
+  return <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>{children}</Animated.View>;
 }

@@ -1,36 +1,28 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { Animated, Pressable } from "react-native";
 
-import { motion } from "@/theme/tokens";
+import { springTo } from "./animation";
+import { DISABLED_OPACITY, PRESSED_VALUES, type TouchableProps } from "./touchableFeedback";
+import { useAnimatedValue } from "./useAnimatedValue";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPressIn" | "onPressOut"> {
-  children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
-  /** "fade" suits full-width rows, where shrinking would show the row's edges. */
-  feedback?: "shrink" | "fade";
-}
-
 /** The base of every control. Its role is "button" unless `role` says otherwise; never nest one inside another. */
-export function Touchable({ style, feedback = "shrink", disabled, ...props }: TouchableProps): ReactNode {
-  const pressProgress = useSharedValue(0);
-  const restingOpacity = disabled ? 0.45 : 1;
-  const scaleChange = feedback === "shrink" ? 1 - motion.pressedScale : 0;
-  const opacityChange = feedback === "shrink" ? 0.1 : 0.4;
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity - pressProgress.get() * opacityChange,
-    transform: [{ scale: 1 - pressProgress.get() * scaleChange }],
-  }));
+export function Touchable({ style, feedback = "shrink", ...props }: TouchableProps): ReactNode {
+  const pressProgress = useAnimatedValue(0);
+  const pressed = PRESSED_VALUES[feedback];
+  const opacity = pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressed.opacity] });
+  const scale = pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressed.scale] });
   return (
     <AnimatedPressable
       role="button"
       {...props}
-      disabled={disabled}
-      onPressIn={() => pressProgress.set(withSpring(1, motion.quickSpring))}
-      onPressOut={() => pressProgress.set(withSpring(0, motion.quickSpring))}
-      style={[style, animatedStyle]}
+      onPressIn={() => springTo(pressProgress, 1)}
+      onPressOut={() => springTo(pressProgress, 0)}
+      style={[
+        style,
+        { opacity: Animated.multiply(opacity, props.disabled ? DISABLED_OPACITY : 1), transform: [{ scale }] },
+      ]}
     />
   );
 }

@@ -1,19 +1,17 @@
 import { useEffect } from "react";
-import {
-  cancelAnimation,
-  Easing,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
+import { Animated } from "react-native";
 
-/** Runs from 0 to 1 repeatedly; with `reverses` it runs back to 0 between repeats. */
-export function useLoopingProgress(durationMs: number, reverses: boolean): SharedValue<number> {
-  const progress = useSharedValue(0);
+import { createTiming, reducedMotion, type TimingOptions } from "./animation";
+import { useAnimatedValue } from "./useAnimatedValue";
+
+/** Runs from 0 to 1 repeatedly; with reduced motion it stays at 0. A new `options` object restarts it. */
+export function useLoopingProgress(durationMs: number, options?: TimingOptions): Animated.Value {
+  const progress = useAnimatedValue(0);
   useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: durationMs, easing: Easing.linear }), -1, reverses));
-    return () => cancelAnimation(progress);
-  }, [durationMs, progress, reverses]);
+    if (reducedMotion.getValue()) return;
+    const loop = Animated.loop(createTiming(progress, durationMs, options));
+    loop.start();
+    return () => loop.stop();
+  }, [durationMs, options, progress]);
   return progress;
 }
