@@ -1,6 +1,6 @@
 import type { TestServer } from "../support/testServer";
 import { Comparer, type Tally } from "./Comparer";
-import { canSeeAlbum, canSeeItem, type Model, type ModelUser } from "./model";
+import { canSeeAlbum, canSeeItem, getRole, type Model, type ModelUser } from "./model";
 import {
   compareAlbum,
   compareAnniversary,
@@ -15,14 +15,17 @@ export type Step = () => Promise<{ id: string } | void>;
 
 type RecordSelector = <Item extends { id: string }>(records: Item[]) => Item[];
 
-function listVisibleIds(model: Model, viewer: ModelUser) {
+/** The owner and members of a deleted album have seen its id, and are still told when a membership of it ends. */
+function listKnownIds(model: Model, viewer: ModelUser) {
   const items = [...model.memories, ...model.anniversaries].filter((item) => canSeeItem(viewer, item));
-  return [...items, ...model.albums.filter((album) => canSeeAlbum(viewer, album))].map(({ id }) => id);
+  return [...items, ...model.albums.filter((album) => canSeeAlbum(viewer, album) || getRole(viewer, album))].map(
+    ({ id }) => id,
+  );
 }
 
 /** Runs `step`, and checks the socket frames that it causes for every viewer. */
 export async function runStep(server: TestServer, model: Model, tally: Tally, step: Step) {
-  const visibleIdsBefore = new Map(model.users.map((viewer) => [viewer, listVisibleIds(model, viewer)]));
+  const knownIdsBefore = new Map(model.users.map((viewer) => [viewer, listKnownIds(model, viewer)]));
   const subjectId = (await step())?.id;
   await server.runRecurringJob("send_reminders");
 
@@ -30,7 +33,7 @@ export async function runStep(server: TestServer, model: Model, tally: Tally, st
     const comparer = new Comparer(viewer, tally);
     const frames = (await viewer.socket.drainFrames()).filter((frame) => frame.type !== "presence.changed");
     const mentionsId = (id: string) => JSON.stringify(frames).includes(id);
-    const [idsBefore, idsAfter] = [visibleIdsBefore.get(viewer)!, listVisibleIds(model, viewer)];
+    const [idsBefore, idsAfter] = [knownIdsBefore.get(viewer)!, listKnownIds(model, viewer)];
     const isHidden = (id: string) => !idsBefore.includes(id) && !idsAfter.includes(id);
 
     const hiddenIds = [...model.memories, ...model.anniversaries, ...model.albums].map(({ id }) => id).filter(isHidden);
