@@ -22,6 +22,8 @@ CREATE TABLE ai_messages (
   conversation_id text NOT NULL,
   role text NOT NULL CHECK (role IN ('user', 'assistant')),
   text text NOT NULL,
+  -- For a reply, the message that it answers.
+  question_id uuid UNIQUE,
   has_help_notice boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
   FOREIGN KEY (user_id, conversation_id) REFERENCES ai_conversations ON DELETE CASCADE

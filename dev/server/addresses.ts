@@ -9,6 +9,7 @@ export const ports = {
   toolsPage: firstPort + 2,
   smtp: firstPort + 3,
   oidc: firstPort + 4,
+  assistant: firstPort + 5,
 } as const;
 
 export const appUrl = `http://localhost:${ports.app}`;

@@ -14,6 +14,7 @@ import { StartupError } from "@moonthread/backend/settings/StartupError";
 import { TestClock } from "@moonthread/backend/test/support/TestClock";
 
 import { appUrl, findLanAddress, ports, toolsPageUrl } from "./addresses";
+import { startAssistantStandIn } from "./assistantStandIn";
 import { DEMO_PEOPLE } from "./demo/people";
 import { seedDemo } from "./demo/seedDemo";
 import { DATA_DIRECTORY, loadMasterKey, prepareDatabase } from "./localState";
@@ -40,8 +41,10 @@ function startExpo(): ChildProcess {
 async function runDevEnvironment(): Promise<void> {
   const publicUrl = `http://localhost:${ports.api}`;
   const oidcProvider = await startOidcProvider(ports.oidc, publicUrl);
+  const assistantStandIn = process.env.AI_BASE_URL ? undefined : await startAssistantStandIn(ports.assistant);
   const settings = readSettings({
     ...oidcProvider.environment,
+    ...assistantStandIn?.environment,
     PUBLIC_URL: publicUrl,
     WEB_ORIGINS: appUrl,
     // A phone on the same network must reach the API.

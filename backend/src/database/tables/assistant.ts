@@ -20,6 +20,7 @@ export interface AssistantTables {
     conversation_id: string;
     role: AssistantTurn["role"];
     text: string;
+    question_id: string | null;
     has_help_notice: Generated<boolean>;
     created_at: Date;
   };

@@ -1,0 +1,57 @@
+import { ASSISTANT_MODES, type AssistantMode } from "@moonthread/core/base";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { MODE_LABELS } from "@/services/assistant/modes";
+import { spacing } from "@/theme/tokens";
+
+/** Leaves part of the previous chip visible, which shows that the row scrolls. */
+const SELECTED_CHIP_INSET = 110;
+
+interface Props {
+  mode: AssistantMode;
+  onChange(mode: AssistantMode): void;
+}
+
+export function ModeChips({ mode, onChange }: Props): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Partial<Record<AssistantMode, number>>>({});
+  const selectedOffset = chipOffsets[mode] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label="Mode" style={styles.row}>
+        {ASSISTANT_MODES.map((option) => (
+          <View
+            key={option}
+            onLayout={({ nativeEvent }) =>
+              setChipOffsets((offsets) => ({ ...offsets, [option]: nativeEvent.layout.x }))
+            }
+          >
+            <Chip
+              label={MODE_LABELS[option]}
+              selected={option === mode}
+              onPress={() => option !== mode && onChange(option)}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,30 @@
+import { CloudMoon, RotateCcw } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { NoticeBox } from "@/components/ui/NoticeBox";
+import type { ConversationView } from "@/hooks/assistant/useConversation";
+import { spacing } from "@/theme/tokens";
+
+interface Props {
+  view: ConversationView;
+  onRetry(): void;
+}
+
+/** Says why the last question has no reply. It renders nothing when it has one. */
+export function ReplyFailure({ view: { messages, phase, errorMessage }, onRetry }: Props): ReactNode {
+  const isUnanswered = messages.at(-1)?.role === "user";
+  if (phase !== "idle" || (!isUnanswered && !errorMessage)) return null;
+  return (
+    <View style={styles.container}>
+      <NoticeBox icon={CloudMoon} title={errorMessage ?? "Your last message has no reply yet."}>
+        {isUnanswered && <Button label="Try again" icon={RotateCcw} variant="outlined" compact onPress={onRetry} />}
+      </NoticeBox>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+});
