@@ -13,6 +13,9 @@ import { startSocketServer } from "./realtime/socketServer";
 import type { Settings } from "./settings/settings";
 import { StartupError } from "./settings/StartupError";
 
+/** After a restart every device reconnects at once; beyond the backlog (default 511) the kernel drops connections. */
+const LISTEN_BACKLOG = 16_384;
+
 export interface RunningServer {
   port: number;
   context: ServerContext;
@@ -54,12 +57,14 @@ export async function startServer(
     const jobWorker = await startJobWorker(context, registry.jobHandlers, jobWorkerOptions);
     cleanupStack.push(() => jobWorker.stop());
 
-    await app.listen({ host: settings.host, port: settings.port }).catch((error: NodeJS.ErrnoException) => {
-      if (!error.syscall) throw error;
-      throw new StartupError(
-        `Cannot listen on ${settings.host}:${settings.port} (${error.code}): change HOST or PORT.`,
-      );
-    });
+    await app
+      .listen({ host: settings.host, port: settings.port, backlog: LISTEN_BACKLOG })
+      .catch((error: NodeJS.ErrnoException) => {
+        if (!error.syscall) throw error;
+        throw new StartupError(
+          `Cannot listen on ${settings.host}:${settings.port} (${error.code}): change HOST or PORT.`,
+        );
+      });
     cleanupStack.push(() => app.close());
 
     const socketServer = startSocketServer(context, app.server, registry.frameHandlers);
