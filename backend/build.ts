@@ -8,10 +8,10 @@ await rm("dist", { recursive: true, force: true });
 await build({
   entryPoints: {
     main: "src/main.ts",
-    finishRestore: "src/operations/finishRestore.ts",
+    finishRestore: "src/commands/finishRestore.ts",
     mediaWorker: "src/media/processing/tasks.ts",
-    verifyMedia: "src/media/commands/verifyMedia.ts",
-    rotateMasterKey: "src/media/commands/rotateMasterKey.ts",
+    verifyMedia: "src/commands/verifyMedia.ts",
+    rotateMasterKey: "src/commands/rotateMasterKey.ts",
   },
   outdir: "dist",
   bundle: true,

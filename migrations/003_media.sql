@@ -4,7 +4,8 @@ CREATE TABLE media_files (
   uploader_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   client_id text,
   -- `converting`: complete and attachable, but the copy without metadata does not exist yet.
-  status text NOT NULL CHECK (status IN ('uploading', 'converting', 'ready')),
+  -- `unconvertible`: the conversion found the file malformed, so that copy will never exist.
+  status text NOT NULL CHECK (status IN ('uploading', 'converting', 'unconvertible', 'ready')),
   kind text NOT NULL CHECK (kind IN ('image', 'video', 'audio')),
   -- Counted in the uploader's users.storage_used_bytes for as long as this row exists.
   size_bytes bigint NOT NULL CHECK (size_bytes > 0),

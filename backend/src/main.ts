@@ -5,7 +5,7 @@ import { createSmtpMailer } from "./mail/mailer";
 import { socketPushSender } from "./notifications/socketPushSender";
 import { startServer } from "./server";
 import { readSettings } from "./settings/settings";
-import { StartupError } from "./settings/StartupError";
+import { reportStartupError } from "./settings/StartupError";
 
 try {
   const settings = readSettings(process.env);
@@ -20,7 +20,5 @@ try {
   logger.info({ host: settings.host, port: server.port }, "server started");
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop());
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
+  reportStartupError(error);
 }

@@ -72,6 +72,9 @@ export function createObjectSchema<Shape extends ObjectShape>(shape: Shape): Obj
 
 export const idSchema = string().defined().matches(UUID_PATTERN, "${path} must be a UUID.");
 
+/** Names an upload. A whole MediaRef is accepted, and only its key is used. */
+export const attachmentSchema = object({ objectKey: idSchema }).default(undefined).defined();
+
 /** The idempotency key of a create request. */
 export const clientIdSchema = createStringSchema(128).min(1);
 
@@ -111,6 +114,23 @@ function convertValidationError<Result>(validate: () => Result): Result {
 export function parseInput<InputSchema extends Schema>(schema: InputSchema, input: unknown): InferType<InputSchema> {
   convertValidationError(() => schema.validateSync(input, { strict: true }));
   return schema.cast(input);
+}
+
+/** True for a field that may be absent, and for which null has no meaning of its own. */
+function isNullSameAsAbsent(schema: Schema, fieldName: string): boolean {
+  const { fields } = schema as ObjectSchema<AnyObject>;
+  if (!Object.hasOwn(fields, fieldName)) return false;
+  const { optional, nullable } = (fields[fieldName] as Schema).describe();
+  return optional && !nullable;
+}
+
+/** Like `parseInput`, for an object schema. It accepts null for an optional field, as many JSON encoders write it. */
+export function parseBody<BodySchema extends Schema>(schema: BodySchema, body: unknown = {}): InferType<BodySchema> {
+  if (typeof body !== "object" || Array.isArray(body)) return parseInput(schema, body);
+  const entries = Object.entries(body ?? {}).filter(
+    ([name, value]) => value !== null || !isNullSameAsAbsent(schema, name),
+  );
+  return parseInput(schema, Object.fromEntries(entries));
 }
 
 /** Validates a query string. Its values are all strings, so they are coerced; unknown parameters are dropped. */

@@ -35,7 +35,8 @@ function listTargetQueries(database: Database, viewerId: string): [NotificationT
     [["anniversary", "sharedAnniversary"], anniversary],
     [["albumInvite", "albumItemBinned", "albumPublished"], album],
     [["pairRequest"], sql`(SELECT '' FROM pair_requests WHERE pair_requests.id = ${targetId})`],
-    [["follow", "unpaired", "chatExpiring", "moderation"], sql`''`],
+    [["chatExpiring"], sql`(SELECT '' FROM chats WHERE chats.id = ${targetId} AND chats.closed_at IS NOT NULL)`],
+    [["follow", "unpaired", "moderation"], sql`''`],
   ];
 }
 

@@ -1,11 +1,10 @@
-import { countDaysBetween, getCountdownRank, nextOccurrence, PAGE_SIZE } from "@moonthread/core";
+import { countDaysBetween, getCountdownRank, nextOccurrence } from "@moonthread/core";
 import type { Anniversary, api, DeletedAnniversary, Page, RouteQuery } from "@moonthread/core";
-import { sql, type SqlBool } from "kysely";
 
 import { selectOwnAnniversaries, selectVisibleAnniversaries } from "../access/anniversaries";
 import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, decodeCursor, selectPage } from "../database/pagination";
 import { readDateRule } from "./dateRule";
 import { getUserToday, loadViewerRows, presentAnniversary } from "./presenter";
 
@@ -35,15 +34,12 @@ export async function listDeletedAnniversaries(
   cursor: string | undefined,
 ): Promise<Page<DeletedAnniversary>> {
   const now = context.clock.now();
-  let query = selectOwnAnniversaries(context.database, ownerId)
-    .where("anniversaries.deleted_at", ">", getRetentionCutoff(now))
-    .orderBy("anniversaries.deleted_at", "desc")
-    .orderBy("anniversaries.id", "desc")
-    .limit(PAGE_SIZE + 1);
-  if (cursor) {
-    const [deletedAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<SqlBool>`(anniversaries.deleted_at, anniversaries.id) < (${deletedAt}, ${id})`);
-  }
+  const deletedAnniversaries = selectOwnAnniversaries(context.database, ownerId).where(
+    "anniversaries.deleted_at",
+    ">",
+    getRetentionCutoff(now),
+  );
+  const query = selectPage(deletedAnniversaries, ["anniversaries.deleted_at", "anniversaries.id"], cursor);
   const [rows, today] = await Promise.all([loadViewerRows(query, ownerId), getUserToday(context, ownerId)]);
   const page = buildPage(rows, (row) => [row.deleted_at ?? now, row.id]);
   const items = page.items.map((row) => ({

@@ -1,8 +1,7 @@
-import { PAGE_SIZE, type Page, type SignedInDevice } from "@moonthread/core";
-import { sql, type SqlBool } from "kysely";
+import type { Page, SignedInDevice } from "@moonthread/core";
 
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Session } from "./Session";
 import { getSessionExpiryCutoff, revokeSessions } from "./sessions";
 
@@ -11,20 +10,12 @@ export async function listDevices(
   session: Session,
   cursor?: string,
 ): Promise<Page<SignedInDevice>> {
-  let query = context.database
+  const query = context.database
     .selectFrom("sessions")
     .select(["id", "device_name", "created_at", "last_used_at"])
     .where("user_id", "=", session.userId)
     .where("last_used_at", ">", getSessionExpiryCutoff(context.clock.now()));
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<SqlBool>`(created_at, id) < (${createdAt}, ${id})`);
-  }
-  const rows = await query
-    .orderBy("created_at", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await selectPage(query, ["created_at", "id"], cursor).execute();
   const devices = rows.map<SignedInDevice>((row) => ({
     id: row.id,
     name: row.device_name,

@@ -47,8 +47,7 @@ export async function sendEmailCode(context: ServerContext, email: string, clien
   try {
     await context.mailer.sendMail({ to: email, subject: "Your Moonthread code", ...mailBody });
   } catch (error) {
-    // An SMTP response can quote the recipient's address, so only the error code is logged.
-    context.logger.error({ code: (error as NodeJS.ErrnoException).code }, "sending a sign-in code failed");
+    context.logger.error({ err: error }, "sending a sign-in code failed");
     throw new ApiError("unavailable", "We couldn't send the e-mail. Check the address and try again.");
   }
 }

@@ -1,11 +1,11 @@
+import { Batcher } from "../concurrency/Batcher";
+import { KeyedQueue } from "../concurrency/KeyedQueue";
 import type { ServerContext } from "../context";
 import type { Connection } from "../realtime/Connection";
 import { appendBatch } from "./appendMessages";
-import { Batcher } from "./Batcher";
 import { deliverMessage } from "./delivery";
 import { buildDraft, type MessageDraft } from "./drafts";
 import type { SendRequest } from "./frameParsers";
-import { KeyedQueue } from "./KeyedQueue";
 import { isPlainMessage, type MessageRecord } from "./messageRecords";
 import { storeMessage } from "./storeMessage";
 

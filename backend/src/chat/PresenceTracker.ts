@@ -1,8 +1,8 @@
 import { SECOND_MS } from "@moonthread/core";
 
+import { Batcher } from "../concurrency/Batcher";
 import type { ServerContext } from "../context";
 import type { Connection } from "../realtime/Connection";
-import { Batcher } from "./Batcher";
 import { savePresence } from "./presence";
 
 const RETRY_DELAY_MS = 2 * SECOND_MS;

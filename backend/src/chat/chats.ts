@@ -1,10 +1,11 @@
-import { createNotFoundError, PAGE_SIZE, type Chat, type ChatChanges, type Page } from "@moonthread/core";
+import { createNotFoundError, type Chat, type ChatChanges, type Page } from "@moonthread/core";
 
-import { selectChatMessages, selectVisibleChats, type ChatQuery } from "../access/messages";
+import { selectChatMessages, selectVisibleChats } from "../access/messages";
+import { isNotBlocked } from "../access/users";
 import type { Session } from "../auth/Session";
 import { countRetentionDaysLeft } from "../clock";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Database, Row, Transaction } from "../database/schema";
 import { presentUserSummary } from "../users/summaries";
 import { loadMessageRecords } from "./messageRecords";
@@ -50,13 +51,18 @@ async function presentChat(context: ServerContext, database: Database, session: 
     .selectFrom("chat_members")
     .innerJoin("users", "users.id", "chat_members.user_id")
     .select(["id", "nickname", "avatar_key", "delivered_seq", "read_seq", unreadCount.as("unread_count")])
+    .select(isNotBlocked(session.userId, "users.id").as("is_profile_visible"))
     .where("chat_id", "=", chat.id)
     .where("user_id", "=", chat.partner_id)
     .executeTakeFirstOrThrow();
   return {
     id: chat.id,
     coupleId: chat.couple_id,
-    partner: presentUserSummary(context, session, partner),
+    partner: presentUserSummary(
+      context,
+      session,
+      partner.is_profile_visible ? partner : { ...partner, avatar_key: null },
+    ),
     epoch: chat.epoch,
     rev: chat.last_rev,
     lastSeq: chat.last_seq,
@@ -99,21 +105,12 @@ export async function listChatChanges(
   return { chat, items: await presentMessages(context, session, records), rev, hasMore: rev < chat.rev };
 }
 
-function filterAfterCursor(query: ChatQuery, cursor: string): ChatQuery {
-  const [closedAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-  return query.where(({ eb, refTuple, tuple }) => eb(refTuple("closed_at", "id"), "<", tuple(new Date(closedAt), id)));
-}
-
 export async function listClosedChats(context: ServerContext, session: Session, cursor?: string): Promise<Page<Chat>> {
-  const chats = selectVisibleChats(context.database, session.userId, context.clock.now());
-  const rows = await (cursor ? filterAfterCursor(chats, cursor) : chats)
+  const query = selectVisibleChats(context.database, session.userId, context.clock.now())
     .selectAll()
     .where("closed_at", "is not", null)
-    .$narrowType<{ closed_at: Date }>()
-    .orderBy("closed_at", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .$narrowType<{ closed_at: Date }>();
+  const rows = await selectPage(query, ["closed_at", "id"], cursor).execute();
   const { items, nextCursor } = buildPage(rows, (row) => [row.closed_at, row.id]);
   return {
     items: await Promise.all(items.map((row) => presentChat(context, context.database, session, row))),

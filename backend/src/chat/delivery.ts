@@ -1,11 +1,11 @@
 import type { Message } from "@moonthread/core";
 
 import { selectUnfilteredMessages } from "../access/messages";
+import { Batcher } from "../concurrency/Batcher";
 import type { ServerContext } from "../context";
 import type { Connection } from "../realtime/Connection";
 import type { Topic } from "../realtime/ProcessBus";
 import { SOCKET_CLOSE_RESTART } from "../realtime/SocketHub";
-import { Batcher } from "./Batcher";
 import { isPlainMessage, loadMessageRecords, type MessageRecord } from "./messageRecords";
 import { presentMessage } from "./presenter";
 

@@ -1,4 +1,4 @@
-import { ApiError, createNotFoundError, type Message } from "@moonthread/core";
+import { ApiError, createNotFoundError, MINUTE_MS, type Message } from "@moonthread/core";
 import { sql, type Updateable } from "kysely";
 
 import { selectChatMessages, selectVisibleMessages } from "../access/messages";
@@ -7,12 +7,15 @@ import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Tables, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
+import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { releaseMedia } from "../media/attachments";
 import { lockOpenChat, type ChatRow } from "./chats";
 import { deliverMessage } from "./delivery";
 import { loadMessageRecords, type MessageRecord } from "./messageRecords";
 import { presentMessage } from "./presenter";
 import { foldSearchText } from "./searchText";
+
+const CHANGES_PER_USER: RateLimit = { name: "changes to messages", maxCount: 600, windowMs: MINUTE_MS };
 
 type MessageChanges = Updateable<Tables["messages"]>;
 
@@ -49,6 +52,7 @@ async function changeMessage(
   messageId: string,
   decideChanges: DecideChanges,
 ): Promise<Message> {
+  await enforceRateLimit(context, CHANGES_PER_USER, session.userId);
   const { record, changedRecords } = await runTransaction(context.database, async (transaction) => {
     // Releasing a file updates the user's row, which an unpairing locks before the chat.
     await lockUsers(transaction, [session.userId]);

@@ -1,6 +1,7 @@
+import { Batcher } from "../concurrency/Batcher";
+import { KeyedQueue } from "../concurrency/KeyedQueue";
 import type { Feature } from "../FeatureRegistry";
 import type { Connection } from "../realtime/Connection";
-import { Batcher } from "./Batcher";
 import {
   heartFrameSchema,
   parseSendFrame,
@@ -8,7 +9,6 @@ import {
   receiptFrameSchema,
   typingFrameSchema,
 } from "./frameParsers";
-import { KeyedQueue } from "./KeyedQueue";
 import { MessageSender } from "./MessageSender";
 import { PresenceTracker } from "./PresenceTracker";
 import { applyReceipts, type Receipt } from "./receipts";

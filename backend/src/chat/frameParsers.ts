@@ -1,4 +1,5 @@
 import {
+  attachmentSchema,
   clientIdSchema,
   createObjectSchema,
   createTextSchema,
@@ -12,7 +13,7 @@ import {
   trimText,
   type MessageSendFrame,
 } from "@moonthread/core";
-import { boolean, mixed, object, string } from "yup";
+import { boolean, mixed, string } from "yup";
 
 import type { UncheckedFrame } from "../realtime/socketServer";
 
@@ -48,8 +49,7 @@ const mediaFrameSchema = createObjectSchema({
   text: createTextSchema({ subject: "A caption", maxCharacters: MAX_CHARACTERS.message, allowEmpty: true })
     .nullable()
     .optional(),
-  // A whole MediaRef is accepted, and only its key is used.
-  media: object({ objectKey: idSchema }).required(),
+  media: attachmentSchema,
 });
 
 export type SendRequest = Omit<MessageSendFrame, "type">;

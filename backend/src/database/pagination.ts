@@ -1,4 +1,5 @@
 import { ApiError, isCalendarDate, isUuid, PAGE_SIZE, type Page } from "@moonthread/core";
+import { sql, type SelectQueryBuilder } from "kysely";
 
 const FIELD_SEPARATOR = "_";
 
@@ -22,6 +23,29 @@ export function decodeCursor<const FieldTypes extends CursorFieldType[]>(
     fieldTypes.every((fieldType, index) => CURSOR_FIELD_VALIDATORS[fieldType](fields[index] ?? ""));
   if (!isValid) throw new ApiError("invalid_input", "cursor must be the nextCursor of a previous page.");
   return fields as { [Index in keyof FieldTypes]: string };
+}
+
+interface PageOrder {
+  /** Defaults to "desc", which is newest first. */
+  direction?: "asc" | "desc";
+  pageSize?: number;
+}
+
+/** Orders `query` by an instant and a UUID column, and limits it to the `buildPage` input that follows `cursor`. */
+export function selectPage<Schema, Table extends keyof Schema, Output>(
+  query: SelectQueryBuilder<Schema, Table, Output>,
+  [instantColumn, idColumn]: [string, string],
+  cursor: string | undefined,
+  { direction = "desc", pageSize = PAGE_SIZE }: PageOrder = {},
+): SelectQueryBuilder<Schema, Table, Output> {
+  const [instantRef, idRef] = [sql.ref(instantColumn), sql.ref(idColumn)];
+  const orderedQuery = query
+    .orderBy(instantRef, direction)
+    .orderBy(idRef, direction)
+    .limit(pageSize + 1);
+  if (!cursor) return orderedQuery;
+  const [instant, id] = decodeCursor(cursor, ["instant", "uuid"]);
+  return orderedQuery.where(sql`(${instantRef}, ${idRef})`, direction === "desc" ? "<" : ">", sql`(${instant}, ${id})`);
 }
 
 /** Builds a page from a query with `LIMIT pageSize + 1`; the extra row only shows that a next page exists. */

@@ -1,5 +1,5 @@
 import cors from "@fastify/cors";
-import { HOUR_MS, SECOND_MS } from "@moonthread/core";
+import { ApiError, HOUR_MS, SECOND_MS } from "@moonthread/core";
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 
 import type { ServerContext } from "../context";
@@ -7,6 +7,17 @@ import { drainOnClose } from "./drain";
 import { sendError } from "./errors";
 import { addSecurityHeaders } from "./securityHeaders";
 import { serveWebApp } from "./webApp";
+
+/** Many HTTP clients declare a content type (JSON, or a form) on a request without a body, which Fastify rejects. */
+function acceptEmptyBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+  app.addContentTypeParser<Buffer>("*", { parseAs: "buffer" }, (_request, body, done) =>
+    done(body.length === 0 ? null : new ApiError("invalid_input", "The request body must be application/json.")),
+  );
+}
 
 export async function createHttpApp(context: ServerContext): Promise<FastifyInstance> {
   const { trustedProxies } = context.settings.operations;
@@ -30,12 +41,7 @@ export async function createHttpApp(context: ServerContext): Promise<FastifyInst
   });
   drainOnClose(app);
   addSecurityHeaders(app, context.settings.publicUrl);
-
-  // Many HTTP clients send the JSON content type on requests without a body, which the default parser rejects.
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
-    body === "" ? done(null, undefined) : parseJson(request, body, done),
-  );
+  acceptEmptyBodies(app);
 
   if (context.settings.webOrigins.length > 0) {
     await app.register(cors, {

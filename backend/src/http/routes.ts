@@ -1,4 +1,4 @@
-import { API_PREFIX, ApiError, createNotFoundError, isUuid, parseInput, parseQuery } from "@moonthread/core";
+import { API_PREFIX, ApiError, createNotFoundError, isUuid, parseBody, parseQuery } from "@moonthread/core";
 import type { RouteBody, RouteDefinition, RouteParams, RouteQuery, RouteResponse } from "@moonthread/core";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
@@ -50,7 +50,7 @@ export function mountRoute<Route extends RouteDefinition>(
       const params = request.params as Record<string, string>;
       checkParams(route, params);
       const query: unknown = route.query && parseQuery(route.query, { ...(request.query as object) });
-      const body: unknown = route.body && parseInput(route.body, request.body ?? {});
+      const body: unknown = route.body && parseBody(route.body, request.body);
       const response = await handler({ session, params, query, body, request, reply } as RouteRequest<Route>);
       if (reply.sent || reply.raw.headersSent) return reply;
       return response === undefined ? reply.status(204).send() : response;

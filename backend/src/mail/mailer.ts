@@ -10,31 +10,53 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Throws a `MailError` when the mail was not accepted. */
   sendMail(mail: Mail): Promise<void>;
 }
 
-const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
-const IMPLICIT_TLS_PORT = 465;
-const SUBMISSION_PORT = 587;
-const LOOPBACK_HOSTS = ["localhost", "127.0.0.1"];
+interface SmtpFailure {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+/** Holds only the codes of an SMTP failure: the server's response can quote the recipient, who must not be logged. */
+export class MailError extends Error {
+  /** The recipient's address was refused for good, so a retry cannot succeed. */
+  readonly isPermanent: boolean;
+
+  constructor({ code, command, responseCode }: SmtpFailure) {
+    super(`sending mail failed: code ${code}, command ${command}, responseCode ${responseCode}`);
+    this.isPermanent = command === "RCPT TO" && responseCode !== undefined && responseCode >= 500;
+  }
+}
+
+const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
+const LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"];
+
+/** The query of `smtpUrl` holds nodemailer options, which override these defaults. */
+function addDefaultOptions(smtpUrl: string): string {
   const url = new URL(smtpUrl);
-  const secure = url.protocol === "smtps:" || Number(url.port) === IMPLICIT_TLS_PORT;
-  const transport = createTransport({
-    host: url.hostname,
-    port: Number(url.port) || (secure ? IMPLICIT_TLS_PORT : SUBMISSION_PORT),
-    secure,
-    // Without `requireTLS`, codes and the password travel in plain text when the server offers no STARTTLS.
-    requireTLS: !secure && !LOOPBACK_HOSTS.includes(url.hostname),
-    auth: url.username ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) } : undefined,
+  // A relay on this machine usually has a self-signed certificate. Any other must not get codes in plain text.
+  const tlsOptions = LOOPBACK_HOSTS.includes(url.hostname) ? { "tls.rejectUnauthorized": false } : { requireTLS: true };
+  const timeouts = {
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  };
+  for (const [name, value] of Object.entries({ ...tlsOptions, ...timeouts })) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
+  }
+  return url.href;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport(addDefaultOptions(smtpUrl));
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch((failure: SmtpFailure) => {
+        throw new MailError(failure);
+      });
     },
   };
 }

@@ -12,11 +12,11 @@ const ORPHAN_GRACE_PERIOD_MS = DAY_MS;
 
 const isUnreferenced = sql<SqlBool>`NOT EXISTS (SELECT FROM media_parts WHERE blob_id = media_blobs.id)`;
 
-export const deleteBlobsJob: JobType<{ blobIds: string[] }> = { name: "delete_media_blobs" };
+export const DELETE_BLOBS_JOB: JobType<{ blobIds: string[] }> = { name: "delete_media_blobs" };
 
 export async function enqueueBlobDeletion(database: Database, blobIds: string[]): Promise<void> {
   for (let start = 0; start < blobIds.length; start += DELETION_BATCH_SIZE) {
-    await enqueueJob(database, deleteBlobsJob, { blobIds: blobIds.slice(start, start + DELETION_BATCH_SIZE) });
+    await enqueueJob(database, DELETE_BLOBS_JOB, { blobIds: blobIds.slice(start, start + DELETION_BATCH_SIZE) });
   }
 }
 

@@ -6,8 +6,8 @@ import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/schema";
 import { runTransaction } from "../database/transaction";
-import { enqueueJob } from "../jobs/queue";
-import { convertVideoJob } from "./conversion";
+import { getUserTimeZone } from "../users/timeZone";
+import { enqueueConversion } from "./conversion";
 import { MEDIA_FILE_COLUMNS, type MediaFile } from "./MediaFile";
 import { presentMediaRef } from "./mediaRefs";
 import { loadOriginalParts, recordParts, type WrittenPart } from "./parts";
@@ -56,7 +56,7 @@ async function saveProcessedUpload(
     if (file.status !== "uploading") return file;
     await checkPartsUnchanged(transaction, fileId, parts);
     await recordParts(transaction, fileId, derivedParts);
-    if (!hasView) await enqueueJob(transaction, convertVideoJob, { fileId, uploaderId });
+    if (!hasView) await enqueueConversion(context, transaction, { fileId, uploaderId });
     return transaction
       .updateTable("media_files")
       .set({
@@ -85,11 +85,7 @@ export async function completeUpload(context: ServerContext, session: Session, o
 
   const parts = await loadOriginalParts(context.database, file.id);
   if (sumPartSizes(parts) !== file.size_bytes) throw new ApiError("conflict", "That file hasn't finished uploading.");
-  const { time_zone: timeZone } = await context.database
-    .selectFrom("users")
-    .select("time_zone")
-    .where("id", "=", session.userId)
-    .executeTakeFirstOrThrow();
+  const timeZone = await getUserTimeZone(context.database, session.userId);
   const task = { parts, timeZone, now: context.clock.now() };
   const processed = await releaseOnRefusal(context, file, () =>
     context.media.workers.processUpload(task).catch(async (error: unknown) => {

@@ -8,7 +8,7 @@ import type { MediaRuntime } from "./runtime";
 import { readRanges, sliceRanges, sumRangeSizes } from "./storage/byteRanges";
 import { collectBytes } from "./storage/collectBytes";
 import { readParts, sumPartSizes } from "./storage/readParts";
-import { createNotReadyError, isThumbnailVariant, resolveVariant } from "./variants";
+import { createMissingViewError, isThumbnailVariant, resolveVariant } from "./variants";
 
 export interface MediaContent {
   contentType: string;
@@ -29,7 +29,7 @@ export function createMediaContent(
   if (!source) throw createNotFoundError();
   const { variant, contentType } = resolveVariant(source, viewerId, requestedVariant);
   const parts = source.parts.filter((part) => part.variant === variant);
-  if (!parts[0]) throw variant === "view" ? createNotReadyError() : createNotFoundError();
+  if (!parts[0]) throw variant === "view" ? createMissingViewError(source) : createNotFoundError();
 
   const partsSize = sumPartSizes(parts);
   const originalParts = source.parts.filter((part) => part.variant === "original");

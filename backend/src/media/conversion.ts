@@ -1,8 +1,11 @@
+import { hasErrorCode } from "@moonthread/core";
+
 import { selectOwnMediaFiles } from "../access/media";
 import type { ServerContext } from "../context";
+import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
-import type { JobType } from "../jobs/queue";
-import { loadOriginalParts, recordParts } from "./parts";
+import { enqueueJob, type JobType } from "../jobs/queue";
+import { loadOriginalParts, recordParts, type VariantPart } from "./parts";
 import { createSourceFile } from "./processing/SourceFile";
 import { writeParts } from "./writeParts";
 
@@ -11,7 +14,31 @@ interface ConversionPayload {
   uploaderId: string;
 }
 
-export const convertVideoJob: JobType<ConversionPayload> = { name: "convert_video" };
+export const CONVERT_VIDEO_JOB: JobType<ConversionPayload> = { name: "convert_video" };
+
+/** The uploads that one process accepts are converted one at a time, which leaves job workers for reminders and mail. */
+export function enqueueConversion(
+  context: ServerContext,
+  transaction: Transaction,
+  payload: ConversionPayload,
+): Promise<void> {
+  return enqueueJob(transaction, CONVERT_VIDEO_JOB, payload, { queueName: `convert_video:${context.bus.processId}` });
+}
+
+/** Returns no parts for a malformed file, on which a retry would fail in the same way. */
+async function writeViewParts(context: ServerContext, fileId: string, sizeBytes: number): Promise<VariantPart[]> {
+  const { streamRemuxedVideo } = await import("./processing/remux");
+  const stream = streamRemuxedVideo(createSourceFile(context.media, await loadOriginalParts(context.database, fileId)));
+  try {
+    const parts = await writeParts(context, stream, { sizeBytes });
+    return parts.map((part) => ({ ...part, variant: "view" }));
+  } catch (error) {
+    if (hasErrorCode(error, "unsupported_media")) return [];
+    throw error;
+  } finally {
+    stream.destroy();
+  }
+}
 
 /** Writes the view of a large WebM or fragmented MP4. It copies packets as a stream and decodes nothing. */
 export async function convertVideo(context: ServerContext, { fileId, uploaderId }: ConversionPayload): Promise<void> {
@@ -22,15 +49,11 @@ export async function convertVideo(context: ServerContext, { fileId, uploaderId 
     .executeTakeFirst();
   if (!file) return;
 
-  const { streamRemuxedVideo } = await import("./processing/remux");
-  const source = createSourceFile(context.media, await loadOriginalParts(context.database, fileId));
-  const stream = streamRemuxedVideo(source);
-  const parts = await writeParts(context, stream, { sizeBytes: file.size_bytes }).finally(() => stream.destroy());
-  const viewParts = parts.map((part) => ({ ...part, variant: "view" as const }));
+  const viewParts = await writeViewParts(context, fileId, file.size_bytes);
   await runTransaction(context.database, async (transaction) => {
     const { numUpdatedRows } = await transaction
       .updateTable("media_files")
-      .set({ status: "ready" })
+      .set({ status: viewParts.length > 0 ? "ready" : "unconvertible" })
       .where("id", "=", fileId)
       .where("status", "=", "converting")
       .executeTakeFirstOrThrow();

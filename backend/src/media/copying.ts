@@ -8,7 +8,7 @@ import { presentMediaRef } from "./mediaRefs";
 import { recordParts } from "./parts";
 import { reserveStorage } from "./quota";
 import { createFileOnce } from "./uploads";
-import { createNotReadyError } from "./variants";
+import { createMissingViewError } from "./variants";
 
 /** The copy shares the source's immutable blobs, so no byte is written. Its owner's quota pays for it in full. */
 export async function copyMedia(
@@ -22,18 +22,21 @@ export async function copyMedia(
     const { id: sourceId, ...source } = await selectVisibleMediaFiles(transaction, session.userId, now)
       .selectAll()
       .where("id", "=", objectKey)
-      .forKeyShare()
+      .forShare()
       .executeTakeFirstOrThrow(createNotFoundError);
-    if (source.status !== "ready") throw createNotReadyError();
+    if (source.status !== "ready") throw createMissingViewError(source);
     await reserveStorage(context, transaction, session.userId, source.size_bytes);
 
+    const isOwnSource = source.uploader_id === session.userId;
     const file = await transaction
       .insertInto("media_files")
       .values({
         ...source,
         uploader_id: session.userId,
         client_id: clientId,
-        original_content_type: source.uploader_id === session.userId ? source.original_content_type : null,
+        original_content_type: isOwnSource ? source.original_content_type : null,
+        // An album shows the date of each item to everyone who sees it.
+        taken_at: isOwnSource || source.owner_type === "album_item" ? source.taken_at : null,
         view_ranges: JSON.stringify(source.view_ranges),
         owner_type: null,
         owner_id: null,

@@ -4,10 +4,10 @@ import type { FastifyInstance } from "fastify";
 import type { ServerContext } from "../context";
 import type { Feature } from "../FeatureRegistry";
 import { mountRoute } from "../http/routes";
-import { deleteBlobsJob, deleteUnreferencedBlobs, sweepOrphanedBlobs } from "./blobCleanup";
+import { DELETE_BLOBS_JOB, deleteUnreferencedBlobs, sweepOrphanedBlobs } from "./blobCleanup";
 import { completeUpload } from "./completion";
 import { createMediaContent } from "./content";
-import { convertVideo, convertVideoJob } from "./conversion";
+import { convertVideo, CONVERT_VIDEO_JOB } from "./conversion";
 import { copyMedia } from "./copying";
 import { DownloadBatcher } from "./DownloadBatcher";
 import { releaseAbandonedUploads } from "./expiredUploads";
@@ -58,8 +58,8 @@ export const registerMedia: Feature = async (registry, context) => {
     await sendContent(reply, createMediaContent(context.media, source, session.userId, variant));
   });
 
-  registry.addJob(convertVideoJob, (payload) => convertVideo(context, payload));
-  registry.addJob(deleteBlobsJob, ({ blobIds }) => deleteUnreferencedBlobs(context, blobIds));
+  registry.addJob(CONVERT_VIDEO_JOB, (payload) => convertVideo(context, payload));
+  registry.addJob(DELETE_BLOBS_JOB, ({ blobIds }) => deleteUnreferencedBlobs(context, blobIds));
   registry.addRecurringJob("release_abandoned_uploads", "20 * * * *", () => releaseAbandonedUploads(context));
   registry.addRecurringJob("sweep_orphaned_blobs", "40 3 * * *", () => sweepOrphanedBlobs(context));
 };

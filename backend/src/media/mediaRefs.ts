@@ -14,6 +14,7 @@ export function presentMediaRef(context: ServerContext, session: Session, file: 
   const buildUrl = (variant: MediaVariant): string =>
     buildDownloadUrl(context, file.id, token, variant, getContentType(variant));
   const hasThumbnails = file.thumbhash !== null;
+  const takenAt = file.uploader_id === session.userId ? file.taken_at : null;
   return {
     objectKey: file.id,
     kind: file.kind,
@@ -27,7 +28,7 @@ export function presentMediaRef(context: ServerContext, session: Session, file: 
     tileUrl: hasThumbnails ? buildUrl("tile") : null,
     expiresAt: expiresAt.toISOString(),
     thumbhash: file.thumbhash,
-    takenAt: file.taken_at?.toISOString() ?? null,
+    takenAt: takenAt?.toISOString() ?? null,
     waveform: file.waveform,
   };
 }

@@ -1,6 +1,7 @@
 import type { NotificationKind } from "@moonthread/core";
 
 import type { ServerContext } from "../context";
+import { MailError } from "../mail/mailer";
 import { renderMail } from "../mail/template";
 import { getNotificationSettings } from "./preferences";
 import { buildUnsubscribeUrl } from "./unsubscribeLinks";
@@ -22,7 +23,7 @@ const FALLBACK_MAILS = {
 
 /** Mails a user whose app is closed, unless they have switched e-mail or this kind off. It holds no content or name. */
 export async function sendFallbackMail(
-  { database, mailer, settings }: ServerContext,
+  { database, logger, mailer, settings }: ServerContext,
   userId: string,
   reason: keyof typeof FALLBACK_MAILS,
 ): Promise<void> {
@@ -41,10 +42,15 @@ export async function sendFallbackMail(
     { label: "Open Moonthread", url: settings.publicUrl + path },
     { label: "Unsubscribe from these e-mails", url: unsubscribeUrl },
   ];
-  await mailer.sendMail({
+  const mail = {
     to: user.email,
     subject,
     ...renderMail(settings.publicUrl, { heading: subject, paragraphs: [paragraph], links }),
     headers: { "List-Unsubscribe": `<${unsubscribeUrl}>`, "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" },
+  };
+  await mailer.sendMail(mail).catch((error: unknown) => {
+    // Throwing makes the job queue retry for days.
+    if (!(error instanceof MailError && error.isPermanent)) throw error;
+    logger.warn({ err: error, userId }, "the mail server refused a user's address");
   });
 }

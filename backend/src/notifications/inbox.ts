@@ -1,11 +1,11 @@
-import { MAX_UNREAD_NOTIFICATION_COUNT, PAGE_SIZE, truncateText } from "@moonthread/core";
+import { MAX_UNREAD_NOTIFICATION_COUNT, truncateText } from "@moonthread/core";
 import type { Notification, Page } from "@moonthread/core";
 import { sql, type SqlBool } from "kysely";
 
 import { selectVisibleNotifications } from "../access/notifications";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Database } from "../database/schema";
 import { presentUserSummary } from "../users/summaries";
 import { describeNotification } from "./wording";
@@ -17,19 +17,11 @@ export async function listNotifications(
   session: Session,
   cursor: string | undefined,
 ): Promise<Page<Notification>> {
-  let query = selectVisibleNotifications(context.database, session.userId);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<SqlBool>`(notifications.created_at, notifications.id) < (${createdAt}, ${id})`);
-  }
-  const rows = await query
+  const query = selectVisibleNotifications(context.database, session.userId)
     .leftJoin("users", "users.id", "notifications.actor_id")
     .selectAll("notifications")
-    .select(["target.text", "users.nickname", "users.avatar_key"])
-    .orderBy("notifications.created_at", "desc")
-    .orderBy("notifications.id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .select(["target.text", "users.nickname", "users.avatar_key"]);
+  const rows = await selectPage(query, ["notifications.created_at", "notifications.id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   const items = page.items.map<Notification>((row) => ({
     id: row.id,

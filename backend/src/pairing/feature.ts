@@ -1,10 +1,11 @@
-import { api, createNotFoundError } from "@moonthread/core";
+import { api, createNotFoundError, parseBody } from "@moonthread/core";
 
 import { runTransaction } from "../database/transaction";
 import type { Feature } from "../FeatureRegistry";
 import { getCouple, updateCouple } from "./couple";
 import { endCouple } from "./lifecycle";
-import { acceptPairRequest, createPairRequest, deletePairRequest, listPairRequests } from "./requests";
+import { listPairRequests } from "./requestList";
+import { acceptPairRequest, createPairRequest, deletePairRequest } from "./requests";
 
 export const registerPairing: Feature = (registry, context) => {
   registry.addRoute(api.createPairRequest, ({ session, body, request }) =>
@@ -19,9 +20,11 @@ export const registerPairing: Feature = (registry, context) => {
 
   registry.addRoute(api.getCouple, ({ session }) => getCouple(context, session));
   registry.addRoute(api.updateCouple, ({ session, body }) => updateCouple(context, session, body));
-  registry.addRoute(api.unpair, async ({ session, query }) => {
+  registry.addRoute(api.unpair, async ({ session, query, request }) => {
+    // Ignoring a `coupleId` in the body would end a couple that the caller did not name.
+    const coupleId = query.coupleId ?? parseBody(api.unpair.query, request.body).coupleId;
     const hasEnded = await runTransaction(context.database, (transaction) =>
-      endCouple(context, transaction, session.userId, query.coupleId),
+      endCouple(context, transaction, session.userId, coupleId),
     );
     if (!hasEnded) throw createNotFoundError();
   });

@@ -1,17 +1,14 @@
-import { ApiError, createNotFoundError, getDateInZone, HOUR_MS, PAGE_SIZE } from "@moonthread/core";
-import type { api, CalendarDate, Page, PairRequest, RouteBody, RouteResponse } from "@moonthread/core";
-import { sql } from "kysely";
+import { ApiError, createNotFoundError, getDateInZone, HOUR_MS } from "@moonthread/core";
+import type { api, CalendarDate, RouteBody, RouteResponse } from "@moonthread/core";
 
 import { findActiveCouple } from "../access/couples";
-import { lockUsers, selectVisibleUsers } from "../access/users";
+import { checkUserIsVisible, lockUsers, selectVisibleUsers } from "../access/users";
 import type { Session } from "../auth/Session";
-import { getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
 import type { Database, Row } from "../database/schema";
 import { runAfterCommit, runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { createNotifications } from "../notifications/create";
-import { presentUserSummary } from "../users/summaries";
 import { getUserTimeZone } from "../users/timeZone";
 import { checkStartDate } from "./couple";
 import { startCouple, type NewCouple } from "./lifecycle";
@@ -62,6 +59,8 @@ export async function createPairRequest(
     const recipientId = await getInviteCodeOwnerId(transaction, userId, body.inviteCode);
     if (recipientId === userId) throw new ApiError("invalid_input", "That's your own code. Enter your partner's.");
     await lockUsers(transaction, [userId, recipientId]);
+    // A block or an account deletion may have committed while this transaction waited for the lock.
+    await checkUserIsVisible(transaction, userId, recipientId);
     if (await findActiveCouple(transaction, userId)) throw new ApiError("conflict", "You're already paired.");
     if (await findActiveCouple(transaction, recipientId)) throw createNotFoundError();
 
@@ -129,32 +128,4 @@ export async function deletePairRequest(context: ServerContext, { userId }: Sess
     .returning(["sender_id", "recipient_id"])
     .executeTakeFirstOrThrow(() => createNotFoundError());
   context.sockets.sendToUsers([request.sender_id, request.recipient_id], { type: "pairRequests.changed" });
-}
-
-export async function listPairRequests(context: ServerContext, session: Session): Promise<Page<PairRequest>> {
-  const { userId } = session;
-  const retentionCutoff = getRetentionCutoff(context.clock.now());
-  const otherUserId = sql<string>`CASE WHEN sender_id = ${userId} THEN recipient_id ELSE sender_id END`;
-  const previousStartDate = sql<CalendarDate | null>`(
-    SELECT couples.start_date FROM couples
-    WHERE (user_a_id, user_b_id) IN ((sender_id, recipient_id), (recipient_id, sender_id))
-      AND ended_at > ${retentionCutoff}
-    ORDER BY ended_at DESC LIMIT 1)`;
-  const rows = await selectVisibleUsers(context.database, userId)
-    .innerJoin("pair_requests", (join) => join.on("users.id", "=", otherUserId))
-    .select(["users.id", "users.nickname", "users.avatar_key", previousStartDate.as("previous_start_date")])
-    .select(["pair_requests.id as request_id", "sender_id", "pair_requests.start_date", "pair_requests.created_at"])
-    .where((builder) => builder("sender_id", "=", userId).or("recipient_id", "=", userId))
-    .orderBy("pair_requests.created_at", "desc")
-    .limit(PAGE_SIZE)
-    .execute();
-  const items = rows.map<PairRequest>((row) => ({
-    id: row.request_id,
-    direction: row.sender_id === userId ? "outgoing" : "incoming",
-    otherUser: presentUserSummary(context, session, row),
-    startDate: row.start_date,
-    previousStartDate: row.previous_start_date,
-    createdAt: row.created_at.toISOString(),
-  }));
-  return { items, nextCursor: null };
 }

@@ -9,7 +9,6 @@ import type { ProcessBus, Topic } from "./ProcessBus";
 export const SOCKET_CLOSE_RESTART = 1012;
 
 const FRAME_TOPIC: Topic<{ userId: string; frame: ServerFrame }> = { name: "frame" };
-const BROADCAST_TOPIC: Topic<ServerFrame> = { name: "broadcast" };
 const REVOCATION_TOPIC: Topic<Session> = { name: "revocation" };
 
 /** Indexes this process's connections by user, and routes frames to users on any process. */
@@ -20,7 +19,6 @@ export class SocketHub extends EventEmitter<{ connect: [Connection]; disconnect:
   constructor(private readonly bus: ProcessBus) {
     super();
     bus.subscribe(FRAME_TOPIC, ({ userId, frame }) => this.sendLocally(userId, frame));
-    bus.subscribe(BROADCAST_TOPIC, (frame) => this.broadcastLocally(frame));
     bus.subscribe(REVOCATION_TOPIC, (session) => this.closeLocalSession(session));
     // Frames and revocations were missed. Reconnecting makes each client authenticate and catch up again.
     bus.onReconnect(() => {
@@ -59,12 +57,6 @@ export class SocketHub extends EventEmitter<{ connect: [Connection]; disconnect:
     }
   }
 
-  /** Sends `frame` to every signed-in device on every process. */
-  broadcastFrame(frame: ServerFrame): void {
-    this.broadcastLocally(frame);
-    this.bus.publish(BROADCAST_TOPIC, frame);
-  }
-
   /** Closes a revoked session's sockets on every process. */
   closeSession(session: Session): void {
     this.closeLocalSession(session);
@@ -78,10 +70,6 @@ export class SocketHub extends EventEmitter<{ connect: [Connection]; disconnect:
 
   private sendLocally(userId: string, frame: ServerFrame): void {
     for (const connection of this.listConnections(userId)) connection.sendFrame(frame);
-  }
-
-  private broadcastLocally(frame: ServerFrame): void {
-    for (const connection of this.listAllConnections()) connection.sendFrame(frame);
   }
 
   private closeLocalSession(session: Session): void {

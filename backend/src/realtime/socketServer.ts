@@ -57,7 +57,7 @@ export function startSocketServer(
     connection.sendFrame({ type: "error", clientId, error: { code, message } });
   }
 
-  function serveConnection(connection: Connection): void {
+  function serveConnection(connection: Connection, earlyMessages: RawData[]): void {
     const { socket } = connection;
     let pendingFrameCount = 0;
     async function handleFrame(frame: UncheckedFrame | undefined): Promise<void> {
@@ -78,18 +78,25 @@ export function startSocketServer(
     socket.on("close", () => context.sockets.removeConnection(connection));
     connection.sendFrame({ type: "ready" });
     context.sockets.addConnection(connection);
+    for (const data of earlyMessages) void handleFrame(parseFrame(data));
   }
 
   async function authenticateSocket(socket: WebSocket, data: RawData): Promise<void> {
     const frame = parseFrame(data);
     if (frame?.type !== "auth" || typeof frame.token !== "string") return socket.close(SOCKET_CLOSE_POLICY_VIOLATION);
+    const earlyMessages: RawData[] = [];
+    const queueMessage = (message: RawData): number => earlyMessages.push(message);
+    // A client may send before `ready`. Pausing limits the queue to the frames that have already been read.
+    socket.on("message", queueMessage).pause();
     try {
-      const session = await findSession(context, frame.token);
+      const session = await findSession(context, frame.token).finally(() => socket.resume());
       if (!session || context.sockets.isRecentlyRevoked(session)) socket.close(SOCKET_CLOSE_UNAUTHENTICATED);
-      else if (socket.readyState === WebSocket.OPEN) serveConnection(new Connection(session, socket));
+      else if (socket.readyState === WebSocket.OPEN) serveConnection(new Connection(session, socket), earlyMessages);
     } catch (error) {
       context.logger.warn({ err: error }, "socket authentication failed");
       socket.close(SOCKET_CLOSE_TRY_AGAIN);
+    } finally {
+      socket.off("message", queueMessage);
     }
   }
 

@@ -5,13 +5,12 @@ import { lockUsers } from "../access/users";
 import { endMutualMemberships } from "../albums/membership";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Transaction } from "../database/schema";
 import { runAfterCommit, runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { endCouple } from "../pairing/lifecycle";
 import { presentUserSummary } from "../users/summaries";
-import { pageNewestFirst } from "./keyset";
 
 const BLOCKS_PER_USER: RateLimit = { name: "blocks an hour", maxCount: 1000, windowMs: HOUR_MS };
 
@@ -83,7 +82,7 @@ export async function listBlockedUsers(
     .innerJoin("users", "users.id", "blocks.blocked_id")
     .select(["users.id", "users.nickname", "blocks.created_at"])
     .where("blocks.blocker_id", "=", session.userId);
-  const rows = await pageNewestFirst(query, ["blocks.created_at", "blocks.blocked_id"], cursor).execute();
+  const rows = await selectPage(query, ["blocks.created_at", "blocks.blocked_id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   const items = page.items.map((row) => ({
     // The block hides the avatar's file.

@@ -6,17 +6,16 @@ import { selectUnfilteredMemories, selectVisibleMemories, type MemoryQuery } fro
 import { checkUserIsVisible } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Database } from "../database/schema";
 import { presentMemories } from "../memories/presenter";
 import { presentUserSummary } from "../users/summaries";
-import { pageNewestFirst } from "./keyset";
 
 const MAX_UPDATE_AUTHORS = 3;
 
 function limitToPublicPage(memories: MemoryQuery, cursor?: string): MemoryQuery {
   const publicMemories = memories.where("memories.visibility", "=", "public").where("memories.deleted_at", "is", null);
-  return pageNewestFirst(publicMemories, ["memories.published_at", "memories.id"], cursor);
+  return selectPage(publicMemories, ["memories.published_at", "memories.id"], cursor);
 }
 
 function selectPublicPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {

@@ -3,11 +3,10 @@ import { ApiError, HOUR_MS, type Page, type Person } from "@moonthread/core";
 import { checkUserIsVisible, isNotBlocked, lockUsers } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import { runAfterCommit, runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { createNotifications } from "../notifications/create";
-import { pageNewestFirst } from "./keyset";
 import { FOLLOW_LISTS, presentPersonPage, type FollowList } from "./people";
 
 const FOLLOWS_PER_USER: RateLimit = { name: "follows an hour", maxCount: 200, windowMs: HOUR_MS };
@@ -60,7 +59,7 @@ export async function listFollows(
     .select((builder) => [builder.ref(listedColumn).as("id"), "follows.created_at"])
     .where(ownerColumn, "=", userId)
     .where(isNotBlocked(session.userId, listedColumn));
-  const rows = await pageNewestFirst(query, ["follows.created_at", listedColumn], cursor).execute();
+  const rows = await selectPage(query, ["follows.created_at", listedColumn], cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   return presentPersonPage(context, session, page);
 }

@@ -4,12 +4,11 @@ import { loadEngagement } from "../access/engagement";
 import { selectVisibleLikes } from "../access/likes";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import { runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { createNotifications } from "../notifications/create";
 import { announceEngagement, getVisibleMemory, lockVisibleMemory } from "./engagementTarget";
-import { pageNewestFirst } from "./keyset";
 import { presentPersonPage } from "./people";
 
 const LIKES_PER_USER: RateLimit = { name: "likes an hour", maxCount: 1000, windowMs: HOUR_MS };
@@ -71,7 +70,7 @@ export async function listLikes(
   const query = selectVisibleLikes(context.database, session.userId)
     .select(["likes.user_id as id", "likes.created_at"])
     .where("likes.memory_id", "=", memoryId);
-  const rows = await pageNewestFirst(query, ["likes.created_at", "likes.user_id"], cursor).execute();
+  const rows = await selectPage(query, ["likes.created_at", "likes.user_id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   return presentPersonPage(context, session, page);
 }

@@ -6,7 +6,7 @@ import { isModeratorEmail, lockUsers, selectVisibleUsers } from "../access/users
 import { takeDownAlbum } from "../albums/moderation";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Transaction } from "../database/schema";
 import { runAfterCommit, runTransaction } from "../database/transaction";
 import { releaseMedia } from "../media/attachments";
@@ -14,7 +14,6 @@ import { takeDownMemory } from "../memories/moderation";
 import { createNotifications } from "../notifications/create";
 import { presentUserSummary } from "../users/summaries";
 import { eraseComment } from "./comments";
-import { pageNewestFirst } from "./keyset";
 
 const REPLACEMENT_NICKNAME = "Moonthread member";
 
@@ -98,7 +97,7 @@ export async function listBarredUsers(
   const query = selectVisibleUsers(context.database, session.userId)
     .innerJoin("posting_bars", "posting_bars.user_id", "users.id")
     .select(["users.id", "users.nickname", "users.avatar_key", "posting_bars.created_at"]);
-  const rows = await pageNewestFirst(query, ["posting_bars.created_at", "users.id"], cursor).execute();
+  const rows = await selectPage(query, ["posting_bars.created_at", "users.id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   const items = page.items.map((row) => ({
     ...presentUserSummary(context, session, row),

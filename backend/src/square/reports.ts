@@ -1,11 +1,10 @@
-import { ApiError, createNotFoundError, HOUR_MS, PAGE_SIZE } from "@moonthread/core";
+import { ApiError, createNotFoundError, HOUR_MS } from "@moonthread/core";
 import type { api, Page, Report, RouteBody } from "@moonthread/core";
-import { sql } from "kysely";
 
 import { REPORT_SUMMARY, selectPublicTarget, selectVisibleReports } from "../access/reports";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { presentUserSummary } from "../users/summaries";
 import { checkIsModerator } from "./moderation";
@@ -40,21 +39,15 @@ export async function createReport(
 
 export async function listReports(context: ServerContext, session: Session, cursor?: string): Promise<Page<Report>> {
   await checkIsModerator(context, session.userId);
-  let query = selectVisibleReports(context.database, session.userId)
+  const query = selectVisibleReports(context.database, session.userId)
     .crossJoinLateral(REPORT_SUMMARY)
     .innerJoin("users", "users.id", "target.author_id")
     .selectAll(["target", "summary"])
     .select(["reports.id", "reports.target_type", "reports.target_id", "reports.created_at"])
     .select(["users.nickname", "users.avatar_key"])
-    .whereRef("reports.id", "=", "summary.first_report_id")
-    .orderBy("reports.created_at")
-    .orderBy("reports.id")
-    .limit(PAGE_SIZE + 1);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<boolean>`(reports.created_at, reports.id) > (${createdAt}, ${id})`);
-  }
-  const page = buildPage(await query.execute(), (row) => [row.created_at, row.id]);
+    .whereRef("reports.id", "=", "summary.first_report_id");
+  const rows = await selectPage(query, ["reports.created_at", "reports.id"], cursor, { direction: "asc" }).execute();
+  const page = buildPage(rows, (row) => [row.created_at, row.id]);
   const items = page.items.map<Report>((row) => ({
     id: row.id,
     targetType: row.target_type,

@@ -1,4 +1,4 @@
-import type { api, RouteBody, User } from "@moonthread/core";
+import { createNotFoundError, type api, type RouteBody, type User } from "@moonthread/core";
 
 import { findActiveCouple } from "../access/couples";
 import { isModeratorEmail } from "../access/users";
@@ -7,6 +7,8 @@ import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { attachMedia } from "../media/attachments";
 import { presentUserSummary } from "./summaries";
+
+type ProfileChanges = Omit<RouteBody<typeof api.updateMe>, "pushToken">;
 
 export async function getCurrentUser(context: ServerContext, session: Session): Promise<User> {
   const row = await context.database
@@ -33,12 +35,36 @@ export async function getCurrentUser(context: ServerContext, session: Session): 
   };
 }
 
+async function saveProfileChanges(context: ServerContext, userId: string, changes: ProfileChanges): Promise<void> {
+  const { nickname, avatarKey, timeZone, sharesPresence } = changes;
+  const user = await runTransaction(context.database, async (transaction) => {
+    const updatedUser = await transaction
+      .updateTable("users")
+      .set({ nickname, avatar_key: avatarKey, time_zone: timeZone, shares_presence: sharesPresence })
+      .where("id", "=", userId)
+      // A request in flight during the account's deletion must not put a name back on the anonymous row.
+      .where("deleted_at", "is", null)
+      .returning("shares_presence")
+      .executeTakeFirstOrThrow(createNotFoundError);
+    if (avatarKey !== undefined) {
+      await attachMedia(context, transaction, userId, { type: "avatar", id: userId }, avatarKey ? [avatarKey] : []);
+    }
+    return updatedUser;
+  });
+  context.sockets.sendToUsers([userId], { type: "me.changed" });
+
+  // A device reports a new time zone when its app opens, so that frame would reveal a hidden presence.
+  const changesOnlyTimeZone = Object.keys(changes).every((fieldName) => fieldName === "timeZone");
+  if (changesOnlyTimeZone && !user.shares_presence) return;
+  const couple = await findActiveCouple(context.database, userId);
+  if (couple) context.sockets.sendToUsers([couple.partnerId], { type: "couple.changed" });
+}
+
 export async function updateProfile(
   context: ServerContext,
   session: Session,
-  changes: RouteBody<typeof api.updateMe>,
+  { pushToken, ...changes }: RouteBody<typeof api.updateMe>,
 ): Promise<User> {
-  const { pushToken, ...profileChanges } = changes;
   if (pushToken !== undefined) {
     await context.database
       .updateTable("sessions")
@@ -46,26 +72,6 @@ export async function updateProfile(
       .where("id", "=", session.id)
       .execute();
   }
-  if (Object.keys(profileChanges).length > 0) {
-    await runTransaction(context.database, async (transaction) => {
-      await transaction
-        .updateTable("users")
-        .set({
-          nickname: changes.nickname,
-          avatar_key: changes.avatarKey,
-          time_zone: changes.timeZone,
-          shares_presence: changes.sharesPresence,
-        })
-        .where("id", "=", session.userId)
-        .execute();
-      if (changes.avatarKey !== undefined) {
-        const objectKeys = changes.avatarKey === null ? [] : [changes.avatarKey];
-        await attachMedia(context, transaction, session.userId, { type: "avatar", id: session.userId }, objectKeys);
-      }
-    });
-    context.sockets.sendToUsers([session.userId], { type: "me.changed" });
-    const couple = await findActiveCouple(context.database, session.userId);
-    if (couple) context.sockets.sendToUsers([couple.partnerId], { type: "couple.changed" });
-  }
+  if (Object.keys(changes).length > 0) await saveProfileChanges(context, session.userId, changes);
   return getCurrentUser(context, session);
 }

@@ -5,7 +5,8 @@ import { runTransaction } from "../../src/database/transaction";
 import { endCouple } from "../../src/pairing/lifecycle";
 import { connectCouple, sendMessage } from "../support/chat";
 import { startServerForFile } from "../support/fixtures";
-import { waitUntil } from "../support/waitUntil";
+import { waitForBlockedQuery } from "../support/locks";
+import { createTestImage, uploadMedia } from "../support/media";
 
 const server = await startServerForFile();
 const { pool, database } = server.context;
@@ -91,18 +92,30 @@ test("both people are warned once, three days before the purge", async () => {
   expect(await listWarnedUserIds(1)).toHaveLength(2);
 });
 
+test("the warning of a purge is withdrawn when the chat comes back", async () => {
+  const { userA, userB } = await createClosedChat();
+  const listTypes = async () => (await userB.call(api.listNotifications)).items.map((item) => item.type);
+  server.clock.advanceTime(28 * DAY_MS);
+  await server.runRecurringJob("warn_of_expiring_chats");
+  expect(await listTypes()).toContain("chatExpiring");
+  await server.pairUsers(userA, userB);
+  expect(await listTypes()).not.toContain("chatExpiring");
+});
+
+test("a closed chat names no avatar of a partner who has blocked the viewer", async () => {
+  const { userA, userB, query } = await createClosedChat();
+  const { objectKey } = await uploadMedia(userA, await createTestImage());
+  await userA.call(api.updateMe, { body: { avatarKey: objectKey } });
+  await userA.call(api.blockUser, { params: { id: userB.id } });
+  expect((await userB.call(api.getChat, { query })).partner).toMatchObject({ avatarKey: null, avatarUrl: null });
+});
+
 test("a send that arrives during an unpairing waits for it and is refused", async () => {
   const { userA, userB, socketA, coupleId } = await connectCouple(server);
   await runTransaction(database, async (transaction) => {
     await endCouple(server.context, transaction, userB.id);
     socketA.sendFrame({ type: "message.send", clientId: "c1", kind: "text", text: "too late" });
-    await waitUntil("the send to wait for the chat's lock", async () => {
-      const { rowCount } = await pool.query(
-        `SELECT FROM pg_stat_activity
-         WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%"chats"%'`,
-      );
-      return rowCount;
-    });
+    await waitForBlockedQuery(server, "chats");
   });
   expect(await socketA.takeFrame("error")).toMatchObject({ clientId: "c1", error: { code: "not_paired" } });
   expect((await userA.call(api.listMessages, { query: { chatId: coupleId } })).items).toEqual([]);

@@ -118,3 +118,11 @@ test("own and unsent messages cause no e-mail", async () => {
   await sendMessage(socketB, "own");
   expect(await collectMailsAfter(15, userB)).toEqual([]);
 });
+
+test("a change of time zone sends the partner no frame while presence is hidden", async () => {
+  const { userA, userB } = await server.createCouple();
+  await userA.call(api.updateMe, { body: { sharesPresence: false } });
+  const socketB = await userB.openSocket();
+  await userA.call(api.updateMe, { body: { timeZone: "Asia/Tokyo" } });
+  expect(await socketB.drainFrames()).toEqual([]);
+});

@@ -222,3 +222,15 @@ describe("avatars", () => {
     expect(updatedUser).toMatchObject({ avatarUrl: null, storageUsedBytes: 0 });
   });
 });
+
+test("only the uploader learns when a memory's photo was taken, from the file or from a copy", async () => {
+  const { userA, userB } = await server.createCouple();
+  const takenAt = "2024-05-20T10:00:00.000Z";
+  const params = { objectKey: (await shareMedia(userA, await createTestImage({ takenAt }))).objectKey };
+  const refs = [
+    await userA.call(api.getMedia, { params }),
+    await userB.call(api.getMedia, { params }),
+    await userB.call(api.copyMedia, { params, body: { clientId: params.objectKey } }),
+  ];
+  expect(refs.map((ref) => ref.takenAt)).toEqual([takenAt, null, null]);
+});

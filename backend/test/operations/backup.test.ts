@@ -32,7 +32,7 @@ const environment = { ...server.sharedEnvironment, DATABASE_URL: database.url, M
 await runProgram("pg_restore", ["--no-owner", "--exit-on-error", "--dbname", database.url, dumpPath]);
 await runProgram(
   process.execPath,
-  ["--import", "tsx", join(import.meta.dirname, "../../src/operations/finishRestore.ts")],
+  ["--import", "tsx", join(import.meta.dirname, "../../src/commands/finishRestore.ts")],
   {
     env: { ...process.env, ...environment, PUBLIC_URL: server.url },
   },

@@ -1,7 +1,10 @@
 import { api } from "@moonthread/core";
 import { expect, test } from "vitest";
 
+import { lockUsers } from "../../src/access/users";
+import { runTransaction } from "../../src/database/transaction";
 import { startServerForFile } from "../support/fixtures";
+import { waitForBlockedQuery } from "../support/locks";
 
 const server = await startServerForFile();
 
@@ -96,4 +99,17 @@ test("former partners are offered their previous start date", async () => {
   await userA.call(api.unpair);
   await sendRequest(userA, userB);
   expect((await userB.call(api.listPairRequests)).items).toMatchObject([{ previousStartDate: "2024-05-20" }]);
+});
+
+test("a request that waits for a block to commit is refused", async () => {
+  const [sender, recipient] = await createUsers(2);
+  const { outcome } = await runTransaction(server.context.database, async (transaction) => {
+    await lockUsers(transaction, [sender.id, recipient.id]);
+    const block = { blocker_id: recipient.id, blocked_id: sender.id, created_at: server.clock.now() };
+    await transaction.insertInto("blocks").values(block).execute();
+    const outcome = sendRequest(sender, recipient).catch((error) => error);
+    await waitForBlockedQuery(server, "users");
+    return { outcome };
+  });
+  expect(await outcome).toMatchObject({ code: "not_found" });
 });

@@ -2,7 +2,7 @@ import { array, number, object, string } from "yup";
 
 import type { Instant } from "../dates";
 import { GIBIBYTE, MEBIBYTE } from "../limits";
-import { clientIdSchema, createObjectSchema, createStringSchema, idSchema } from "../schemas";
+import { clientIdSchema, createObjectSchema, createStringSchema } from "../schemas";
 import { declareResponse, defineRoute } from "./route";
 
 export const MEDIA_KINDS = ["image", "video", "audio"] as const;
@@ -64,6 +64,7 @@ export interface MediaRef extends MediaLink {
   tileUrl: string | null;
   /** Base64. */
   thumbhash: string | null;
+  /** Camera metadata, so it is null for anyone but the uploader. */
   takenAt: Instant | null;
   /** Audio only: levels from 0 to 1. Null for an AAC recording whose upload came without one. */
   waveform: number[] | null;

@@ -8,7 +8,7 @@ export interface MediaTables {
     id: Generated<string>;
     uploader_id: string;
     client_id: string | null;
-    status: "uploading" | "converting" | "ready";
+    status: "uploading" | "converting" | "unconvertible" | "ready";
     kind: MediaKind;
     size_bytes: number;
     original_content_type: string | null;

@@ -6,6 +6,7 @@ import { EncodedAudioPacketSource, EncodedPacketSink, EncodedVideoPacketSource }
 import type { EncodedPacket, InputAudioTrack, InputVideoTrack } from "mediabunny";
 
 import { openContainer, type Container } from "./container";
+import { convertParserError } from "./parserErrors";
 import type { SourceFile } from "./SourceFile";
 
 /** A larger file is remuxed as a stream, by a job. */
@@ -100,6 +101,6 @@ export function streamRemuxedVideo(file: SourceFile): Readable {
   }
   // The reader may start after the failure; it then receives the error from the destroyed stream.
   stream.on("error", () => undefined);
-  writeStream().catch((error: Error) => stream.destroy(error));
+  writeStream().catch((error: unknown) => stream.destroy(convertParserError(error)));
   return stream;
 }

@@ -7,6 +7,7 @@ import { isSupportedContentType } from "../contentTypes";
 import { checkFileSize } from "../fileSize";
 import { createMediaStorage, type StorageSettings } from "../storage/MediaStorage";
 import { StorageError } from "../storage/StorageError";
+import { convertParserError } from "./parserErrors";
 import type { ProcessedMedia, ProcessedUpload, TaskOutcome, Thumbnails, UploadTask } from "./ProcessedMedia";
 import { createSourceFile, type SourceFile } from "./SourceFile";
 
@@ -20,9 +21,8 @@ async function captureOutcome<Result>(work: () => Promise<Result>): Promise<Task
     return { result: await work() };
   } catch (error) {
     if (error instanceof StorageError) return { storageFailure: { reason: error.reason, detail: error.detail } };
-    if (error instanceof ApiError) return { refusal: { code: error.code, message: error.message } };
-    // Parsers and decoders report malformed input with untyped errors.
-    return { refusal: { code: "unsupported_media", message: "That file seems to be damaged, so it can't be opened." } };
+    const { code, message } = convertParserError(error);
+    return { refusal: { code, message } };
   }
 }
 

@@ -1,4 +1,4 @@
-import { rewrapBlobKeys } from "../masterKey";
+import { rewrapBlobKeys } from "../media/masterKey";
 import { runCommand } from "./runCommand";
 
 await runCommand(async (database, { keyring }) => {

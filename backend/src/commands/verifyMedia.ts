@@ -1,4 +1,4 @@
-import { verifyStoredFiles } from "../verification";
+import { verifyStoredFiles } from "../media/verification";
 import { runCommand } from "./runCommand";
 
 await runCommand(async (database, storage) => {

@@ -24,6 +24,10 @@ export class Batcher<Item, Result = never> {
     });
   }
 
+  get isIdle(): boolean {
+    return this.flushPromise === undefined;
+  }
+
   async waitUntilIdle(): Promise<void> {
     await this.flushPromise;
   }

@@ -1,6 +1,6 @@
 // The operator runs this once after restoring a backup, before starting the servers.
 import { resetChatEpochs } from "../chat/epoch";
-import { runCommand } from "../media/commands/runCommand";
+import { runCommand } from "./runCommand";
 
 await runCommand(async (database) => {
   await resetChatEpochs(database);

@@ -1,10 +1,10 @@
-import { connectDatabase } from "../../database/connection";
-import type { Database } from "../../database/schema";
-import { createLogger } from "../../logger";
-import { readSettings } from "../../settings/settings";
-import { StartupError } from "../../settings/StartupError";
-import { openMediaStorage } from "../runtime";
-import type { MediaStorage } from "../storage/MediaStorage";
+import { connectDatabase } from "../database/connection";
+import type { Database } from "../database/schema";
+import { createLogger } from "../logger";
+import { readSettings } from "../settings/settings";
+import { reportStartupError } from "../settings/StartupError";
+import { openMediaStorage } from "../media/runtime";
+import type { MediaStorage } from "../media/storage/MediaStorage";
 
 /** Runs an operator's command with the server's settings, database and store. */
 export async function runCommand(command: (database: Database, storage: MediaStorage) => Promise<void>): Promise<void> {
@@ -17,8 +17,6 @@ export async function runCommand(command: (database: Database, storage: MediaSto
       await pool.end();
     }
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    process.exitCode = 1;
+    reportStartupError(error);
   }
 }
