@@ -1,8 +1,9 @@
 // The dev entry: the real server on real PostgreSQL, with stand-ins for outside services, and Expo's dev server.
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import { cpSync } from "node:fs";
 import { createRequire } from "node:module";
-import { join } from "node:path";
+import { join, relative } from "node:path";
 
 import { createAssistantProvider } from "@moonthread/backend/assistant/provider";
 import { createLogger } from "@moonthread/backend/logger";
@@ -22,10 +23,15 @@ import { startMailInbox } from "./mailInbox";
 import { startOidcProvider } from "./oidcProvider";
 import { startToolsPage } from "./toolsPage";
 
+const PROJECT_ROOT = join(import.meta.dirname, "..");
+
 function startExpo(): ChildProcess {
+  // Expo refuses a public directory, or a link to one, outside its project root.
+  const publicDirectory = join(DATA_DIRECTORY, "public");
+  cpSync(join(PROJECT_ROOT, "../frontend/public"), publicDirectory, { recursive: true });
   const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
   return spawn(process.execPath, [expoCli, "start", "--port", String(ports.app)], {
-    cwd: join(import.meta.dirname, ".."),
+    cwd: PROJECT_ROOT,
     // Without standard input Expo leaves the terminal alone, so Ctrl-C reaches every process.
     stdio: ["ignore", "inherit", "inherit"],
     env: {
@@ -34,11 +40,13 @@ function startExpo(): ChildProcess {
       EXPO_UNSTABLE_HEADLESS: "1",
       ...process.env,
       EXPO_PUBLIC_API_PORT: String(ports.api),
+      EXPO_PUBLIC_FOLDER: relative(PROJECT_ROOT, publicDirectory),
     },
   });
 }
 
 async function runDevEnvironment(): Promise<void> {
+  console.log("Starting Moonthread. The first start also adds the demo data.");
   const publicUrl = `http://localhost:${ports.api}`;
   const oidcProvider = await startOidcProvider(ports.oidc, publicUrl);
   const assistantStandIn = process.env.AI_BASE_URL ? undefined : await startAssistantStandIn(ports.assistant);
@@ -67,7 +75,7 @@ async function runDevEnvironment(): Promise<void> {
     pushSender: socketPushSender,
     assistantProvider: createAssistantProvider(settings.assistant),
   });
-  await seedDemo(server, clock);
+  await seedDemo(server.context, `http://127.0.0.1:${server.port}`, clock);
 
   const expo = startExpo();
   for (const signal of ["SIGINT", "SIGTERM", "exit"]) process.on(signal, () => expo.kill());

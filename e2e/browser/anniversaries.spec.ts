@@ -190,7 +190,7 @@ test("a deleted anniversary comes back with Undo, or later from Recently deleted
 
   await user.call(api.deleteAnniversary, { params });
   await getButton(page, "Recently deleted").click();
-  await expect(page.getByText("gone in 30 days")).toBeVisible();
+  await expect(page.getByText("· 30 days left")).toBeVisible();
   await checkScreen(page, "anniversaries-deleted");
   await getButton(page, "Restore First date").click();
   await expect.poll(countAnniversaries).toBe(1);

@@ -39,6 +39,11 @@
         outline: 2px solid #6b88d6;
         outline-offset: -2px;
       }
+      /* A text field shows its ring on every tap, so the ring is quieter. */
+      :is(input, textarea):focus-visible {
+        outline: 1.5px solid #c44b6e;
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

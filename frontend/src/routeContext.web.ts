@@ -4,8 +4,13 @@ import "./app/(account)/_layout";
 import "./app/(account)/(tabs)/_layout";
 import "./app/(account)/(tabs)/index";
 
-/** Every other route is a chunk of its own. This must agree with `asyncRoutes` in app.json. */
-export const routeContext: ReturnType<typeof require.context> = require.context("./app", true, /\.tsx$/, "lazy");
+/** Expo sets the mode: "lazy" in an export (`asyncRoutes` in app.json), which makes every other route a chunk. */
+export const routeContext: ReturnType<typeof require.context> = require.context(
+  "./app",
+  true,
+  /\.tsx$/,
+  process.env.EXPO_ROUTER_IMPORT_MODE as "lazy" | "sync",
+);
 
 const PRELOAD_DELAY_MS = 2000;
 

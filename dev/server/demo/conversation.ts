@@ -1,14 +1,15 @@
-import type { Scene } from "./landscapes";
+import type { Picture } from "./pictures";
 
 export interface DemoMessage {
   sender: "mei" | "jun";
   text?: string;
-  photo?: Scene;
+  photo?: Picture;
   voiceDurationSec?: number;
   /** Quotes the message this many positions earlier. */
   replyOffset?: number;
   /** The recipient's reaction. */
   reaction?: string;
+  isUnread?: boolean;
 }
 
 export interface DemoExchange {
@@ -28,7 +29,7 @@ export const PAST_EXCHANGES: DemoExchange[] = [
       { sender: "jun", text: "Look after it for me. It likes to be worn to the bakery" },
       { sender: "mei", text: "Check the side pocket of your bag" },
       { sender: "jun", text: "You packed me a clementine with a FACE on it", reaction: "❤️" },
-      { sender: "jun", photo: "meadow", text: "He has the window seat" },
+      { sender: "jun", photo: "clementine", text: "He has the window seat" },
     ],
   },
   {
@@ -67,7 +68,7 @@ export const PAST_EXCHANGES: DemoExchange[] = [
     startHour: 22,
     messages: [
       { sender: "mei", text: "Are you near a window? Look up" },
-      { sender: "mei", photo: "night", reaction: "❤️" },
+      { sender: "mei", photo: "skyline", reaction: "❤️" },
       { sender: "jun", text: "Found it. Same moon" },
       { sender: "mei", text: "One more sleep. 晚安" },
       { sender: "jun", text: "🌙" },
@@ -77,10 +78,10 @@ export const PAST_EXCHANGES: DemoExchange[] = [
 
 /** Sent in the minutes before the demo starts. */
 export const RECENT_MESSAGES: DemoMessage[] = [
-  { sender: "jun", photo: "dusk", text: "Last look. On my way home", reaction: "❤️" },
-  { sender: "mei", text: "Dumplings or noodles for your welcome dinner?" },
+  { sender: "jun", photo: "lanterns", text: "Last look. On my way home", reaction: "❤️" },
+  { sender: "mei", text: "Dumplings or noodles?" },
   { sender: "jun", voiceDurationSec: 9 },
-  { sender: "mei", text: "“Both” is the correct answer", replyOffset: 1, reaction: "😂" },
-  { sender: "mei", text: "I'll be on the platform. I'm the one in your scarf" },
-  { sender: "jun", text: "I'd know you anywhere" },
+  { sender: "mei", text: "“Both” is correct", replyOffset: 1, reaction: "😂" },
+  { sender: "mei", text: "I'm the one in your scarf" },
+  { sender: "jun", text: "I'd know you anywhere", isUnread: true },
 ];

@@ -2,8 +2,8 @@ import { uploadMedia } from "@moonthread/backend/test/support/media";
 import { addToDate, api, countDaysBetween, DAY_MS, getDateInZone, HOUR_MS } from "@moonthread/core";
 
 import type { DemoSeeder } from "./DemoSeeder";
-import { drawLandscape } from "./landscapes";
 import { DEMO_MEMORIES } from "./memoryRecords";
+import { drawPicture } from "./pictures";
 import { drawPortrait } from "./portraits";
 
 /** Older memories are back-dated, because the demo accounts are younger than the couple. */
@@ -17,16 +17,13 @@ export const seedMemories: DemoSeeder = async ({ users, setRecordAge }) => {
 
   const today = getDateInZone(new Date(), (await users.mei.call(api.getMe)).timeZone);
   const partners = { mei: users.jun, jun: users.mei, ana: undefined, theo: undefined };
-  for (const [index, { author, age, visibility, text, scenes = [] }] of [...DEMO_MEMORIES.entries()].reverse()) {
+  for (const [index, { author, age, visibility, text, pictures = [] }] of [...DEMO_MEMORIES.entries()].reverse()) {
     const date = addToDate(today, -age[0], age[1]);
     setRecordAge(Math.min(countDaysBetween(date, today), MAX_RECORD_AGE_DAYS) * DAY_MS + index * HOUR_MS);
-    // Only the newest memory is left unread.
-    if (index === 0)
-      for (const user of [users.mei, users.jun]) await user.call(api.markNotificationsRead, { body: {} });
 
     const files = await Promise.all(
-      scenes.map(async (scene, sceneIndex) =>
-        uploadMedia(users[author], await drawLandscape(scene, index * 10 + sceneIndex)),
+      pictures.map(async (picture, pictureIndex) =>
+        uploadMedia(users[author], await drawPicture(picture, index * 10 + pictureIndex)),
       ),
     );
     const media = files.map(({ objectKey }) => ({ objectKey }));

@@ -1,14 +1,14 @@
 import type { Visibility } from "@moonthread/core";
 
-import type { Scene } from "./landscapes";
 import type { DEMO_PEOPLE } from "./people";
+import type { Picture } from "./pictures";
 
 export interface DemoMemory {
   author: keyof typeof DEMO_PEOPLE;
   age: [amount: number, unit: "days" | "years"];
   visibility: Visibility;
   text: string;
-  scenes?: Scene[];
+  pictures?: Picture[];
 }
 
 /** Newest first. */
@@ -18,21 +18,21 @@ export const DEMO_MEMORIES: DemoMemory[] = [
     age: [1, "days"],
     visibility: "partner",
     text: "We missed the last ferry and got this instead.",
-    scenes: ["dusk", "night", "blossom"],
+    pictures: ["bench", "lighthouse", "lanterns"],
   },
   {
     author: "ana",
     age: [1, "days"],
     visibility: "public",
     text: "Eleven years today. He still packs two forks and one slice of cake, and still acts surprised.",
-    scenes: ["coast"],
+    pictures: ["cake"],
   },
   {
     author: "theo",
     age: [2, "days"],
     visibility: "public",
     text: "Walked up alone for the sunrise. Saving the other half of the bench for someone.",
-    scenes: ["dunes", "meadow"],
+    pictures: ["balloons", "dunes"],
   },
   {
     author: "mei",
@@ -42,10 +42,10 @@ export const DEMO_MEMORIES: DemoMemory[] = [
   },
   {
     author: "mei",
-    age: [5, "days"],
+    age: [4, "days"],
     visibility: "public",
     text: "Different cities, same moon. We both went outside at nine to check.",
-    scenes: ["night"],
+    pictures: ["skyline"],
   },
   {
     author: "ana",
@@ -58,34 +58,35 @@ export const DEMO_MEMORIES: DemoMemory[] = [
     age: [12, "days"],
     visibility: "partner",
     text: "Our first try at dumplings. Eleven survived, and we ate the other nineteen as soup.",
+    pictures: ["dumplings"],
   },
   {
     author: "theo",
     age: [19, "days"],
     visibility: "public",
     text: "My grandparents met at this harbour in 1961. She says he fell in. He says he dived.",
-    scenes: ["harbour"],
+    pictures: ["harbour"],
   },
   {
     author: "jun",
     age: [34, "days"],
     visibility: "partner",
     text: "Four days on the coast road. You navigated, so we saw a lot of it twice.",
-    scenes: ["coast", "harbour", "dunes", "dusk"],
+    pictures: ["lighthouse", "balloons", "coast", "tent"],
   },
   {
     author: "mei",
     age: [49, "days"],
     visibility: "partner",
     text: "One key each. No sofa yet, so dinner was on a box marked FRAGILE. The view from our kitchen!",
-    scenes: ["harbour"],
+    pictures: ["skyline"],
   },
   {
     author: "jun",
     age: [96, "days"],
     visibility: "public",
     text: "She said it was a short walk. It was nineteen kilometres. I would go again tomorrow.",
-    scenes: ["meadow", "dunes", "coast"],
+    pictures: ["tent", "meadow", "dunes"],
   },
   {
     author: "jun",
@@ -98,34 +99,34 @@ export const DEMO_MEMORIES: DemoMemory[] = [
     age: [270, "days"],
     visibility: "partner",
     text: "The trees were only out for five days and we caught the last one. 明年再来。",
-    scenes: ["blossom", "meadow"],
+    pictures: ["branch", "meadow"],
   },
   {
     author: "mei",
     age: [1, "years"],
     visibility: "partner",
     text: "The power went out, so we counted stars from the roof. You got to forty and fell asleep.",
-    scenes: ["night"],
+    pictures: ["night"],
   },
   {
     author: "jun",
     age: [444, "days"],
     visibility: "partner",
     text: "Day 520. You had to explain why that one matters, and now it's my favourite number.",
-    scenes: ["dusk"],
+    pictures: ["dusk"],
   },
   {
     author: "jun",
     age: [2, "years"],
     visibility: "partner",
     text: "Our first trip. One umbrella, no map, zero regrets.",
-    scenes: ["coast", "harbour"],
+    pictures: ["umbrella"],
   },
   {
     author: "mei",
     age: [962, "days"],
     visibility: "partner",
     text: "Day one. We said one cup of tea and stayed until they stacked the chairs.",
-    scenes: ["blossom"],
+    pictures: ["tea"],
   },
 ];

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@moonthread/core/base";
-import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
+import { AccessibilityInfo, Keyboard } from "react-native";
+import Toast, { type ToastPosition } from "react-native-toast-message";
 
 import { getErrorMessage } from "@/api/errors";
 
@@ -9,6 +9,8 @@ const SHOW_DELAY_MS = 80;
 
 export interface ToastOptions {
   tone?: "info" | "success" | "error";
+  /** Defaults to the bottom of a screen, and to the top of a sheet or viewer, whose controls are at the bottom. */
+  position?: ToastPosition;
   /** A button on the toast, such as Undo. */
   action?: { label: string; onPress(): void };
 }
@@ -16,7 +18,11 @@ export interface ToastOptions {
 export function showToast(message: string, options: ToastOptions = {}): void {
   const isBrief = options.tone === "success" && !options.action;
   const visibilityTime = (isBrief ? 2.5 : 6) * SECOND_MS;
-  setTimeout(() => Toast.show({ type: "message", text1: message, props: options, visibilityTime }), SHOW_DELAY_MS);
+  const position = Keyboard.isVisible() ? "top" : options.position;
+  setTimeout(
+    () => Toast.show({ type: "message", text1: message, props: options, position, visibilityTime }),
+    SHOW_DELAY_MS,
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -44,11 +44,7 @@ export function AnniversariesScreen(): ReactNode {
   const { anniversaries, query } = useAnniversaries();
   const header = (
     <ScreenHeader title="Anniversaries">
-      <IconButton
-        icon={ArchiveRestore}
-        label="Recently deleted"
-        onPress={() => router.push("/anniversaries/deleted")}
-      />
+      <IconButton icon={Trash2} label="Recently deleted" onPress={() => router.push("/anniversaries/deleted")} />
     </ScreenHeader>
   );
   return (

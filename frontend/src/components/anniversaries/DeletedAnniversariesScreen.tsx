@@ -1,13 +1,13 @@
 import { api, RETENTION_DAYS, type DeletedAnniversary } from "@moonthread/core/base";
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 
 import { AUDIENCES } from "@/components/audience/audiences";
-import { Button } from "@/components/ui/Button";
+import { DeletedRecordCard } from "@/components/ui/DeletedRecordCard";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow } from "@/components/ui/ListRow";
 import { PagedList } from "@/components/ui/PagedList";
+import { RecordSummary } from "@/components/ui/RecordSummary";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAnniversaries } from "@/hooks/anniversaries/useAnniversaries";
@@ -17,6 +17,7 @@ import { restoreAnniversary } from "@/services/anniversaries/anniversaryActions"
 import { anniversaryKeys } from "@/services/anniversaries/anniversaryCache";
 import { showToast } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
+import { navigateBack } from "@/utils/navigation";
 
 export function DeletedAnniversariesScreen(): ReactNode {
   const account = useAccount();
@@ -29,29 +30,23 @@ export function DeletedAnniversariesScreen(): ReactNode {
 
   function handleRestore(anniversary: DeletedAnniversary): void {
     restoreAnniversary(account, anniversary);
-    showToast("It's back with your anniversaries.", { tone: "success" });
+    showToast("Back with your anniversaries", { tone: "success" });
   }
 
   function renderRow(anniversary: DeletedAnniversary): ReactNode {
     const { title, visibility, retentionDaysLeft } = anniversary;
     const { icon, label } = AUDIENCES[visibility];
     return (
-      <ListGroup>
-        <ListRow
-          icon={icon}
+      <DeletedRecordCard
+        restoreAction={{ accessibilityLabel: `Restore ${title}`, onPress: () => handleRestore(anniversary) }}
+      >
+        <RecordSummary
+          icon={CalendarHeart}
           title={title}
-          detail={`${label} · gone in ${formatCount(retentionDaysLeft, "day")}`}
-          trailing={
-            <Button
-              label="Restore"
-              accessibilityLabel={`Restore ${title}`}
-              variant="outlined"
-              compact
-              onPress={() => handleRestore(anniversary)}
-            />
-          }
+          captionIcon={icon}
+          caption={`${label} · ${formatCount(retentionDaysLeft, "day")} left`}
         />
-      </ListGroup>
+      </DeletedRecordCard>
     );
   }
 
@@ -65,9 +60,10 @@ export function DeletedAnniversariesScreen(): ReactNode {
         estimatedItemSize={80}
         empty={
           <EmptyState
-            icon={ArchiveRestore}
+            icon={Trash2}
             title="Nothing to bring back"
             message={`A date you delete waits here for ${RETENTION_DAYS} days, in case you change your mind.`}
+            action={{ label: "Go back", onPress: navigateBack }}
           />
         }
       />

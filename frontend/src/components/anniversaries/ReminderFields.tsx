@@ -46,7 +46,7 @@ export function ReminderFields({
       <SwitchRow
         icon={Bell}
         title="Remind me"
-        detail="At 9:00 on the day"
+        detail="At 9 am on the day"
         value={value.remind}
         onChange={(remind) => onChange({ remind })}
       />

@@ -58,7 +58,7 @@ export function OpenChat({ state }: { state: ChatState }): ReactNode {
             <EmptyState
               icon={MessageCircleHeart}
               title="Your thread starts here"
-              message={`Words, photos, videos and voice notes, for you and ${partner.nickname}.`}
+              message={`Words, photos, videos and voice messages, for you and ${partner.nickname}.`}
               action={{ label: "Wave hello", onPress: () => sendText(account, "👋") }}
             />
           </ScrollBody>

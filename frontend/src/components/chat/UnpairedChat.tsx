@@ -14,7 +14,7 @@ export function UnpairedChat(): ReactNode {
       <EmptyState
         icon={MessageCircleHeart}
         title="Pair with your partner to chat"
-        message="One thread for the two of you, as soon as you've swapped invite codes."
+        message="One thread for the two of you, as soon as one of you enters the other's code."
         action={{ label: "Pair now", onPress: () => router.push("/pair") }}
       />
       <UndeliverableMessageList />

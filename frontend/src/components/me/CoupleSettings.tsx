@@ -23,6 +23,7 @@ import { formatCount } from "@/utils/format";
 
 /** "America/New_York" becomes "New York time". */
 function formatTimeZone(timeZone: string): string {
+  if (timeZone === "UTC") return "Universal time";
   return `${timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ")} time`;
 }
 

@@ -1,18 +1,14 @@
 import { api, type DeletedMemory } from "@moonthread/core/base";
 import { useMutation } from "@tanstack/react-query";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { queryKeys } from "@/api/queryKeys";
 import { refreshQueries } from "@/api/refreshQueries";
 import { AUDIENCES } from "@/components/audience/audiences";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { DeletedRecordCard } from "@/components/ui/DeletedRecordCard";
 import { useAccount } from "@/hooks/useAccount";
 import { confirmAction } from "@/services/dialogs";
 import { showErrorToast, showToast } from "@/services/toasts";
-import { spacing } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
 
 import { MemorySummary } from "./MemorySummary";
@@ -50,37 +46,15 @@ export function DeletedMemoryCard({ memory }: { memory: DeletedMemory }): ReactN
   }
 
   return (
-    <Card style={styles.card}>
+    <DeletedRecordCard
+      restoreAction={{ loading: restoration.isPending, onPress: restoreMemory }}
+      deleteAction={{ loading: purge.isPending, onPress: purgeMemory }}
+    >
       <MemorySummary
         content={memory}
         captionIcon={audience.icon}
         caption={`${audience.label} · ${formatCount(memory.daysLeft, "day")} left`}
       />
-      <View style={styles.actions}>
-        <Button
-          label="Delete forever"
-          variant="plain"
-          compact
-          loading={purge.isPending}
-          onPress={purgeMemory}
-          style={styles.action}
-        />
-        <Button
-          label="Restore"
-          icon={RotateCcw}
-          variant="outlined"
-          compact
-          loading={restoration.isPending}
-          onPress={restoreMemory}
-          style={styles.action}
-        />
-      </View>
-    </Card>
+    </DeletedRecordCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.md },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

@@ -28,7 +28,7 @@ export function RecentlyDeletedScreen(): ReactNode {
     </Typography>
   );
   return (
-    <Screen header={<ScreenHeader title="Recently deleted" />}>
+    <Screen header={<ScreenHeader title="Recently deleted" subtitle="Memories" />}>
       <PagedList
         query={query}
         rows={items}
@@ -41,7 +41,7 @@ export function RecentlyDeletedScreen(): ReactNode {
             icon={Trash}
             title="Nothing to bring back"
             message={`A memory you delete waits here for ${RETENTION_DAYS} days, in case you change your mind.`}
-            action={{ label: "Back to Home", onPress: navigateBack }}
+            action={{ label: "Go back", onPress: navigateBack }}
           />
         }
       />

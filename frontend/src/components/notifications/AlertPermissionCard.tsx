@@ -11,7 +11,7 @@ import { spacing } from "@/theme/tokens";
 const TEXTS = {
   undetermined: {
     title: "Don't miss a day that matters",
-    message: "Get reminders at 9:00, and hear when a message arrives.",
+    message: "Get reminders at 9 am, and hear when a message arrives.",
   },
   denied: {
     title: "Alerts are off on this device",

@@ -34,7 +34,8 @@ export function AlertRouter(): null {
     const summary = { title: `You have ${formatCount(alerts.length, "new notification")}`, path: LIST_PATH };
     const { title, path } = alerts.length === 1 ? firstAlert : summary;
     const isAlreadyOnScreen = pathname === path.split("?")[0] || (pathname === LIST_PATH && path !== "/chat");
-    if (!isAlreadyOnScreen) showToast(title, { action: { label: "View", onPress: () => router.navigate(path) } });
+    if (!isAlreadyOnScreen)
+      showToast(title, { position: "top", action: { label: "View", onPress: () => router.navigate(path) } });
   }, [alerts, pathname]);
 
   return null;

@@ -56,7 +56,7 @@ const SECTIONS: SettingsSection[] = [
     footnote: Platform.select({
       web: "A browser shows alerts only while Moonthread is open in a tab. E-mails never include what was written.",
       default:
-        "Reminders still arrive at 9:00. Other alerts wait until your phone lets Moonthread check, which can take hours. E-mails never include what was written.",
+        "Reminders still arrive at 9 am. Other alerts wait until your phone lets Moonthread check, which can take hours. E-mails never include what was written.",
     }),
     switches: [
       {

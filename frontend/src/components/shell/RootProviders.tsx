@@ -23,7 +23,7 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
       <KeyboardProvider>
         <SystemThemeProvider>
           <SessionManagerContext value={sessionManager}>{children}</SessionManagerContext>
-          <ToastHost />
+          <ToastHost defaultPosition="bottom" />
         </SystemThemeProvider>
       </KeyboardProvider>
     </GestureRoot>

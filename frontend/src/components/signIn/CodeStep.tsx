@@ -35,7 +35,7 @@ export function CodeStep({ client, email, onChangeEmail, onSignedIn }: Props): R
   const resend = useSubmission(async () => {
     await client.call(api.requestEmailCode, { body: { email } });
     setCode("");
-    showToast("A new code is on its way.", { tone: "success" });
+    showToast("A new code is on its way", { tone: "success" });
   });
 
   function handleChange(typedCode: string): void {

@@ -38,7 +38,7 @@ export function DateField({
         style={{
           ...inputStyle,
           color: colors.textMain,
-          background: colors.input,
+          background: colors.raised,
           border: `1px solid ${colors.border}`,
         }}
       />

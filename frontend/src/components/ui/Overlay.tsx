@@ -10,7 +10,7 @@ export function Overlay({ children, ...props }: ModalLayerProps): ReactNode {
     <ModalLayer {...props}>
       {children}
       {props.visible && <DialogHost />}
-      {props.visible && <ToastHost />}
+      {props.visible && <ToastHost defaultPosition="top" />}
     </ModalLayer>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { ToastConfigParams } from "react-native-toast-message";
 
 import type { ToastOptions } from "@/services/toasts";
-import { radius, spacing } from "@/theme/tokens";
+import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { Button } from "./Button";
@@ -18,7 +18,13 @@ const TONES = {
   error: { Icon: CircleAlert, color: "accent" },
 } as const;
 
-export function ToastCard({ text1, props, hide, isVisible }: ToastConfigParams<ToastOptions | undefined>): ReactNode {
+export function ToastCard({
+  text1,
+  props,
+  position,
+  hide,
+  isVisible,
+}: ToastConfigParams<ToastOptions | undefined>): ReactNode {
   const { colors } = useTheme();
   // The library only moves a hidden toast off screen, where its button could still be focused.
   if (!isVisible) return null;
@@ -35,6 +41,7 @@ export function ToastCard({ text1, props, hide, isVisible }: ToastConfigParams<T
       role="alert"
       style={[
         styles.card,
+        position === "top" && styles.topCard,
         { backgroundColor: colors.raised, borderColor: colors.border, boxShadow: colors.floatingShadow },
       ]}
     >
@@ -59,5 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  // At the top it covers the title, and leaves Back and the last header action free.
+  topCard: { marginHorizontal: layout.minTargetSize + spacing.sm },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -1,15 +1,25 @@
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastPosition } from "react-native-toast-message";
+
+import { layout, spacing } from "@/theme/tokens";
 
 import { ToastCard } from "./ToastCard";
 
-/** Toasts appear below the header, so they never cover Back. */
-const HEADER_CLEARANCE = 68;
+/** Keeps a toast above the tab bar, the floating button and any composer or footer. */
+const BOTTOM_CLEARANCE = layout.tabBarHeight + layout.floatingButtonClearance - spacing.md;
 
 const toastConfig: ToastConfig = { message: (params) => <ToastCard {...params} /> };
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ defaultPosition }: { defaultPosition: ToastPosition }): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} type="message" topOffset={insets.top + HEADER_CLEARANCE} />;
+  return (
+    <Toast
+      config={toastConfig}
+      type="message"
+      position={defaultPosition}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+    />
+  );
 }

@@ -19,7 +19,7 @@ export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControl
   return (
     <View style={[styles.bar, mode === "held" && styles.heldBar]}>
       {mode !== "held" && <IconButton icon={Trash} label="Discard recording" onPress={discardRecording} />}
-      <View style={[styles.pill, !keptFile && styles.meterPill, { backgroundColor: colors.input }]}>
+      <View style={[styles.pill, !keptFile && styles.meterPill, { backgroundColor: colors.raised }]}>
         {keptFile ? (
           <VoicePlayer media={keptFile} isOwn={false} style={styles.player} />
         ) : (

@@ -29,7 +29,10 @@ export function deleteAnniversary(
   enqueueAnniversaryWrite(account, { action: "delete", id, title });
   writeDraft(account, getDraftKey(anniversary.clientId), undefined);
   const isStillShared = visibility === "partner" && !account.socket.isReady;
-  showToast(isStillShared ? "Deleted here. Your partner sees it until you're back online." : "Anniversary deleted.", {
-    action: { label: "Undo", onPress: () => restoreAnniversary(account, anniversary) },
-  });
+  showToast(
+    isStillShared ? "Deleted here. Your partner sees it until you're back online." : "Moved to Recently deleted",
+    {
+      action: { label: "Undo", onPress: () => restoreAnniversary(account, anniversary) },
+    },
+  );
 }
