@@ -4,8 +4,8 @@ import { pathToFileURL } from "node:url";
 
 import { addPhoto, createAlbum, uploadPhoto } from "@moonthread/backend/test/support/albums";
 import { connectCouple, sendMessage } from "@moonthread/backend/test/support/chat";
-import { readArchive } from "@moonthread/backend/test/support/exports";
 import { createPhotoMemory } from "@moonthread/backend/test/support/memories";
+import { readArchive } from "@moonthread/backend/test/support/readArchive";
 import { api } from "@moonthread/core";
 import type { Page } from "@playwright/test";
 

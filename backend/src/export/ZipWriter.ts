@@ -10,6 +10,10 @@ export class ZipWriter {
   readonly output = new PassThrough();
   private readonly zipFile = new ZipFile();
   private readonly closeController = new AbortController();
+  private readonly pendingStreams: Readable[] = [];
+  /** yazl keeps every entry's callback until the end, so a callback that captured its stream would retain the content. */
+  private readonly takeNextStream = (callback: (error: null, stream: Readable) => void): void =>
+    callback(null, this.pendingStreams.shift() as Readable);
 
   constructor(private readonly modifiedAt: Date) {
     this.zipFile.outputStream.pipe(this.output);
@@ -23,7 +27,8 @@ export class ZipWriter {
     signal.throwIfAborted();
     const chunks = typeof content === "string" || Buffer.isBuffer(content) ? [content] : content;
     const stream = Readable.from(chunks, { objectMode: false, signal });
-    this.zipFile.addReadStream(stream, path, { compress, mtime: this.modifiedAt });
+    this.pendingStreams.push(stream);
+    this.zipFile.addReadStreamLazy(path, { compress, mtime: this.modifiedAt }, this.takeNextStream);
     await finished(stream);
   }
 

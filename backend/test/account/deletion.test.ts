@@ -9,7 +9,7 @@ import { addPhoto, createAlbum, listItemIds, setMember, uploadPhoto } from "../s
 import { createAnniversary } from "../support/anniversaries";
 import { connectCouple, sendMessage } from "../support/chat";
 import { createTestDatabase } from "../support/database";
-import { insertAssistantQuestion } from "../support/exports";
+import { insertAssistantQuestion } from "../support/insertedRecords";
 import { startServerForFile, startServerForTest } from "../support/fixtures";
 import { downloadMedia } from "../support/media";
 import { createPhotoMemory } from "../support/memories";

@@ -1,7 +1,4 @@
-import { buffer } from "node:stream/consumers";
-
 import type { Pool } from "pg";
-import yauzl from "yauzl";
 
 /** Appends `count` text messages from alternating senders, ten minutes apart and ending yesterday. */
 export async function insertMessages(pool: Pool, chatId: string, count: number) {
@@ -16,16 +13,6 @@ export async function insertMessages(pool: Pool, chatId: string, count: number) 
     [chatId, count],
   );
   await pool.query("ANALYZE messages");
-}
-
-/** Returns the content of each entry by its path. */
-export async function readArchive(archive: Buffer) {
-  const zipFile = await yauzl.fromBufferPromise(archive);
-  const entries: Record<string, Buffer> = {};
-  for await (const entry of zipFile.eachEntry()) {
-    entries[entry.fileName] = await buffer(await zipFile.openReadStreamPromise(entry));
-  }
-  return entries;
 }
 
 export async function insertAssistantQuestion(pool: Pool, userId: string, text: string) {
