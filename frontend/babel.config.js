@@ -1,5 +1,9 @@
-module.exports = {
-  presets: ["babel-preset-expo"],
-  // Metro implements `import()` itself; Jest runs CommonJS and needs it compiled to `require`.
-  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+module.exports = (api) => {
+  if (!api.env("test")) return { presets: ["babel-preset-expo"] };
+  return {
+    // Jest compiles and evaluates a module only when a test first uses it. Testing libraries register hooks on import.
+    presets: [["babel-preset-expo", { lazyImports: (specifier) => !specifier.includes("testing-library") }]],
+    // Metro implements `import()` itself; Jest runs CommonJS and needs it compiled to `require`.
+    plugins: ["@babel/plugin-transform-dynamic-import"],
+  };
 };

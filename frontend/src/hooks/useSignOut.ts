@@ -1,9 +1,10 @@
 import { truncateText } from "@moonthread/core/base";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { confirmAction, type Confirmation } from "@/services/dialogs";
 import { outboxOperations } from "@/services/outboxOperations";
 import type { OutboxEntry } from "@/store/outboxSlice";
-import { selectOutboxEntries } from "@/store/store";
+import { readCompleteState, selectOutboxEntries } from "@/store/store";
 import { formatCount } from "@/utils/format";
 
 import { useAccount } from "./useAccount";
@@ -37,9 +38,10 @@ function buildConfirmation(entries: OutboxEntry[]): Confirmation {
 
 /** Returns a function that asks first, naming any unsent items, and then signs out. */
 export function useSignOut(): () => Promise<void> {
-  const { store } = useAccount();
+  const { userId, store } = useAccount();
   const sessionManager = useSessionManager();
   return async () => {
-    if (await confirmAction(buildConfirmation(selectOutboxEntries(store.getState())))) await sessionManager.signOut();
+    const state = await readCompleteState(AsyncStorage, userId, store).catch(() => store.getState());
+    if (await confirmAction(buildConfirmation(selectOutboxEntries(state)))) await sessionManager.signOut();
   };
 }

@@ -1,4 +1,4 @@
-import { getDateInZone, SECOND_MS, type CalendarDate } from "@moonthread/core/base";
+import { getDateInZone, isTimeZone, SECOND_MS, type CalendarDate } from "@moonthread/core/base";
 import { focusManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
@@ -10,9 +10,12 @@ function subscribeToClock(listener: () => void): Cleanup {
   return combineCleanups(() => clearInterval(timer), focusManager.subscribe(listener));
 }
 
-/** Today's date in `timeZone` (default: the device's). It changes at midnight while the screen is open. */
+/**
+ * Today's date in `timeZone`, which changes at midnight while the screen is open. It uses the device's zone by default,
+ * and also for a name that is missing from a phone's older zone database.
+ */
 export function useToday(timeZone?: string): CalendarDate {
   return useSyncExternalStore(subscribeToClock, () =>
-    timeZone ? getDateInZone(new Date(), timeZone) : convertToCalendarDate(new Date()),
+    timeZone && isTimeZone(timeZone) ? getDateInZone(new Date(), timeZone) : convertToCalendarDate(new Date()),
   );
 }

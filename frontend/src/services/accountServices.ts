@@ -3,6 +3,7 @@ import type { Cleanup } from "@/utils/cleanup";
 
 import type { Account } from "./account/Account";
 import { startAccountSync } from "./account/accountSync";
+import { startTabSync } from "./account/tabSync";
 import { startTimeZoneSync } from "./account/timeZoneSync";
 import { startAlbumSync } from "./albums/albumSync";
 import { startAnniversarySync } from "./anniversaries/anniversarySync";
@@ -18,6 +19,7 @@ type AccountService = (account: Account, dependencies: AppDependencies) => Clean
 
 export const accountServices: AccountService[] = [
   startAccountSync,
+  startTabSync,
   startTimeZoneSync,
   startAlbumSync,
   startAnniversarySync,

@@ -5,7 +5,7 @@ const READ_ATTEMPTS = 3;
 /** redux-persist stores a reducer as a JSON object with one serialized string for each top-level field. */
 type StoredFields = Record<string, string>;
 
-function parseFields(value: string | null): StoredFields {
+export function parseFields(value: string | null): StoredFields {
   return JSON.parse(value ?? "{}") as StoredFields;
 }
 

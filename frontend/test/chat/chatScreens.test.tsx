@@ -1,42 +1,19 @@
-import { api, MAX_CHARACTERS, type Message } from "@moonthread/core/base";
+import { api, MAX_CHARACTERS } from "@moonthread/core/base";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Modal, Platform } from "react-native";
+import { launchCameraAsync } from "expo-image-picker";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
-import { CHAT, createMessage } from "../support/chatRecords";
+import { pressButton, pressModalButton } from "../support/actions";
+import { CHAT, createChatServer, createMessage } from "../support/chatRecords";
 import { createMediaRef, FakeUploadServer } from "../support/fakeMedia/FakeUploadServer";
 import { createImageAsset, selectAssets } from "../support/fakeMedia/pickedAssets";
-import { InMemoryServer } from "../support/InMemoryServer";
+import type { InMemoryServer } from "../support/InMemoryServer";
 import { COUPLE, createPage, UNPAIRED_USER } from "../support/records";
 import { advanceTime, renderApp } from "../support/renderApp";
 
-function createChatServer(messages: Message[] = [createMessage(1)], chat = CHAT) {
-  return new InMemoryServer()
-    .setHandler(api.getChat, () => chat)
-    .setHandler(api.listChatChanges, () => ({ chat, items: [], rev: chat.rev, hasMore: false }))
-    .setHandler(api.listMessages, () => ({
-      ...createPage([...messages].reverse()),
-      newerCursor: null,
-      anchorId: null,
-    }));
-}
-
 function listSentMessages(server: InMemoryServer) {
   return server.listReceivedFrames().filter((frame) => frame.type === "message.send");
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(10);
-}
-
-/** iOS reports the end of a modal's closing animation, which the mocked modal never does. */
-async function pressModalButton(name: string) {
-  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
-  await pressButton(name);
-  if (Platform.OS === "ios") act(() => modal.props.onDismiss());
-  await advanceTime(10);
 }
 
 function getMessageGestures() {
@@ -158,4 +135,15 @@ test("an unpaired user is asked to pair, and can read a closed chat but not writ
   expect(await screen.findByText("message 1")).toBeOnTheScreen();
   expect(screen.getByText("12 days left")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message Jun")).toBeNull();
+});
+
+test("closing the preview of a photo from the camera asks before discarding it", async () => {
+  await renderApp("/chat", { server: createChatServer() });
+  jest.mocked(launchCameraAsync).mockResolvedValueOnce({ canceled: false, assets: [createImageAsset()] });
+  await pressButton("Add a photo or video");
+  await pressModalButton("Take a photo");
+  await screen.findByLabelText("Add a caption");
+  await pressButton("Close");
+  await pressModalButton("Keep it");
+  expect(screen.getByLabelText("Add a caption")).toBeOnTheScreen();
 });

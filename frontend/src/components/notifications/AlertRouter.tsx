@@ -7,10 +7,14 @@ import { useAppDependencies } from "@/hooks/useAppDependencies";
 import { inAppAlerts } from "@/services/notifications/inAppAlerts";
 import { showToast } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
+import { navigateToTab } from "@/utils/navigation";
 
+const CHAT_PATH = "/chat";
 const LIST_PATH = "/notifications";
 
 function openAlertTarget(path: string): void {
+  // Opening a tab above a stacked screen would mount a second copy of every tab.
+  if (path === CHAT_PATH && router.canDismiss()) router.dismissAll();
   // In a browser, opening a link would reload the page.
   if (Platform.OS === "web") router.navigate(path);
   else void Linking.openURL(Linking.createURL(path));
@@ -33,9 +37,9 @@ export function AlertRouter(): null {
     inAppAlerts.setValue([]);
     const summary = { title: `You have ${formatCount(alerts.length, "new notification")}`, path: LIST_PATH };
     const { title, path } = alerts.length === 1 ? firstAlert : summary;
-    const isAlreadyOnScreen = pathname === path.split("?")[0] || (pathname === LIST_PATH && path !== "/chat");
-    if (!isAlreadyOnScreen)
-      showToast(title, { position: "top", action: { label: "View", onPress: () => router.navigate(path) } });
+    const isAlreadyOnScreen = pathname === path.split("?")[0] || (pathname === LIST_PATH && path !== CHAT_PATH);
+    const onPress = (): void => (path === CHAT_PATH ? navigateToTab(path) : router.navigate(path));
+    if (!isAlreadyOnScreen) showToast(title, { position: "top", action: { label: "View", onPress } });
   }, [alerts, pathname]);
 
   return null;

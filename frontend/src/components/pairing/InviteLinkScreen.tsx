@@ -1,12 +1,19 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback } from "react";
 
 import { useSessionState } from "@/hooks/useSession";
 import { pendingInviteCode } from "@/services/pendingInvite";
+import { navigateBack } from "@/utils/navigation";
 
-export function InviteLinkScreen(): ReactNode {
+/** Stores the link's code and leaves. A redirect would mount a second copy of an app that is already open. */
+export function InviteLinkScreen(): null {
   const { code } = useLocalSearchParams<{ code: string }>();
   const { status } = useSessionState();
-  useEffect(() => pendingInviteCode.setValue(code), [code]);
-  return <Redirect href={status === "signedIn" ? "/" : "/sign-in"} />;
+  useFocusEffect(
+    useCallback(() => {
+      pendingInviteCode.setValue(code);
+      navigateBack(status === "signedIn" ? "/" : "/sign-in");
+    }, [code, status]),
+  );
+  return null;
 }

@@ -1,16 +1,17 @@
-import { router, usePathname } from "expo-router";
+import { router, useSegments } from "expo-router";
 import { useEffect, useSyncExternalStore } from "react";
 
 import { pendingInviteCode } from "@/services/pendingInvite";
 
-/** Opens Pairing with an invite link's code once Home is showing. */
+/** Opens Pairing with an invite link's code once the signed-in app is showing. */
 export function PendingInviteRedirect(): null {
   const code = useSyncExternalStore(pendingInviteCode.subscribe, pendingInviteCode.getValue);
-  const isOnHome = usePathname() === "/";
+  const [group, screenName]: string[] = useSegments();
+  const isAppShowing = group === "(account)" && screenName !== "welcome";
   useEffect(() => {
-    if (!code || !isOnHome) return;
+    if (!code || !isAppShowing) return;
     pendingInviteCode.setValue(undefined);
     router.push({ pathname: "/pair", params: { code } });
-  }, [code, isOnHome]);
+  }, [code, isAppShowing]);
   return null;
 }

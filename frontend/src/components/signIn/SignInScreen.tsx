@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Typography } from "@/components/ui/Typography";
 import { useAppDependencies } from "@/hooks/useAppDependencies";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useSessionManager } from "@/hooks/useSession";
 import { fonts, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -24,6 +25,7 @@ export function SignInScreen(): ReactNode {
   const client = useMemo(() => new ApiClient(network), [network]);
   const [email, setEmail] = useState("");
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useHardwareBack(isCodeSent, () => setIsCodeSent(false));
   const sessionManager = useSessionManager();
   const startSession = (session: SignInResult): Promise<void> => sessionManager.startSession(session);
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme/tokens";
 
@@ -13,6 +13,11 @@ interface Props {
 
 /** A form control with its label above and its error below. */
 export function Field({ label, error, children }: Props): ReactNode {
+  // Only browsers speak an element with the role "alert" by themselves.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       {label ? (

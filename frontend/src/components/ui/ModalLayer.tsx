@@ -1,5 +1,9 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { Modal, Platform } from "react-native";
+
+import { ObservableValue } from "@/utils/ObservableValue";
+
+import { ModalQueueContext, useModalQueue } from "./useModalQueue";
 
 export interface ModalLayerProps {
   visible: boolean;
@@ -14,6 +18,8 @@ export interface ModalLayerProps {
 
 /** A full-screen layer above the app. Features use `Overlay` or `Sheet`, which add dialogs and toasts to it. */
 export function ModalLayer({ visible, label, onClose, onDismissed, children }: ModalLayerProps): ReactNode {
+  const isPresented = useModalQueue(visible);
+  const [childQueue] = useState(() => new ObservableValue<string[]>([]));
   const wasVisible = useRef(false);
   const reportDismissal = useEffectEvent(() => onDismissed?.());
   useEffect(() => {
@@ -25,7 +31,7 @@ export function ModalLayer({ visible, label, onClose, onDismissed, children }: M
   return (
     <Modal
       aria-label={label}
-      visible={visible}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -34,7 +40,7 @@ export function ModalLayer({ visible, label, onClose, onDismissed, children }: M
       onRequestClose={onClose}
       onDismiss={onDismissed}
     >
-      {children}
+      <ModalQueueContext value={childQueue}>{children}</ModalQueueContext>
     </Modal>
   );
 }

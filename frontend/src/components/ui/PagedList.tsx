@@ -1,7 +1,7 @@
 import { LegendList, type LegendListProps, type LegendListRef } from "@legendapp/list/react-native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { Platform, RefreshControl, StyleSheet, View } from "react-native";
 
 import { ThreadLoader } from "@/components/brand/ThreadLoader";
 import { useIsOffline } from "@/hooks/useIsOffline";
@@ -74,6 +74,8 @@ export function PagedList<Row>(props: Props<Row>): ReactNode {
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
+      // A phone's keyboard covers the last rows. A browser would also blur the input on a programmatic scroll.
+      keyboardDismissMode={Platform.OS === "web" ? undefined : "on-drag"}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing && !isOffline}

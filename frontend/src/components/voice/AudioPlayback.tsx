@@ -26,7 +26,9 @@ export function AudioPlayback({ ref, uri, initialPositionSec, rate, onPosition, 
   const player = useAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
   const phase = useRef<"loading" | "starting" | "playing">("loading");
   useImperativeHandle(ref, () => ({ seekTo: (positionSec) => void player.seekTo(positionSec) }), [player]);
-  useEffect(() => player.setPlaybackRate(rate, "high"), [player, rate]);
+  useEffect(() => {
+    player.setPlaybackRate(rate, "high");
+  }, [player, rate]);
 
   const handleFocusLoss = useEffectEvent(() => onStop("interrupted"));
   useEffect(() => {

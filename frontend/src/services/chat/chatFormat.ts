@@ -1,4 +1,4 @@
-import { countDaysBetween, formatDate, formatInstant, splitDate } from "@moonthread/core/base";
+import { countDaysBetween, formatDate, formatInstant, isTimeZone, splitDate } from "@moonthread/core/base";
 import type { CalendarDate, Instant, PartnerPresence, UserSummary } from "@moonthread/core/base";
 
 import type { DisplayMedia } from "@/services/media/LocalFile";
@@ -50,8 +50,9 @@ export function formatPresence(
   now: Date,
 ): string {
   const lastSeen = lastSeenAt && `Seen ${formatTimeAgo(lastSeenAt, now).replace("Just", "just")}`;
+  // A phone's zone database can be older than the partner's zone name, and `Intl` throws for an unknown one.
   const localTime =
-    timeZone && new Intl.DateTimeFormat("en-US", { timeZone, hour: "numeric", minute: "2-digit" }).format(now);
+    timeZone && isTimeZone(timeZone) && new Intl.DateTimeFormat("en-US", { timeZone, hour: "numeric", minute: "2-digit" }).format(now);
   return [isOnline ? "Here now" : lastSeen, localTime && `${localTime.toLowerCase()} for ${nickname}`]
     .filter(Boolean)
     .join(" · ");

@@ -78,7 +78,7 @@ export function getMessageStatus(chat: Chat, seq: number): MessageStatus {
   return seq <= chat.partnerDeliveredSeq ? "delivered" : "sent";
 }
 
-function isUnread(state: ChatState, message: Message): boolean {
+export function isUnread(state: ChatState, message: Message): boolean {
   return message.senderId === state.chat.partner.id && message.seq > getReadSeq(state) && message.unsentAt === null;
 }
 

@@ -14,6 +14,8 @@ export interface LocalFile {
   height?: number;
   durationSec?: number;
   takenAt?: Instant;
+  /** The camera saves nothing to the photo library, so this is the only copy. */
+  isFromCamera?: boolean;
   /** The stored name of a video's first frame. */
   posterName?: string;
   /** A recording's levels, on the scale of `MediaRef.waveform`. */

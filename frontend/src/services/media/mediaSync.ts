@@ -1,6 +1,8 @@
 import { DAY_MS } from "@moonthread/core/base";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Account } from "@/services/account/Account";
+import { readCompleteState } from "@/store/store";
 import type { Cleanup } from "@/utils/cleanup";
 
 import { getCreationTimeMs } from "./localFileNames";
@@ -14,7 +16,7 @@ const MIN_ORPHAN_AGE_MS = DAY_MS;
 async function deleteOrphanedFiles({ userId, store }: Account): Promise<void> {
   const names = await listLocalFileNames(userId);
   // Each feature chooses the shape of its drafts, so the search is over the serialized state.
-  const serializedState = JSON.stringify(store.getState());
+  const serializedState = JSON.stringify(await readCompleteState(AsyncStorage, userId, store));
   for (const name of names) {
     const ageMs = Date.now() - getCreationTimeMs(name);
     if (ageMs > MIN_ORPHAN_AGE_MS && !serializedState.includes(name)) await deleteLocalFile(userId, name);

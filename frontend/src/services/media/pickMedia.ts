@@ -13,5 +13,6 @@ export async function pickMedia(account: Account, request: PickRequest): Promise
     showToast(`${subject} couldn't be opened. Please try again.`, { tone: "error" });
     return [];
   });
-  return importAssets(account, assets, request);
+  const files = await importAssets(account, assets, request);
+  return request.source === "camera" ? files.map((file) => ({ ...file, isFromCamera: true })) : files;
 }

@@ -1,7 +1,10 @@
 import { api, type Couple, type Message, type MessageKind, type NotificationSettings } from "@moonthread/core/base";
+import { focusManager } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/queryKeys";
 import type { Account } from "@/services/account/Account";
+import { getChatReplica } from "@/services/chat/ChatReplica";
+import { isUnread } from "@/services/chat/chatState";
 import { isChatOnScreen } from "@/services/chat/chatVisibility";
 import { combineCleanups, type Cleanup } from "@/utils/cleanup";
 
@@ -42,18 +45,28 @@ export async function alertForUndeliveredMessages(context: AlertContext): Promis
 }
 
 /** Alerts for the partner's new messages while the chat is not on screen. */
-export function startMessageAlerts({ socket, queryClient }: Account, context: AlertContext): Cleanup {
+export function startMessageAlerts(account: Account, context: AlertContext): Cleanup {
+  const { socket, queryClient } = account;
+  const replica = getChatReplica(account);
+
+  function alertForMessage(message: Message): void {
+    const isMuted = queryClient.getQueryData<NotificationSettings>(queryKeys.notificationSettings)?.messages === false;
+    if (isMuted || message.senderId === context.userId || isChatOnScreen.getValue()) return;
+    const couple = queryClient.getQueryData<Couple | null>(queryKeys.couple);
+    void showMessageAlert(context, message, couple?.partner.nickname);
+  }
+
+  // A reconnect in the background marks missed messages as delivered, so no later check or e-mail would report them.
+  function alertForCatchUp(messages: Message[]): void {
+    const state = replica.state.getValue();
+    if (!state || focusManager.isFocused()) return;
+    const newestUnread = messages.findLast((message) => isUnread(state, message));
+    if (newestUnread) alertForMessage(newestUnread);
+  }
+
   return combineCleanups(
-    socket.onFrame("message.new", ({ message }) => {
-      const isMuted =
-        queryClient.getQueryData<NotificationSettings>(queryKeys.notificationSettings)?.messages === false;
-      if (isMuted || message.senderId === context.userId || isChatOnScreen.getValue()) return;
-      void showMessageAlert(
-        context,
-        message,
-        queryClient.getQueryData<Couple | null>(queryKeys.couple)?.partner.nickname,
-      );
-    }),
+    socket.onFrame("message.new", ({ message }) => alertForMessage(message)),
+    replica.onMessages(alertForCatchUp),
     isChatOnScreen.subscribe(() => {
       if (isChatOnScreen.getValue()) void context.pushService.cancelLocal(CHAT_ALERT_ID);
     }),

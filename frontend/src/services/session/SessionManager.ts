@@ -2,7 +2,9 @@ import { api, SECOND_MS, type SignInResult, type User } from "@moonthread/core/b
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, matchQuery, onlineManager } from "@tanstack/react-query";
 import { Image } from "expo-image";
+import createLimiter from "p-limit";
 
+import { NetworkError } from "@/api/errors";
 import { queryKeys } from "@/api/queryKeys";
 import type { AppDependencies } from "@/hooks/useAppDependencies";
 import type { Account } from "@/services/account/Account";
@@ -16,9 +18,11 @@ import { combineCleanups, type Cleanup } from "@/utils/cleanup";
 import { createClientId } from "@/utils/clientId";
 import { ObservableValue } from "@/utils/ObservableValue";
 
-import { deleteSession, loadSession, saveSession, saveSessionUser } from "./storedSession";
+import { deleteSession, loadSession, saveSession, subscribeToSessionChanges, updateSessionUser } from "./storedSession";
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
+const UNREVOKED_SESSION_NOTICE =
+  "You're signed out here. With no connection, this device stays in your list of devices until you remove it.";
 
 export type SessionState = { status: "loading" | "signedOut" } | { status: "signedIn"; account: Account };
 
@@ -27,14 +31,16 @@ export class SessionManager {
   readonly state = new ObservableValue<SessionState>({ status: "loading" });
   private current: { token: string; handle: AccountHandle; stopServices: Cleanup } | undefined;
   private pendingTeardown: Promise<unknown> = Promise.resolve();
+  private unsubscribeFromOtherTabs: Cleanup | undefined;
 
   constructor(private readonly dependencies: AppDependencies) {}
 
+  /** Opens the stored session, and from then on follows each sign-in and sign-out in another browser tab. */
   async restoreSession(): Promise<void> {
-    // An unreadable keystore leads to Sign-in; the user's outbox and drafts stay on the device.
-    const session = await loadSession().catch(() => undefined);
-    if (session) await this.activateSession(session);
-    else this.state.setValue({ status: "signedOut" });
+    const runExclusively = createLimiter(1);
+    const reloadSession = (): Promise<void> => runExclusively(() => this.switchToStoredSession());
+    this.unsubscribeFromOtherTabs = subscribeToSessionChanges(() => void reloadSession());
+    await reloadSession();
   }
 
   async startSession(session: SignInResult): Promise<void> {
@@ -46,13 +52,31 @@ export class SessionManager {
   /** Deletes everything of this user from the device, and revokes the session if the server is reachable. */
   async signOut(): Promise<void> {
     const client = this.current?.handle.account.client;
-    const revocation = client?.call(api.signOut, { timeoutMs: SIGN_OUT_TIMEOUT_MS });
+    const revocation = client?.call(api.signOut, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch((error: unknown) => {
+      // Revoking later would mean keeping a valid token on a device that the user has signed out of.
+      if (error instanceof NetworkError) showToast(UNREVOKED_SESSION_NOTICE);
+    });
     this.endSession({ keepsUnsentData: false });
     await Promise.allSettled([revocation, this.pendingTeardown]);
   }
 
   /** Releases the socket and listeners when the root unmounts; the stored session stays. */
   async dispose(): Promise<void> {
+    this.unsubscribeFromOtherTabs?.();
+    await this.closeAccount();
+  }
+
+  private async switchToStoredSession(): Promise<void> {
+    // An unreadable keystore leads to Sign-in; the user's outbox and drafts stay on the device.
+    const session = await loadSession().catch(() => undefined);
+    if (session && session.token === this.current?.token) return;
+    this.endSession({ keepsUnsentData: true });
+    await this.pendingTeardown;
+    if (session) await this.activateSession(session);
+    else this.state.setValue({ status: "signedOut" });
+  }
+
+  private async closeAccount(): Promise<void> {
     const { current } = this;
     this.current = undefined;
     current?.stopServices();
@@ -81,7 +105,7 @@ export class SessionManager {
         const isSuccess = event.type === "updated" && event.action.type === "success";
         if (!isSuccess || !matchQuery({ queryKey: queryKeys.me, exact: true }, event.query)) return;
         // The previous record stays stored when this write fails.
-        saveSessionUser(event.query.state.data as User).catch(() => undefined);
+        updateSessionUser({ token, user: event.query.state.data as User }).catch(() => undefined);
       }),
     );
     this.current = { token, handle, stopServices };
@@ -97,12 +121,12 @@ export class SessionManager {
   }
 
   private endSession({ keepsUnsentData }: { keepsUnsentData: boolean }): void {
-    const handle = this.current?.handle;
-    if (!handle) return;
+    if (!this.current) return;
+    const { token, handle } = this.current;
     this.state.setValue({ status: "signedOut" });
-    this.pendingTeardown = this.dispose().then(() =>
+    this.pendingTeardown = this.closeAccount().then(() =>
       Promise.allSettled([
-        deleteSession().finally(() => clearAlerts(this.dependencies.pushService)),
+        deleteSession(token).finally(() => clearAlerts(this.dependencies.pushService)),
         handle.deleteCache(),
         keepsUnsentData ? undefined : handle.deleteUnsentData(),
         Image.clearMemoryCache(),

@@ -1,7 +1,7 @@
 import { api } from "@moonthread/core/base";
 import { useQuery } from "@tanstack/react-query";
-import { Redirect, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback, type ReactNode } from "react";
 
 import { ThreadSkeleton } from "@/components/chat/thread/ThreadSkeleton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -10,6 +10,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAccount } from "@/hooks/useAccount";
 import { chatQueryKeys } from "@/services/chat/chatQueryKeys";
 import { HISTORY_PAGE_LIMIT } from "@/services/chat/messageWindow";
+import { navigateToTab } from "@/utils/navigation";
 
 import { ClosedThread } from "./ClosedThread";
 
@@ -28,7 +29,12 @@ export function ClosedChatScreen(): ReactNode {
   });
   const [chat, latestPage] = query.data ?? [];
   // The same two people have paired again.
-  if (chat?.closedAt === null && !query.isStale) return <Redirect href="/chat" />;
+  const isReopened = chat?.closedAt === null && !query.isStale;
+  useFocusEffect(
+    useCallback(() => {
+      if (isReopened) navigateToTab("/chat");
+    }, [isReopened]),
+  );
 
   return (
     <Screen header={<ScreenHeader title={chat ? `Chat with ${chat.partner.nickname}` : "Closed chat"} />}>

@@ -1,4 +1,5 @@
 import { getValidationMessage, messageTextSchema, trimText, type UserSummary } from "@moonthread/core/base";
+import { useIsFocused } from "expo-router";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,10 +10,18 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { useAccount } from "@/hooks/useAccount";
 import { fillChatDraft, updateChatDraft, type ChatDraft } from "@/services/chat/draft";
+import { confirmAction } from "@/services/dialogs";
 import type { LocalFile } from "@/services/media/LocalFile";
 import { spacing } from "@/theme/tokens";
 
 import { AttachmentStrip } from "./AttachmentStrip";
+
+const DISCARD_CONFIRMATION = {
+  title: "Discard what you just took?",
+  message: "It isn't in your photo library, and this is its only copy.",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep it",
+};
 
 interface Props {
   draft: ChatDraft;
@@ -23,10 +32,13 @@ interface Props {
 /** The preview of picked files, with their caption. It is open while the draft has files. */
 export function AttachmentSheet({ draft: { files = [], caption = "" }, partner, onSubmit }: Props): ReactNode {
   const account = useAccount();
+  // An import can finish after the user has left the chat.
+  const isScreenFocused = useIsFocused();
   const trimmedCaption = trimText(caption);
   const errorMessage = trimmedCaption === "" ? undefined : getValidationMessage(messageTextSchema, trimmedCaption);
 
-  function discardFiles(): void {
+  async function discardFiles(): Promise<void> {
+    if (files.some((file) => file.isFromCamera) && !(await confirmAction(DISCARD_CONFIRMATION))) return;
     updateChatDraft(account, { files: undefined, caption: undefined });
     if (trimmedCaption !== "") fillChatDraft(account, trimmedCaption);
   }
@@ -40,7 +52,7 @@ export function AttachmentSheet({ draft: { files = [], caption = "" }, partner, 
   }
 
   return (
-    <Sheet title={`Send to ${partner.nickname}`} visible={files.length > 0} onClose={discardFiles}>
+    <Sheet title={`Send to ${partner.nickname}`} visible={isScreenFocused && files.length > 0} onClose={() => void discardFiles()}>
       <AttachmentStrip files={files} onRemove={removeFile} />
       <Field error={errorMessage}>
         <View style={styles.row}>
