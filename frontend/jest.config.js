@@ -20,6 +20,8 @@ function createProject(platform) {
     transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      // Already CommonJS, and a quarter of all modules. Its testing library needs Babel to hoist `jest.mock`.
+      "/node_modules/expo-router/build/(?!testing-library/)",
       "/@react-native/babel-preset/",
       "/react-native-worklets/plugin/",
     ],
@@ -28,4 +30,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 180_000 };
+module.exports = { projects: [createProject("ios"), createProject("android")], maxWorkers: 2, testTimeout: 180_000 };

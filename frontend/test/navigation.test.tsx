@@ -20,13 +20,20 @@ const ACCOUNT_PATHS = readdirSync("src/app/(account)", { recursive: true, encodi
   .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
   .map((file) => `/${file.replace(/\(tabs\)\/|\/?index\.tsx|\.tsx/g, "")}`);
 
-const countTabBars = () => screen.queryAllByRole("tab", { name: "Home", includeHiddenElements: true }).length;
+/** These routes redirect or refuse any other user. */
+const USERS_BY_PATH = {
+  "/me/moderation": { ...PAIRED_USER, isModerator: true },
+  "/pair": UNPAIRED_USER,
+  "/welcome": { ...UNPAIRED_USER, nickname: "" },
+};
+
+const countTabBars = () => screen.queryAllByLabelText("Home", { includeHiddenElements: true }).length;
 const countPresentedModals = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible).length;
 
 test.each(ACCOUNT_PATHS)("the route %s renders", async (routePath) => {
   const path = routePath.replace("[id]", createUuid(404));
-  const user = { ...PAIRED_USER, nickname: path === "/welcome" ? "" : "Mei", isModerator: true };
-  const { getPathname } = await renderApp(path, { user });
+  const user = USERS_BY_PATH[path] ?? PAIRED_USER;
+  const { getPathname } = await renderApp(path, { user, server: path === "/chat" ? createChatServer() : undefined });
   expect(getPathname()).toBe(path);
   expect(screen.queryByText(CRASH_BUTTON_LABEL)).toBeNull();
   expect(screen.getAllByRole("button").length).toBeGreaterThan(0);

@@ -83,6 +83,8 @@ test("a user's record is never stored beside another user's token", async () => 
 });
 
 test("a draft's file survives a launch at which the drafts cannot be read", async () => {
+  // redux-persist logs the write that the unreadable value blocks.
+  jest.spyOn(console, "error").mockImplementationOnce(() => undefined);
   const fileName = `${Date.now() - 2 * DAY_MS}-photo.jpg`;
   await storeLocalFile(PAIRED_USER.id, fileName, createCacheFile("jpg"));
   await AsyncStorage.setItem(DRAFTS_KEY, `{"truncated": "${fileName}`);

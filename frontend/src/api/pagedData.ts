@@ -3,6 +3,20 @@ import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 
 export type PagedData<Item> = InfiniteData<Page<Item>, string | undefined>;
 
+/** Follows the cursor to the end of a list. */
+export async function fetchAllPages<Item>(
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
 /** Maps the items of every cached list under `queryKey`; an item mapped to null is removed. */
 export function updatePagedItems<Item>(
   queryClient: QueryClient,

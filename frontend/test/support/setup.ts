@@ -42,10 +42,15 @@ jest.mock("expo-secure-store", () => ({
 jest.mock("expo-localization", () => ({ getCalendars: jest.fn(() => [{ timeZone: "UTC" }]) }));
 
 // The test renderer has no layout, and a virtualized list draws no row until it knows its size.
-jest.mock("@legendapp/list/react-native", () => ({ LegendList: jest.requireActual("./UnvirtualizedList").UnvirtualizedList }));
+jest.mock("@legendapp/list/react-native", () => ({
+  LegendList: jest.requireActual("./UnvirtualizedList").UnvirtualizedList,
+}));
 
 // An animation frame would update components outside `act`.
 jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+
+// Babel inlines this in the modules that it compiles; expo-router reads it at run time.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
 
 configure({ asyncUtilTimeout: 5000 });
 beforeEach(async () => {

@@ -1,6 +1,7 @@
 import { api, type Album } from "@moonthread/core/base";
 import Plus from "lucide-react-native/icons/plus";
 
+import { fetchAllPages } from "@/api/pagedData";
 import type { Account } from "@/services/account/Account";
 import { chooseOption, confirmAction, type MenuOption } from "@/services/dialogs";
 import { createClientId } from "@/utils/clientId";
@@ -10,14 +11,8 @@ import { describeAlbum, getAlbumIcon } from "./albumLabels";
 const DEFAULT_ALBUM_NAME = "Saved";
 
 async function fetchWritableAlbums({ client }: Account): Promise<Album[]> {
-  const albums: Album[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await client.call(api.listAlbums, { query: { cursor } });
-    albums.push(...page.items.filter((album) => album.canUpload));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return albums;
+  const albums = await fetchAllPages((cursor) => client.call(api.listAlbums, { query: { cursor } }));
+  return albums.filter((album) => album.canUpload);
 }
 
 /** Asks for an album that the user can add to, and offers a new private one. Undefined when dismissed. */

@@ -2,6 +2,7 @@ import { api, MAX_ANNIVERSARY_PAGE_SIZE, type Anniversary } from "@moonthread/co
 import type { UseQueryOptions } from "@tanstack/react-query";
 
 import type { ApiClient } from "@/api/ApiClient";
+import { fetchAllPages } from "@/api/pagedData";
 import { queryKeys } from "@/api/queryKeys";
 import type { Account } from "@/services/account/Account";
 
@@ -10,18 +11,10 @@ export const anniversaryKeys = {
   deleted: [...queryKeys.anniversaries, "deleted"],
 } as const;
 
-export async function fetchAllAnniversaries(client: ApiClient, signal?: AbortSignal): Promise<Anniversary[]> {
-  const anniversaries: Anniversary[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await client.call(api.listAnniversaries, {
-      query: { cursor, pageSize: MAX_ANNIVERSARY_PAGE_SIZE },
-      signal,
-    });
-    anniversaries.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return anniversaries;
+export function fetchAllAnniversaries(client: ApiClient, signal?: AbortSignal): Promise<Anniversary[]> {
+  return fetchAllPages((cursor) =>
+    client.call(api.listAnniversaries, { query: { cursor, pageSize: MAX_ANNIVERSARY_PAGE_SIZE }, signal }),
+  );
 }
 
 /** The device holds the whole list, because it re-sorts it each midnight and schedules the nearest reminders. */

@@ -1,6 +1,7 @@
 import { api, hasErrorCode, SECOND_MS, type Chat, type Message } from "@moonthread/core/base";
 
 import type { Account } from "@/services/account/Account";
+import { scopeToAccount } from "@/services/account/accountScope";
 import type { Cleanup } from "@/utils/cleanup";
 import { ObservableValue } from "@/utils/ObservableValue";
 
@@ -123,10 +124,4 @@ export class ChatReplica {
   }
 }
 
-const replicas = new WeakMap<Account, ChatReplica>();
-
-export function getChatReplica(account: Account): ChatReplica {
-  const replica = replicas.get(account) ?? new ChatReplica(account);
-  replicas.set(account, replica);
-  return replica;
-}
+export const getChatReplica = scopeToAccount((account) => new ChatReplica(account));
