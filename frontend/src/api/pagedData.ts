@@ -1,6 +1,8 @@
 import type { Page } from "@moonthread/core/base";
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
+import { editCachedData } from "./editCachedData";
+
 export type PagedData<Item> = InfiniteData<Page<Item>, string | undefined>;
 
 /** Follows the cursor to the end of a list. */
@@ -23,8 +25,9 @@ export function updatePagedItems<Item>(
   queryKey: QueryKey,
   updateItem: (item: Item) => Item | null,
 ): void {
-  queryClient.setQueriesData<PagedData<Item>>({ queryKey }, (data) => {
-    if (!data?.pages) return undefined;
+  editCachedData<PagedData<Item>>(queryClient, queryKey, (data) => {
+    // A key root can also hold single records, such as a profile.
+    if (!data.pages) return data;
     const pages = data.pages.map((page) => ({ ...page, items: page.items.flatMap((item) => updateItem(item) ?? []) }));
     return { ...data, pages };
   });

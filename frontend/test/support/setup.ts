@@ -52,6 +52,9 @@ jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 // Babel inlines this in the modules that it compiles; expo-router reads it at run time.
 Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
 
+// React captures a stack for each element that it creates, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 5000 });
 beforeEach(async () => {
   mockKeychain.clear();

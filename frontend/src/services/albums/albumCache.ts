@@ -1,6 +1,7 @@
 import type { Album, AlbumItem } from "@moonthread/core/base";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
+import { editCachedData } from "@/api/editCachedData";
 import { updatePagedItems, type PagedData } from "@/api/pagedData";
 import { queryKeys } from "@/api/queryKeys";
 import { refreshQueries } from "@/api/refreshQueries";
@@ -21,17 +22,12 @@ export function updateCachedAlbum(queryClient: QueryClient, albumId: string, cha
   );
 }
 
-async function clearQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  // Cancel first: a fetch that is cancelled later reverts its query to the data that it started with.
-  await queryClient.cancelQueries({ queryKey });
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) query.setState({ data: undefined });
-  refreshQueries(queryClient, queryKey);
-}
-
 export function discardCachedAlbum(queryClient: QueryClient, albumId: string): void {
   updatePagedItems<Album>(queryClient, albumKeys.lists, (album) => (album.id === albumId ? null : album));
-  void clearQueries(queryClient, albumKeys.detail(albumId));
-  void clearQueries(queryClient, albumKeys.contents(albumId));
+  for (const queryKey of [albumKeys.detail(albumId), albumKeys.contents(albumId)]) {
+    editCachedData(queryClient, queryKey, () => undefined);
+    refreshQueries(queryClient, queryKey);
+  }
 }
 
 /** Refetches everything that a change to the album can affect, storage used included. */

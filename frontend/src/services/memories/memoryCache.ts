@@ -1,6 +1,7 @@
 import type { Memory } from "@moonthread/core/base";
 import type { QueryClient } from "@tanstack/react-query";
 
+import { editCachedData } from "@/api/editCachedData";
 import type { PagedData } from "@/api/pagedData";
 import { queryKeys } from "@/api/queryKeys";
 
@@ -27,12 +28,9 @@ export function updateCachedMemories(
   predicate: (memory: Memory) => boolean,
   update: (memory: Memory) => Memory | undefined,
 ): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: queryKeys.memories })) {
-    const data = query.state.data as CachedMemories | undefined;
-    if (!data || !listMemories(data).some(predicate)) continue;
-    // `setQueryData` cannot clear a detail query, and it would mark an invalidated list as fresh.
-    query.setState({ data: mapMemories(data, (memory) => (predicate(memory) ? update(memory) : memory)) });
-  }
+  editCachedData<CachedMemories>(queryClient, queryKeys.memories, (data) =>
+    mapMemories(data, (memory) => (predicate(memory) ? update(memory) : memory)),
+  );
 }
 
 export function updateCachedMemory(

@@ -35,7 +35,7 @@ export function cacheFollow(queryClient: QueryClient, userId: string, isFollowed
     (memory) => ({ ...memory, followsAuthor: isFollowed }),
   );
   restartFetches(queryClient, queryKeys.memories);
-  // The updates above mark these lists as fresh, but their members have changed too.
+  // The members of these lists have changed too.
   refreshQueries(queryClient, queryKeys.people);
 }
 
