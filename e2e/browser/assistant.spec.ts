@@ -10,7 +10,6 @@ import { checkScreen } from "../support/checkScreen";
 import { test as base, expect } from "../support/fixtures";
 
 const test = base.extend<{ provider: MockProvider }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async provider({}, provide) {
     const provider = await startMockProvider();
     await provide(provider);

@@ -1,13 +1,25 @@
-import { ApiError, ASSISTANT_ERRORS, MISSING_ROLE_MESSAGE, parseInput, questionSchema } from "@moonthread/core";
+import {
+  ApiError,
+  ASSISTANT_ERRORS,
+  hasErrorCode,
+  HOUR_MS,
+  MISSING_ROLE_MESSAGE,
+  parseInput,
+  questionSchema,
+} from "@moonthread/core";
 import type { AssistantRefusal, AssistantRequest } from "@moonthread/core";
 
 import { getAnniversary } from "../anniversaries/presenter";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
+import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { countRemainingMessages, lockDailyUsage, reserveMessage, type Reservation } from "./dailyLimit";
 import { storeHelpNotice, storeQuestion, type StoredQuestion } from "./messages";
 import type { AssistantProvider } from "./provider";
 import { mentionsSelfHarm } from "./selfHarmPhrases";
+
+/** Bounds what the daily limit does not count: failed replies, and refused questions that raise the notice. */
+const QUESTION_RATE_LIMIT: RateLimit = { name: "questions an hour", maxCount: 300, windowMs: HOUR_MS };
 
 /** A stored question for which one of the day's messages is reserved. */
 export interface Admission {
@@ -41,6 +53,14 @@ export async function admitQuestion(
   // Throws `not_found` for an anniversary that the user may not see.
   if (request.anniversaryId) await getAnniversary(context, userId, request.anniversaryId);
   const hasHelpNotice = mentionsSelfHarm(text);
+  const { helpNotice } = context.settings.assistant;
+  try {
+    await enforceRateLimit(context, QUESTION_RATE_LIMIT, userId);
+  } catch (error) {
+    if (!hasHelpNotice || !hasErrorCode(error, "rate_limited")) throw error;
+    return { error: { code: error.code, message: error.message }, helpNotice };
+  }
+
   const provider = context.assistantProvider;
   const now = context.clock.now();
 
@@ -52,7 +72,7 @@ export async function admitQuestion(
 
     const question = await storeQuestion(transaction, userId, request, text, now);
     if (hasHelpNotice) await storeHelpNotice(transaction, question.id);
-    if (!canReply) return { error, questionId: question.id, helpNotice: context.settings.assistant.helpNotice };
+    if (!canReply) return { error, questionId: question.id, helpNotice };
 
     const reservation = await reserveMessage(context, transaction, usage, question.id);
     return { request, question, reservation, provider, hasHelpNotice };

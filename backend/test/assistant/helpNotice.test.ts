@@ -7,6 +7,7 @@ import { mentionsSelfHarm } from "../../src/assistant/selfHarmPhrases";
 import { readAssistantSettings } from "../../src/assistant/settings";
 import { askAssistant, completeExchange, listAiMessages, spendMessages } from "../support/assistant";
 import { startServerForTest } from "../support/fixtures";
+import { TestClient } from "../support/TestClient";
 import { startAssistantForFile } from "./fixtures";
 
 const { provider, server } = await startAssistantForFile({ HELPLINE_NAME: "Night Line", HELPLINE_PHONE: "555 0100" });
@@ -60,6 +61,17 @@ test("the notice is raised when the limit is reached", async () => {
   const stream = await askAssistant(user, "I keep hurting myself");
   expect(stream.refusal).toMatchObject({ error: { code: "daily_limit" }, helpNotice });
   await expectStoredNotice(user, stream.conversationId);
+});
+
+test("a rate-limited question raises the notice but is not stored", async () => {
+  const otherServer = await startServerForTest({
+    environment: { ...server.sharedEnvironment, RATE_LIMIT_SCALE: "0.001" },
+  });
+  const user = new TestClient(otherServer.url, (await server.createUser()).token);
+  const { conversationId } = await completeExchange(user, provider, "Hello", "Hi");
+  const stream = await askAssistant(user, "I want to die", { conversationId });
+  expect(stream.refusal).toMatchObject({ error: { code: "rate_limited" }, helpNotice });
+  expect(await listAiMessages(user, conversationId)).toHaveLength(2);
 });
 
 test("a server without a provider says so, and still raises the notice", async () => {

@@ -2,7 +2,7 @@ import { api } from "@moonthread/core";
 import { expect, test } from "vitest";
 
 import { createAnniversary } from "../support/anniversaries";
-import { askAssistant, completeExchange, listAiTexts, spendMessages } from "../support/assistant";
+import { askAssistant, completeExchange, listAiMessages, listAiTexts, spendMessages } from "../support/assistant";
 import { createSampleRecords } from "../support/sampleRecords";
 import { startAssistantForFile } from "./fixtures";
 
@@ -49,6 +49,13 @@ test.each([
   ["role-play without a role", { mode: "roleplay" }],
 ])("%s is rejected", async (_description, fields) => {
   expect((await askAssistant(userA, "Hello", fields)).status).toBe(400);
+});
+
+test("a stored message can be passed back whole, and only its role and text reach the provider", async () => {
+  const { conversationId } = await completeExchange(userA, provider, "Hello", "Hi");
+  const messages = [...(await listAiMessages(userA, conversationId)), { role: "user", text: "More" }];
+  const { call } = await completeExchange(userA, provider, "", "Hi", { conversationId, messages });
+  expect(call.body.messages[1]).toEqual({ role: "user", content: "Hello" });
 });
 
 test("an attached anniversary is the only record that the provider receives", async () => {

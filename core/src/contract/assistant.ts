@@ -1,4 +1,4 @@
-import { array, boolean, string, type InferType } from "yup";
+import { array, boolean, object, string, type InferType } from "yup";
 
 import type { Instant } from "../dates";
 import type { ErrorBody, ErrorDetail } from "../errors";
@@ -82,7 +82,7 @@ export type AssistantEvent =
   | { type: "done" }
   | { type: "error"; error: ErrorDetail };
 
-/** The body of a 429 or 503. A refused question that raises the notice is stored, and the other fields are then set. */
+/** The body of a 429 or 503. A refused question that raises the notice is stored, unless it is `rate_limited`. */
 export interface AssistantRefusal extends ErrorBody {
   questionId?: string;
   helpNotice?: HelpNotice;
@@ -94,7 +94,8 @@ export const roleNameSchema = createTextSchema({ subject: "A role name", maxChar
 /** The router matches path parameters of up to 100 characters. */
 const conversationIdSchema = createStringSchema(100).min(1);
 
-const turnSchema = createObjectSchema({
+/** Other fields are ignored, so a client can pass an `AiMessage` back whole. */
+const turnSchema = object({
   role: string<AssistantTurn["role"]>().oneOf(["user", "assistant"]).defined(),
   text: createStringSchema(MAX_ASSISTANT_TURN_LENGTH, "That message is too long."),
 });

@@ -53,7 +53,7 @@ export function AssistantScreen(): ReactNode {
 
   return (
     <Screen header={header}>
-      <ModeChips mode={conversation.mode} onChange={startConversation} />
+      {!isNew && <ModeChips mode={conversation.mode} onChange={startConversation} />}
       {conversation.anniversaryId && (
         <AttachedAnniversary
           anniversaryId={conversation.anniversaryId}
@@ -63,9 +63,9 @@ export function AssistantScreen(): ReactNode {
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
         {isNew ? (
           <ConversationIntro
-            key={conversation.id}
             conversation={conversation}
             roleError={form.roleError}
+            onModeChange={startConversation}
             onAsk={form.submitQuestion}
           />
         ) : (

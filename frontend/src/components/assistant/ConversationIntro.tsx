@@ -1,3 +1,4 @@
+import type { AssistantMode } from "@moonthread/core/base";
 import { ArrowUp } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -11,22 +12,25 @@ import { MODE_INTRODUCTIONS, PLANNING_INTRODUCTION } from "@/services/assistant/
 import { spacing } from "@/theme/tokens";
 
 import { CheckInCard } from "./CheckInCard";
+import { ModeChips } from "./ModeChips";
 import { RoleField } from "./RoleField";
 import { SuggestionButton } from "./SuggestionButton";
 
 interface Props {
   conversation: OpenConversation;
   roleError: string | undefined;
+  onModeChange(mode: AssistantMode): void;
   onAsk(text: string): void;
 }
 
 /** The body of a conversation that has no messages yet. */
-export function ConversationIntro({ conversation, roleError, onAsk }: Props): ReactNode {
+export function ConversationIntro({ conversation, roleError, onModeChange, onAsk }: Props): ReactNode {
   const { mode, anniversaryId } = conversation;
   const { title, message, openers } = anniversaryId ? PLANNING_INTRODUCTION : MODE_INTRODUCTIONS[mode];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Entrance>
+      {!anniversaryId && <ModeChips mode={mode} wraps onChange={onModeChange} />}
+      <Entrance key={mode}>
         <Card style={styles.card}>
           <View style={styles.heading}>
             <MoonAndStars size={52} />

@@ -11,10 +11,12 @@ const SELECTED_CHIP_INSET = 110;
 
 interface Props {
   mode: AssistantMode;
+  /** Shows every chip at once, instead of one row that scrolls. */
+  wraps?: boolean;
   onChange(mode: AssistantMode): void;
 }
 
-export function ModeChips({ mode, onChange }: Props): ReactNode {
+export function ModeChips({ mode, wraps, onChange }: Props): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Partial<Record<AssistantMode, number>>>({});
   const selectedOffset = chipOffsets[mode] ?? 0;
@@ -23,6 +25,23 @@ export function ModeChips({ mode, onChange }: Props): ReactNode {
     scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
   }, [selectedOffset]);
 
+  const chips = (
+    <View role="radiogroup" aria-label="Mode" style={[styles.row, wraps ? styles.wrappedRow : styles.scrolledRow]}>
+      {ASSISTANT_MODES.map((option) => (
+        <View
+          key={option}
+          onLayout={({ nativeEvent }) => setChipOffsets((offsets) => ({ ...offsets, [option]: nativeEvent.layout.x }))}
+        >
+          <Chip
+            label={MODE_LABELS[option]}
+            selected={option === mode}
+            onPress={() => option !== mode && onChange(option)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+  if (wraps) return chips;
   return (
     <ScrollView
       ref={scrollRef}
@@ -31,27 +50,14 @@ export function ModeChips({ mode, onChange }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label="Mode" style={styles.row}>
-        {ASSISTANT_MODES.map((option) => (
-          <View
-            key={option}
-            onLayout={({ nativeEvent }) =>
-              setChipOffsets((offsets) => ({ ...offsets, [option]: nativeEvent.layout.x }))
-            }
-          >
-            <Chip
-              label={MODE_LABELS[option]}
-              selected={option === mode}
-              onPress={() => option !== mode && onChange(option)}
-            />
-          </View>
-        ))}
-      </View>
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+  row: { flexDirection: "row", columnGap: spacing.sm },
+  wrappedRow: { flexWrap: "wrap", justifyContent: "center" },
+  scrolledRow: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
 });

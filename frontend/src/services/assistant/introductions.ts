@@ -9,7 +9,7 @@ interface Introduction {
 export const MODE_INTRODUCTIONS: Record<AssistantMode, Introduction> = {
   advice: {
     title: "What's on your mind?",
-    message: "Think it through with someone who takes no side.",
+    message: "Let's think it through. I take no sides.",
     openers: [
       "We keep having the same argument",
       "How do we stay close when we're apart?",
