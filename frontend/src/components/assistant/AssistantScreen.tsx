@@ -1,6 +1,7 @@
 import type { AssistantMode } from "@moonthread/core/base";
 import { router, useLocalSearchParams } from "expo-router";
-import { History, SquarePen } from "lucide-react-native";
+import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
+import SquarePen from "lucide-react-native/icons/square-pen";
 import { useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -47,7 +48,7 @@ export function AssistantScreen(): ReactNode {
       {!isNew && (
         <IconButton icon={SquarePen} label="New conversation" onPress={() => startConversation(conversation.mode)} />
       )}
-      <IconButton icon={History} label="History" onPress={() => router.push("/assistant/history")} />
+      <IconButton icon={RotateCcwClock} label="History" onPress={() => router.push("/assistant/history")} />
     </ScreenHeader>
   );
 

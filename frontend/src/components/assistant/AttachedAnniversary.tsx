@@ -1,4 +1,5 @@
-import { CalendarHeart, X } from "lucide-react-native";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 

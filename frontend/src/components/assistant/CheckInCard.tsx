@@ -1,4 +1,5 @@
-import { ChevronRight, HeartPulse } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,5 +1,5 @@
 import type { AssistantMode } from "@moonthread/core/base";
-import { ArrowUp } from "lucide-react-native";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 

@@ -1,5 +1,6 @@
 import type { HelpNotice } from "@moonthread/core/base";
-import { ExternalLink, Phone } from "lucide-react-native";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Phone from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 

@@ -1,5 +1,5 @@
 import type { HelpNotice } from "@moonthread/core/base";
-import { LifeBuoy } from "lucide-react-native";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,6 +1,6 @@
 import type { AiConversation } from "@moonthread/core/base";
 import { router } from "expo-router";
-import { Trash2 } from "lucide-react-native";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -31,7 +31,7 @@ export function HistoryRow({ conversation }: { conversation: AiConversation }): 
         onPress={resumeConversation}
         trailing={
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label={`Delete: ${title}`}
             onPress={() => void deleteConversation(account, conversation).catch(showErrorToast)}
           />

@@ -1,6 +1,6 @@
 import { api } from "@moonthread/core/base";
 import { router } from "expo-router";
-import { WandSparkles } from "lucide-react-native";
+import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";

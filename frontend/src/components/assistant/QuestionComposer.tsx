@@ -1,5 +1,6 @@
 import { getValidationMessage, questionSchema, trimText } from "@moonthread/core/base";
-import { ArrowUp, Square } from "lucide-react-native";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,4 +1,6 @@
-import { Copy, MessageCircle, RotateCcw } from "lucide-react-native";
+import Copy from "lucide-react-native/icons/copy";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

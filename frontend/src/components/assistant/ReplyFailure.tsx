@@ -1,4 +1,5 @@
-import { CloudMoon, RotateCcw } from "lucide-react-native";
+import CloudMoon from "lucide-react-native/icons/cloud-moon";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,5 +1,10 @@
 import type { AssistantMode } from "@moonthread/core/base";
-import { BookOpen, Compass, Drama, HeartHandshake, MessagesSquare, type LucideIcon } from "lucide-react-native";
+import type { LucideIcon } from "lucide-react-native";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Compass from "lucide-react-native/icons/compass";
+import Drama from "lucide-react-native/icons/drama";
+import HeartHandshake from "lucide-react-native/icons/heart-handshake";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
 
 export const MODE_LABELS: Record<AssistantMode, string> = {
   advice: "Advice",
