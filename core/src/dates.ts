@@ -54,7 +54,8 @@ export function formatDate(date: CalendarDate, pattern = "D MMM YYYY"): string {
 
 /** Formats in the time zone of the running device. `pattern` uses moment's format tokens. */
 export function formatInstant(instant: Instant | Date, pattern: string): string {
-  return moment(instant).format(pattern);
+  // Lists call this for every row, and `Date` parses much faster than moment.
+  return moment(new Date(instant)).format(pattern);
 }
 
 // Constructing a DateTimeFormat costs about 100 times as much as using one.

@@ -1,13 +1,10 @@
 import { api, buildRoutePath } from "@moonthread/core/base";
 import { addEventListener as addNetworkListener, configure } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { AppState, Platform } from "react-native";
+import { AppState } from "react-native";
 
 /** Feeds connectivity and foreground state into react-query's managers, which the rest of the app reads. */
 export function connectDeviceState(serverUrl: string): void {
-  // In a browser both managers already listen to the window's events.
-  if (Platform.OS === "web") return;
-
   // Without this, NetInfo polls a Google address on iOS.
   configure({
     reachabilityUrl: serverUrl + buildRoutePath(api.getHealth),

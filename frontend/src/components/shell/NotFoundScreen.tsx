@@ -12,7 +12,7 @@ export function NotFoundScreen(): ReactNode {
         icon={Compass}
         title="We've lost the thread"
         message="This link doesn't lead anywhere in Moonthread."
-        action={{ label: "Go to Home", onPress: () => router.replace("/") }}
+        action={{ label: "Go to Home", onPress: () => router.dismissTo("/") }}
       />
     </Screen>
   );

@@ -1,0 +1,2 @@
+/** In a browser, react-query's online and focus managers already listen to the window's events. */
+export function connectDeviceState(): void {}
