@@ -24,3 +24,10 @@ CREATE INDEX memories_square ON memories (published_at, id) WHERE visibility = '
 CREATE INDEX memories_profile ON memories (author_id, published_at, id)
   WHERE visibility = 'public' AND deleted_at IS NULL;
 CREATE INDEX memories_deleted ON memories (author_id, deleted_at, id) WHERE deleted_at IS NOT NULL;
+
+-- Keeps a late retry of a create from posting a purged memory again.
+CREATE TABLE purged_memories (
+  author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  client_id text NOT NULL,
+  PRIMARY KEY (author_id, client_id)
+);

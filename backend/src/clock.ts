@@ -4,6 +4,9 @@ export interface Clock {
   now(): Date;
 }
 
+/** UTC+14, where each date begins first. */
+export const EASTERNMOST_TIME_ZONE = "Pacific/Kiritimati";
+
 export const systemClock: Clock = { now: () => new Date() };
 
 export function addMilliseconds(instant: Date, milliseconds: number): Date {
@@ -17,5 +20,7 @@ export function getRetentionCutoff(now: Date): Date {
 
 /** The days, rounded up, until a record that was deleted or closed at `deletedAt` is purged. */
 export function countRetentionDaysLeft(deletedAt: Date, now: Date): number {
-  return Math.max(0, Math.ceil((deletedAt.getTime() - getRetentionCutoff(now).getTime()) / DAY_MS));
+  const daysLeft = Math.ceil((deletedAt.getTime() - getRetentionCutoff(now).getTime()) / DAY_MS);
+  // `deletedAt` can be after `now` when it comes from another process's clock.
+  return Math.min(Math.max(0, daysLeft), RETENTION_DAYS);
 }

@@ -3,6 +3,7 @@ import type { AnyObject, InferType, ObjectSchema, ObjectShape, Schema, StringSch
 
 import { isCalendarDate, isTimeZone } from "./dates";
 import { ApiError } from "./errors";
+import { MAX_CHARACTERS } from "./limits";
 import { countCharacters, normalizeEmail, trimText } from "./text";
 
 // yup's default message serializes the rejected value, which may be huge or deeply nested.
@@ -97,6 +98,13 @@ export const emailSchema = createStringSchema(254, "That e-mail address is too l
     "Enter an e-mail address like you@example.com.",
     testIfPresent((value) => EMAIL_PATTERN.test(value.trim())),
   );
+
+/** An optional filter of a list. */
+export const searchTextSchema = createTextSchema({
+  subject: "A search",
+  maxCharacters: MAX_CHARACTERS.searchQuery,
+  allowEmpty: true,
+}).optional();
 
 /** Query fields of every paginated list. */
 export const pageQueryShape = { cursor: createStringSchema(512).optional() };

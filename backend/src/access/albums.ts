@@ -79,20 +79,20 @@ export function getVisibleAlbum(database: Database, viewerId: string, albumId: s
 
 // The unfiltered queries serve jobs, and the consequences of an action that is already authorized.
 
-export function selectAlbumsUnfiltered(database: Database): TableQuery<"albums"> {
+export function selectUnfilteredAlbums(database: Database): TableQuery<"albums"> {
   return database.selectFrom("albums");
 }
 
-export function selectAlbumMembersUnfiltered(database: Database): TableQuery<"album_members"> {
+export function selectUnfilteredAlbumMembers(database: Database): TableQuery<"album_members"> {
   return database.selectFrom("album_members");
 }
 
-export function selectAlbumItemsUnfiltered(database: Database): TableQuery<"album_items"> {
+export function selectUnfilteredAlbumItems(database: Database): TableQuery<"album_items"> {
   return database.selectFrom("album_items");
 }
 
 /** Every write to an album, its members or its items holds this lock. Take `lockUsers` first where both are needed. */
-export function lockAlbumUnfiltered(transaction: Transaction, albumId: string): Promise<Row<"albums"> | undefined> {
+export function lockUnfilteredAlbum(transaction: Transaction, albumId: string): Promise<Row<"albums"> | undefined> {
   return transaction.selectFrom("albums").selectAll().where("id", "=", albumId).forNoKeyUpdate().executeTakeFirst();
 }
 
@@ -113,7 +113,7 @@ export async function lockVisibleAlbum(
   viewerId: string,
   albumId: string,
 ): Promise<AlbumWithRole> {
-  await lockAlbumUnfiltered(transaction, albumId);
+  await lockUnfilteredAlbum(transaction, albumId);
   return getVisibleAlbum(transaction, viewerId, albumId);
 }
 

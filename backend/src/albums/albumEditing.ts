@@ -1,6 +1,6 @@
 import { ApiError, createNotFoundError, HOUR_MS, type api, type RouteBody } from "@moonthread/core";
 
-import { selectAlbumsUnfiltered, selectVisibleAlbumItems } from "../access/albums";
+import { selectUnfilteredAlbums, selectVisibleAlbumItems } from "../access/albums";
 import { lockActiveCouple } from "../access/couples";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
@@ -20,7 +20,7 @@ function findAlbumByClientId(
   ownerId: string,
   clientId: string,
 ): Promise<{ id: string } | undefined> {
-  return selectAlbumsUnfiltered(database)
+  return selectUnfilteredAlbums(database)
     .select("id")
     .where("owner_id", "=", ownerId)
     .where("client_id", "=", clientId)

@@ -96,7 +96,7 @@ export function deleteItemsForever(
       .orderBy("uploader_id")
       .execute()) {
       if (canDeleteItemForever(album, session.userId, uploaderId)) {
-        await purgeItems(context, transaction, items.where("uploader_id", "=", uploaderId));
+        await purgeItems(transaction, items.where("uploader_id", "=", uploaderId));
       } else if (itemIds) {
         throw new ApiError("forbidden", "Only the album's owner can delete someone else's uploads forever.");
       }

@@ -1,13 +1,13 @@
 import type { AlbumServerFrame } from "@moonthread/core";
 
-import { selectAlbumMembersUnfiltered } from "../access/albums";
+import { selectUnfilteredAlbumMembers } from "../access/albums";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runAfterCommit } from "../database/transaction";
 import { sendToPublicViewers } from "../sharing/publicFrames";
 
 export async function listMemberIds(transaction: Transaction, albumId: string): Promise<string[]> {
-  const members = await selectAlbumMembersUnfiltered(transaction)
+  const members = await selectUnfilteredAlbumMembers(transaction)
     .select("user_id")
     .where("album_id", "=", albumId)
     .execute();

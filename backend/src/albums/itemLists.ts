@@ -4,7 +4,7 @@ import { sql, type NotNull, type SqlBool } from "kysely";
 import { getAlbumPermissions, getVisibleAlbum, selectVisibleAlbumItems } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import type { Database } from "../database/schema";
 import { presentAlbumItems } from "./presenter";
 
@@ -44,15 +44,7 @@ export async function listAlbumItems(
   let query = selectItems(context.database, session.userId, albumId).selectAll().where("deleted_at", "is", null);
   // The extra condition changes no result; it lets PostgreSQL use the partial index of public items.
   if (album.role === null) query = query.where(sql<SqlBool>`NOT is_members_only`);
-  if (cursor) {
-    const [takenAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<SqlBool>`(taken_at, id) < (${takenAt}, ${id})`);
-  }
-  const rows = await query
-    .orderBy("taken_at", "desc")
-    .orderBy("id", "desc")
-    .limit(limit + 1)
-    .execute();
+  const rows = await selectPage(query, ["taken_at", "id"], cursor, { pageSize: limit }).execute();
   const page = buildPage(rows, (row) => [row.taken_at, row.id], limit);
   return { ...page, items: await presentAlbumItems(context, session, album, page.items) };
 }
@@ -65,18 +57,10 @@ export async function listAlbumBin(
 ): Promise<Page<AlbumItem>> {
   const album = await getVisibleAlbum(context.database, session.userId, albumId);
   if (!getAlbumPermissions(album).canUseBin) throw createNotFoundError();
-  let query = selectBinnedItems(context.database, session.userId, albumId)
+  const query = selectBinnedItems(context.database, session.userId, albumId)
     .selectAll()
     .$narrowType<{ deleted_at: NotNull }>();
-  if (cursor) {
-    const [deletedAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<SqlBool>`(deleted_at, id) < (${deletedAt}, ${id})`);
-  }
-  const rows = await query
-    .orderBy("deleted_at", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await selectPage(query, ["deleted_at", "id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.deleted_at, row.id]);
   return { ...page, items: await presentAlbumItems(context, session, album, page.items) };
 }

@@ -1,5 +1,5 @@
-import { createNotFoundError, PAGE_SIZE, type AlbumMember, type Page } from "@moonthread/core";
-import { sql, type SqlBool } from "kysely";
+import { createNotFoundError, type AlbumMember, type Page } from "@moonthread/core";
+import { sql } from "kysely";
 
 import {
   getAlbumPermissions,
@@ -9,7 +9,7 @@ import {
 } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import { presentUserSummary } from "../users/summaries";
 
 export async function listMembers(
@@ -33,15 +33,9 @@ export async function listMembers(
     .select(["users.id", "nickname", "avatar_key", "role", "album_members.created_at", uploadCount.as("upload_count")])
     .where("album_members.album_id", "=", albumId);
   if (userId) query = query.where("users.id", "=", userId);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(sql<SqlBool>`(album_members.created_at, users.id) > (${createdAt}, ${id})`);
-  }
-  const rows = await query
-    .orderBy("album_members.created_at")
-    .orderBy("users.id")
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await selectPage(query, ["album_members.created_at", "users.id"], cursor, {
+    direction: "asc",
+  }).execute();
 
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   const items = page.items.map((row) => ({

@@ -7,7 +7,7 @@ import {
   selectVisibleAlbumMembers,
   type AlbumWithRole,
 } from "../access/albums";
-import { lockUsers, selectVisibleUsers } from "../access/users";
+import { checkUserIsVisible, lockUsers } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
@@ -78,12 +78,7 @@ export async function setMember(context: ServerContext, session: Session, member
     checkCanManageRole(album, role);
     if (userId === ownerId) throw new ApiError("forbidden", "The album's owner can't be given another role.");
     // An admin can add no one whom a block separates from the owner.
-    for (const viewerId of new Set([actorId, ownerId])) {
-      await selectVisibleUsers(transaction, viewerId)
-        .select("users.id")
-        .where("users.id", "=", userId)
-        .executeTakeFirstOrThrow(createNotFoundError);
-    }
+    for (const viewerId of new Set([actorId, ownerId])) await checkUserIsVisible(transaction, viewerId, userId);
 
     const currentRole = await findMemberRole(transaction, actorId, albumId, userId);
     if (currentRole) {

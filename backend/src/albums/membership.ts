@@ -1,6 +1,6 @@
 import { countCharacters, MAX_CHARACTERS } from "@moonthread/core";
 
-import { selectAlbumItemsUnfiltered, selectAlbumMembersUnfiltered, selectAlbumsUnfiltered } from "../access/albums";
+import { selectUnfilteredAlbumItems, selectUnfilteredAlbumMembers, selectUnfilteredAlbums } from "../access/albums";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runAfterCommit } from "../database/transaction";
@@ -18,7 +18,7 @@ async function moveUploadsToOwnAlbum(
   album: Row<"albums">,
   userId: string,
 ): Promise<boolean> {
-  const upload = await selectAlbumItemsUnfiltered(transaction)
+  const upload = await selectUnfilteredAlbumItems(transaction)
     .select("id")
     .where("album_id", "=", album.id)
     .where("uploader_id", "=", userId)
@@ -70,8 +70,8 @@ export async function endMemberships(
   memberId: string,
   ownerId?: string,
 ): Promise<void> {
-  const albumIds = selectAlbumMembersUnfiltered(transaction).select("album_id").where("user_id", "=", memberId);
-  let query = selectAlbumsUnfiltered(transaction).selectAll().where("id", "in", albumIds);
+  const albumIds = selectUnfilteredAlbumMembers(transaction).select("album_id").where("user_id", "=", memberId);
+  let query = selectUnfilteredAlbums(transaction).selectAll().where("id", "in", albumIds);
   if (ownerId) query = query.where("owner_id", "=", ownerId);
   const albums = await query.orderBy("id").forNoKeyUpdate().execute();
   for (const album of albums) await endMembership(context, transaction, album, memberId);

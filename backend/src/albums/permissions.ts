@@ -1,10 +1,14 @@
-import { ApiError } from "@moonthread/core";
+import { ApiError, HOUR_MS } from "@moonthread/core";
 
 import { getAlbumPermissions, lockVisibleAlbum, type AlbumWithRole } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
+import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
+
+/** A change to a public album can send a frame to every connected device. */
+const CHANGES_PER_USER: RateLimit = { name: "album changes an hour", maxCount: 3000, windowMs: HOUR_MS };
 
 const REFUSAL_MESSAGES = {
   canEdit: "Only the album's owner can do that.",
@@ -26,13 +30,14 @@ export async function lockPermittedAlbum(
 }
 
 /** Runs `work` in a transaction that holds the album's lock, if the session's user has `permission`. */
-export function runAlbumWrite<Result>(
+export async function runAlbumWrite<Result>(
   context: ServerContext,
   session: Session,
   albumId: string,
   permission: WritePermission,
   work: (transaction: Transaction, album: AlbumWithRole) => Promise<Result>,
 ): Promise<Result> {
+  await enforceRateLimit(context, CHANGES_PER_USER, session.userId);
   return runTransaction(context.database, async (transaction) =>
     work(transaction, await lockPermittedAlbum(transaction, session.userId, albumId, permission)),
   );

@@ -1,17 +1,13 @@
-import { DAY_MS, RETENTION_DAYS, type Album, type AlbumItem } from "@moonthread/core";
+import type { Album, AlbumItem } from "@moonthread/core";
 
 import { canDeleteItemForever, getAlbumPermissions, type AlbumWithRole } from "../access/albums";
 import type { AlbumSummaryRow } from "../access/albumSummaries";
 import type { Session } from "../auth/Session";
+import { countRetentionDaysLeft } from "../clock";
 import type { ServerContext } from "../context";
 import type { Row } from "../database/schema";
 import { loadMediaRefs } from "../media/mediaRefs";
 import { presentUserSummary } from "../users/summaries";
-
-export function countDaysLeft({ clock }: ServerContext, deletedAt: Date): number {
-  const elapsedDays = Math.floor((clock.now().getTime() - deletedAt.getTime()) / DAY_MS);
-  return Math.max(0, RETENTION_DAYS - Math.max(0, elapsedDays));
-}
 
 export async function presentAlbums(
   context: ServerContext,
@@ -63,7 +59,7 @@ export async function presentAlbumItems(
       media,
       takenAt: row.taken_at.toISOString(),
       deletedAt: row.deleted_at?.toISOString() ?? null,
-      daysLeft: row.deleted_at && countDaysLeft(context, row.deleted_at),
+      daysLeft: row.deleted_at && countRetentionDaysLeft(row.deleted_at, context.clock.now()),
       canDeleteForever: row.deleted_at !== null && canDeleteItemForever(album, session.userId, row.uploader_id),
       createdAt: row.created_at.toISOString(),
     };

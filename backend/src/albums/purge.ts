@@ -1,12 +1,10 @@
-import { DAY_MS, RETENTION_DAYS } from "@moonthread/core";
-
 import {
-  lockAlbumUnfiltered,
+  lockUnfilteredAlbum,
   lockAlbumUploaders,
-  selectAlbumItemsUnfiltered,
-  selectAlbumsUnfiltered,
+  selectUnfilteredAlbumItems,
+  selectUnfilteredAlbums,
 } from "../access/albums";
-import { addMilliseconds } from "../clock";
+import { getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
@@ -19,16 +17,15 @@ const PURGE_BATCH_SIZE = 1000;
 
 /** Deletes the selected items, and frees their files and their uploaders' quota. The caller holds the album's lock. */
 export async function purgeItems(
-  context: ServerContext,
   transaction: Transaction,
-  items: ReturnType<typeof selectAlbumItemsUnfiltered>,
+  items: ReturnType<typeof selectUnfilteredAlbumItems>,
 ): Promise<void> {
   const batch = items.select("album_items.id").limit(PURGE_BATCH_SIZE);
   for (;;) {
     const rows = await transaction.deleteFrom("album_items").where("id", "in", batch).returning("id").execute();
     if (rows.length === 0) return;
     const itemIds = rows.map((row) => row.id);
-    await releaseMedia(context, transaction, "album_item", itemIds);
+    await releaseMedia(transaction, "album_item", itemIds);
   }
 }
 
@@ -41,7 +38,7 @@ export async function purgeAlbum(
   for (const memberId of await listMemberIds(transaction, album.id)) {
     await endMembership(context, transaction, album, memberId);
   }
-  await purgeItems(context, transaction, selectAlbumItemsUnfiltered(transaction).where("album_id", "=", album.id));
+  await purgeItems(transaction, selectUnfilteredAlbumItems(transaction).where("album_id", "=", album.id));
   await transaction.deleteFrom("albums").where("id", "=", album.id).execute();
   await sendToMembers(context, transaction, album);
   await announcePublicNarrowing(context, transaction, album);
@@ -50,24 +47,24 @@ export async function purgeAlbum(
 /** The daily job. Each album is its own transaction, so an interrupted run keeps its progress. */
 export async function purgeExpiredAlbumContent(context: ServerContext): Promise<void> {
   const { database } = context;
-  const cutoff = addMilliseconds(context.clock.now(), -RETENTION_DAYS * DAY_MS);
-  const candidates = await selectAlbumsUnfiltered(database)
+  const cutoff = getRetentionCutoff(context.clock.now());
+  const candidates = await selectUnfilteredAlbums(database)
     .select("id")
     .where("deleted_at", "<=", cutoff)
-    .union(selectAlbumItemsUnfiltered(database).select("album_id as id").where("deleted_at", "<=", cutoff))
+    .union(selectUnfilteredAlbumItems(database).select("album_id as id").where("deleted_at", "<=", cutoff))
     .execute();
 
   for (const { id } of candidates) {
     await runTransaction(database, async (transaction) => {
       await lockAlbumUploaders(transaction, id);
       // Read again under the lock: the album or its items may have been restored meanwhile.
-      const album = await lockAlbumUnfiltered(transaction, id);
+      const album = await lockUnfilteredAlbum(transaction, id);
       if (!album) return;
       if (album.deleted_at && album.deleted_at <= cutoff) return purgeAlbum(context, transaction, album);
-      const items = selectAlbumItemsUnfiltered(transaction)
+      const items = selectUnfilteredAlbumItems(transaction)
         .where("album_id", "=", id)
         .where("deleted_at", "<=", cutoff);
-      await purgeItems(context, transaction, items);
+      await purgeItems(transaction, items);
       await sendToMembers(context, transaction, album);
     });
   }

@@ -14,7 +14,7 @@ import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { attachMedia, releaseMedia } from "../media/attachments";
-import { deleteFiles } from "../media/deletion";
+import { releaseUpload } from "../media/uploads";
 import { checkIsNotBarred } from "../square/publicPosting";
 import { sendToMembers } from "./frames";
 import { getAlbumItem } from "./itemLists";
@@ -23,7 +23,7 @@ import { lockPermittedAlbum } from "./permissions";
 type NewItem = RouteBody<typeof api.addAlbumItem>;
 type UploadResult = Pick<Row<"album_uploads">, "item_id" | "is_duplicate">;
 
-/** A file that the album already holds is not stored again; if it is in the recycle bin, it is restored. */
+/** A file that the album already shows is not stored again. The uploader's own binned copy of it is restored. */
 async function storeUpload(
   context: ServerContext,
   transaction: Transaction,
@@ -32,16 +32,18 @@ async function storeUpload(
   { objectKey, seenVisibility }: NewItem,
 ): Promise<UploadResult> {
   const itemId = randomUUID();
-  const [file] = await attachMedia(context, transaction, uploaderId, { type: "album_item", id: itemId }, [objectKey]);
+  const [file] = await attachMedia(transaction, uploaderId, { type: "album_item", id: itemId }, [objectKey]);
   if (!file) throw new Error(`attachMedia returned no file for objectKey ${objectKey}`);
 
   const existingItem = await selectVisibleAlbumItems(transaction, uploaderId)
     .select(["id", "deleted_at"])
     .where("album_id", "=", album.id)
     .where("content_hash", "=", file.content_hash)
+    .where((builder) => builder("deleted_at", "is", null).or("uploader_id", "=", uploaderId))
+    .orderBy("deleted_at", (order) => order.nullsFirst())
     .executeTakeFirst();
   if (existingItem) {
-    await releaseMedia(context, transaction, "album_item", [itemId]);
+    await releaseMedia(transaction, "album_item", [itemId]);
     await transaction.updateTable("album_items").set({ deleted_at: null }).where("id", "=", existingItem.id).execute();
     return { item_id: existingItem.id, is_duplicate: existingItem.deleted_at === null };
   }
@@ -94,21 +96,16 @@ function recordUpload(
 
 /** Someone who was removed in the middle of an upload is not charged for it. */
 async function releaseUploadOfNonMember(
-  { database }: ServerContext,
+  context: ServerContext,
   userId: string,
   albumId: string,
   objectKey: string,
 ): Promise<void> {
-  const album = await selectVisibleAlbums(database, userId)
+  const album = await selectVisibleAlbums(context.database, userId)
     .select(buildRoleExpression(userId).as("role"))
     .where("id", "=", albumId)
     .executeTakeFirst();
-  if (album?.role) return;
-  await runTransaction(database, (transaction) =>
-    deleteFiles(transaction, (builder) =>
-      builder("id", "=", objectKey).and("uploader_id", "=", userId).and("owner_id", "is", null),
-    ),
-  );
+  if (!album?.role) await releaseUpload(context, userId, objectKey);
 }
 
 export async function addAlbumItem(

@@ -34,7 +34,7 @@ async function lockOwnAnniversary(
     .selectAll()
     .where("anniversaries.id", "=", anniversaryId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError());
+    .executeTakeFirstOrThrow(createNotFoundError);
   return { row, couple };
 }
 

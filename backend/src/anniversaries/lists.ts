@@ -12,7 +12,7 @@ import { getUserToday, loadViewerRows, presentAnniversary } from "./presenter";
 export async function listAnniversaries(
   context: ServerContext,
   viewerId: string,
-  { cursor, pageSize }: RouteQuery<typeof api.listAnniversaries>,
+  { cursor, limit }: RouteQuery<typeof api.listAnniversaries>,
 ): Promise<Page<Anniversary>> {
   const [afterRank, afterId] = cursor ? decodeCursor(cursor, ["integer", "uuid"]) : ["0", ""];
   const [rows, today] = await Promise.all([
@@ -24,7 +24,7 @@ export async function listAnniversaries(
     .filter(({ row, rank }) => rank > Number(afterRank) || (rank === Number(afterRank) && row.id > afterId))
     // The sort is stable, so equal ranks stay in id order.
     .sort((left, right) => left.rank - right.rank);
-  const page = buildPage(rankedRows, ({ row, rank }) => [rank, row.id], pageSize);
+  const page = buildPage(rankedRows, ({ row, rank }) => [rank, row.id], limit);
   return { ...page, items: page.items.map(({ row }) => presentAnniversary(row, viewerId, today)) };
 }
 

@@ -2,6 +2,7 @@ import { addToDate, getDateInZone, getReminderAlertId, REMINDER_HOUR, type Calen
 import { sql } from "kysely";
 
 import { selectRemindersOfAllUsers } from "../access/anniversaries";
+import { EASTERNMOST_TIME_ZONE } from "../clock";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
@@ -10,8 +11,6 @@ import { enqueueReminderMails } from "./reminderMail";
 import { computeSchedule } from "./reminderSchedule";
 
 const BATCH_SIZE = 500;
-/** UTC+14, where each date begins first. */
-const EARLIEST_TIME_ZONE = "Pacific/Kiritimati";
 
 /**
  * The latest date whose 09:00 has passed in `timeZone`. Zones are resolved here and not in SQL, because one name that
@@ -73,7 +72,7 @@ export async function sendDueReminders(context: ServerContext): Promise<void> {
   const now = context.clock.now();
   const zones = await selectRemindersOfAllUsers(context.database)
     .select((builder) => ["users.time_zone", builder.fn.min<CalendarDate>("reminders.due_date").as("first_due_date")])
-    .where("reminders.due_date", "<=", getLatestDueDate(now, EARLIEST_TIME_ZONE))
+    .where("reminders.due_date", "<=", getLatestDueDate(now, EASTERNMOST_TIME_ZONE))
     .groupBy("users.time_zone")
     .execute();
   for (const { time_zone: timeZone, first_due_date: firstDueDate } of zones) {

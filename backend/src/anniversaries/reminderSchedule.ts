@@ -53,7 +53,7 @@ export async function updateReminder(
       .selectAll()
       .where("anniversaries.id", "=", anniversaryId)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError());
+      .executeTakeFirstOrThrow(createNotFoundError);
     await transaction
       .updateTable("reminders")
       .set({ is_enabled: remind, days_before: remindDaysBefore })

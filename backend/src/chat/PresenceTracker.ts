@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@moonthread/core";
+import { WebSocket } from "ws";
 
 import { Batcher } from "../concurrency/Batcher";
 import type { ServerContext } from "../context";
@@ -14,10 +15,10 @@ export class PresenceTracker {
   private isStopped = false;
 
   constructor(private readonly context: ServerContext) {
-    context.sockets.on("connect", ({ session }) => void this.saveUser(session.userId));
+    context.sockets.on("connect", (connection) => void this.saveConnectionChange(connection));
     context.sockets.on("disconnect", (connection) => {
       // A background socket that closes must not move the time at which the user was last seen.
-      if (this.isActive(connection)) void this.saveUser(connection.session.userId);
+      if (this.isActive(connection)) void this.saveConnectionChange(connection);
     });
   }
 
@@ -25,7 +26,7 @@ export class PresenceTracker {
     if (this.isActive(connection) === isActive) return;
     if (isActive) this.inactiveConnections.delete(connection);
     else this.inactiveConnections.add(connection);
-    await this.saveUser(connection.session.userId);
+    await this.saveConnectionChange(connection);
   }
 
   stop(): Promise<void> {
@@ -35,6 +36,15 @@ export class PresenceTracker {
 
   private isActive(connection: Connection): boolean {
     return !this.inactiveConnections.has(connection);
+  }
+
+  /** A user with another active socket on this process is online before and after the change. */
+  private async saveConnectionChange(connection: Connection): Promise<void> {
+    const { userId } = connection.session;
+    const hasOtherActiveSocket = this.context.sockets
+      .listConnections(userId)
+      .some((other) => other !== connection && other.socket.readyState === WebSocket.OPEN && this.isActive(other));
+    if (!hasOtherActiveSocket) await this.saveUser(userId);
   }
 
   private async saveUser(userId: string): Promise<void> {

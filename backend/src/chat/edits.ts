@@ -67,7 +67,7 @@ async function changeMessage(
 
     const changes = decideChanges(record.message, now);
     if (!changes) return { record, changedRecords: [] };
-    if (changes.unsent_at) await releaseMedia(context, transaction, "message", [messageId]);
+    if (changes.unsent_at) await releaseMedia(transaction, "message", [messageId]);
     return { record, changedRecords: await saveChanges(transaction, chat, messageId, changes) };
   });
   for (const changedRecord of changedRecords) await deliverMessage(context, "message.updated", changedRecord);

@@ -49,7 +49,7 @@ function purgeNextChat(context: ServerContext): Promise<boolean> {
       .where("unsent_at", "is", null)
       .execute();
     const messageIds = mediaMessages.map((message) => message.id);
-    await releaseMedia(context, transaction, "message", messageIds);
+    await releaseMedia(transaction, "message", messageIds);
     await transaction.deleteFrom("chats").where("id", "=", chat.id).execute();
     return true;
   });

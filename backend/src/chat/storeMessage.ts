@@ -59,7 +59,7 @@ export function storeMessage(
     const record = await appendToLockedChat(transaction, draft, now);
     if (objectKey) {
       const owner = { type: "message", id: draft.id } as const;
-      const [file] = await attachMedia(context, transaction, draft.senderId, owner, [objectKey]);
+      const [file] = await attachMedia(transaction, draft.senderId, owner, [objectKey]);
       if (!file || MESSAGE_KINDS_BY_MEDIA_KIND[file.kind] !== draft.kind) {
         throw new ApiError("invalid_input", "That file doesn't match this kind of message.");
       }

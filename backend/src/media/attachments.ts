@@ -1,7 +1,6 @@
 import { ApiError } from "@moonthread/core";
 import { sql } from "kysely";
 
-import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import type { MediaOwnerType } from "../database/tables/media";
 import { deleteFiles } from "./deletion";
@@ -36,7 +35,6 @@ async function lockAttachableFile(
  * Every `ApiError` is thrown before the first write, so the caller may catch it and keep using `transaction`.
  */
 export async function attachMedia(
-  _context: ServerContext,
   transaction: Transaction,
   uploaderId: string,
   owner: MediaOwner,
@@ -63,7 +61,6 @@ export async function attachMedia(
 
 /** Deletes the files of the given owners, which frees their quota and bytes. */
 export async function releaseMedia(
-  _context: ServerContext,
   transaction: Transaction,
   ownerType: MediaOwnerType,
   ownerIds: string[],

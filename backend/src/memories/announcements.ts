@@ -73,7 +73,7 @@ export async function announceMemories(
   await notifyPartner(context, transaction, { ...scope, memoryIds: newlySharedIds });
 
   const publishedIds = subtractIds(after.toPublic, before.toPublic);
-  for (const memoryId of publishedIds) await enqueueFollowerFanOut(context, transaction, memoryId);
+  for (const memoryId of publishedIds) await enqueueFollowerFanOut(transaction, memoryId);
 
   const withdrawnIds = subtractIds(before.toPublic, after.toPublic);
   if (withdrawnIds.length > 0) {

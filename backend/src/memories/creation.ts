@@ -1,4 +1,4 @@
-import { getDateInZone, type api, type Memory, type RouteBody } from "@moonthread/core";
+import { createNotFoundError, getDateInZone, HOUR_MS, type api, type Memory, type RouteBody } from "@moonthread/core";
 
 import { lockActiveCouple } from "../access/couples";
 import { selectOwnMemories } from "../access/memories";
@@ -6,6 +6,7 @@ import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Database, Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
+import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { attachMedia } from "../media/attachments";
 import { resolveVisibility } from "../sharing/visibility";
 import { checkCanPostPublicly } from "../square/publicPosting";
@@ -16,11 +17,27 @@ import { checkHasContent, checkMemoryDate } from "./validation";
 
 type NewMemory = RouteBody<typeof api.createMemory>;
 
-function findByClientId(database: Database, authorId: string, clientId: string): Promise<Row<"memories"> | undefined> {
+const MEMORIES_PER_USER: RateLimit = { name: "new memories an hour", maxCount: 2000, windowMs: HOUR_MS };
+
+function findMemoryByClientId(
+  database: Database,
+  authorId: string,
+  clientId: string,
+): Promise<Row<"memories"> | undefined> {
   return selectOwnMemories(database, authorId)
     .selectAll("memories")
     .where("memories.client_id", "=", clientId)
     .executeTakeFirst();
+}
+
+async function checkIsNotPurged(database: Database, authorId: string, clientId: string): Promise<void> {
+  const purgedMemory = await database
+    .selectFrom("purged_memories")
+    .select("client_id")
+    .where("author_id", "=", authorId)
+    .where("client_id", "=", clientId)
+    .executeTakeFirst();
+  if (purgedMemory) throw createNotFoundError();
 }
 
 /** Returns `coupleId` if `userId` is or was one of its members, and null otherwise. */
@@ -63,17 +80,18 @@ async function insertMemory(
   if (!row) return undefined;
 
   const objectKeys = media.map((file) => file.objectKey);
-  if (objectKeys.length > 0)
-    await attachMedia(context, transaction, authorId, { type: "memory", id: row.id }, objectKeys);
+  if (objectKeys.length > 0) await attachMedia(transaction, authorId, { type: "memory", id: row.id }, objectKeys);
   await announceMemories(context, transaction, { authorId, couple, memoryIds: [row.id] });
   return row;
 }
 
 export async function createMemory(context: ServerContext, session: Session, body: NewMemory): Promise<Memory> {
   const { userId } = session;
-  const existingRow = await findByClientId(context.database, userId, body.clientId);
+  const existingRow = await findMemoryByClientId(context.database, userId, body.clientId);
   if (existingRow) return presentMemory(context, session, existingRow);
 
+  await checkIsNotPurged(context.database, userId, body.clientId);
+  await enforceRateLimit(context, MEMORIES_PER_USER, userId);
   checkHasContent(body.text ?? "", body.media?.length ?? 0);
   checkMemoryDate(context.clock, body.date);
   if (body.visibility === "public") await checkCanPostPublicly(context, userId);

@@ -13,7 +13,6 @@ const BATCH_SIZE = MAX_MEMORIES_PER_REQUEST;
 
 /** Removes up to `BATCH_SIZE` rows of `query` with their files, and returns them. Likes and comments cascade. */
 async function purgeBatch(
-  context: ServerContext,
   transaction: Transaction,
   query: MemoryQuery,
 ): Promise<Pick<Row<"memories">, "id" | "visibility" | "deleted_at">[]> {
@@ -24,8 +23,17 @@ async function purgeBatch(
     .execute();
   if (rows.length === 0) return rows;
   const memoryIds = rows.map((row) => row.id);
-  await releaseMedia(context, transaction, "memory", memoryIds);
-  await transaction.deleteFrom("memories").where("id", "in", memoryIds).execute();
+  await releaseMedia(transaction, "memory", memoryIds);
+  const purgedKeys = await transaction
+    .deleteFrom("memories")
+    .where("id", "in", memoryIds)
+    .returning(["author_id", "client_id"])
+    .execute();
+  await transaction
+    .insertInto("purged_memories")
+    .values(purgedKeys)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   return rows;
 }
 
@@ -34,7 +42,7 @@ export async function purgeMemory(context: ServerContext, userId: string, memory
     const query = selectOwnMemories(transaction, userId)
       .where("memories.id", "=", memoryId)
       .where("memories.deleted_at", "is not", null);
-    return purgeBatch(context, transaction, query);
+    return purgeBatch(transaction, query);
   });
   if (rows.length === 0) throw createNotFoundError();
   context.sockets.sendToUsers([userId], { type: "memories.changed" });
@@ -44,11 +52,7 @@ export async function purgeExpiredMemories(context: ServerContext): Promise<void
   const cutoff = getRetentionCutoff(context.clock.now());
   for (;;) {
     const rows = await runTransaction(context.database, (transaction) =>
-      purgeBatch(
-        context,
-        transaction,
-        selectUnfilteredMemories(transaction).where("memories.deleted_at", "<=", cutoff),
-      ),
+      purgeBatch(transaction, selectUnfilteredMemories(transaction).where("memories.deleted_at", "<=", cutoff)),
     );
     if (rows.length === 0) return;
   }
@@ -56,11 +60,12 @@ export async function purgeExpiredMemories(context: ServerContext): Promise<void
 
 export async function deleteUserData(context: ServerContext, transaction: Transaction, userId: string): Promise<void> {
   for (;;) {
-    const rows = await purgeBatch(context, transaction, selectOwnMemories(transaction, userId));
-    if (rows.length === 0) return;
+    const rows = await purgeBatch(transaction, selectOwnMemories(transaction, userId));
+    if (rows.length === 0) break;
     const memoryIds = rows.filter((row) => row.visibility === "public" && !row.deleted_at).map((row) => row.id);
     if (memoryIds.length === 0) continue;
     const frame = { type: "memories.removed", ids: memoryIds } as const;
     await sendToPublicViewers(context, transaction, { ownerId: userId, excludedUserIds: [], frame });
   }
+  await transaction.deleteFrom("purged_memories").where("author_id", "=", userId).execute();
 }

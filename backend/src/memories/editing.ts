@@ -50,7 +50,7 @@ async function applyEdit(
 
   if (writes === "everything") {
     checkHasContent(text, objectKeys.length);
-    if (changesMedia) await attachMedia(context, transaction, authorId, { type: "memory", id: memoryId }, objectKeys);
+    if (changesMedia) await attachMedia(transaction, authorId, { type: "memory", id: memoryId }, objectKeys);
   }
   const changes = writes === "everything" ? { text, date, visibility } : { visibility };
   const [changedRow = row] = await runAnnouncedWrite(context, transaction, scope, () =>
@@ -68,7 +68,7 @@ export async function updateMemory(
   const current = await selectOwnMemories(context.database, session.userId)
     .select("memories.visibility")
     .where("memories.id", "=", memoryId)
-    .executeTakeFirstOrThrow(() => createNotFoundError());
+    .executeTakeFirstOrThrow(createNotFoundError);
   checkMemoryDate(context.clock, edit.date);
   // Rewriting a memory that is already public is public posting too.
   if ((edit.visibility ?? current.visibility) === "public") await checkCanPostPublicly(context, session.userId);

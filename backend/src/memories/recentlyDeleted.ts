@@ -1,4 +1,4 @@
-import { createNotFoundError, hasErrorCode, PAGE_SIZE } from "@moonthread/core";
+import { createNotFoundError, hasErrorCode } from "@moonthread/core";
 import type { DeletedMemory, Page } from "@moonthread/core";
 import type { NotNull } from "kysely";
 
@@ -6,7 +6,7 @@ import { selectOwnMemories } from "../access/memories";
 import type { Session } from "../auth/Session";
 import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
-import { buildPage, decodeCursor } from "../database/pagination";
+import { buildPage, selectPage } from "../database/pagination";
 import { runTransaction } from "../database/transaction";
 import { checkCanPostPublicly } from "../square/publicPosting";
 import { runAnnouncedWrite } from "./announcements";
@@ -62,24 +62,11 @@ export async function listDeletedMemories(
   cursor: string | undefined,
 ): Promise<Page<DeletedMemory>> {
   const now = context.clock.now();
-  let query = selectOwnMemories(context.database, session.userId).where(
-    "memories.deleted_at",
-    ">",
-    getRetentionCutoff(now),
-  );
-  if (cursor) {
-    const [deletedAt, id] = decodeCursor(cursor, ["instant", "uuid"]);
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple("memories.deleted_at", "memories.id"), "<", tuple(new Date(deletedAt), id)),
-    );
-  }
-  const rows = await query
+  const query = selectOwnMemories(context.database, session.userId)
     .selectAll("memories")
-    .orderBy("memories.deleted_at", "desc")
-    .orderBy("memories.id", "desc")
-    .limit(PAGE_SIZE + 1)
-    .$narrowType<{ deleted_at: NotNull }>()
-    .execute();
+    .where("memories.deleted_at", ">", getRetentionCutoff(now))
+    .$narrowType<{ deleted_at: NotNull }>();
+  const rows = await selectPage(query, ["memories.deleted_at", "memories.id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.deleted_at, row.id]);
   const daysLeftById = new Map(rows.map((row) => [row.id, countRetentionDaysLeft(row.deleted_at, now)]));
   const memories = await presentMemories(context, session, page.items);

@@ -121,7 +121,7 @@ export async function getMemory(context: ServerContext, session: Session, memory
   const row = await selectVisibleMemories(context.database, session.userId)
     .selectAll("memories")
     .where("memories.id", "=", memoryId)
-    .executeTakeFirstOrThrow(() => createNotFoundError());
+    .executeTakeFirstOrThrow(createNotFoundError);
   return presentMemory(context, session, row);
 }
 

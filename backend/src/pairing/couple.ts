@@ -21,7 +21,7 @@ export async function getCouple(context: ServerContext, session: Session): Promi
     .selectAll("couples")
     .select(["couple_members.partner_id", "users.nickname", "users.avatar_key"])
     .where("couple_members.user_id", "=", session.userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError());
+    .executeTakeFirstOrThrow(createNotFoundError);
   return {
     id: row.id,
     userAId: row.user_a_id,

@@ -39,7 +39,7 @@ async function getInviteCodeOwnerId(database: Database, viewerId: string, invite
   const owner = await selectVisibleUsers(database, viewerId)
     .select("users.id")
     .where("users.invite_code", "=", inviteCode)
-    .executeTakeFirstOrThrow(() => createNotFoundError());
+    .executeTakeFirstOrThrow(createNotFoundError);
   return owner.id;
 }
 
@@ -126,6 +126,6 @@ export async function deletePairRequest(context: ServerContext, { userId }: Sess
     .where("id", "=", requestId)
     .where((builder) => builder("sender_id", "=", userId).or("recipient_id", "=", userId))
     .returning(["sender_id", "recipient_id"])
-    .executeTakeFirstOrThrow(() => createNotFoundError());
+    .executeTakeFirstOrThrow(createNotFoundError);
   context.sockets.sendToUsers([request.sender_id, request.recipient_id], { type: "pairRequests.changed" });
 }

@@ -27,8 +27,9 @@ async function listBlockedUserIds(database: Database, userId: string): Promise<s
 
 function sendLocally(context: ServerContext, { excludedUserIds, frame }: PublicFrame, blockedUserIds: string[]): void {
   const skippedUserIds = new Set([...excludedUserIds, ...blockedUserIds]);
+  const frameJson = JSON.stringify(frame);
   for (const connection of context.sockets.listAllConnections()) {
-    if (!skippedUserIds.has(connection.session.userId)) connection.sendFrame(frame);
+    if (!skippedUserIds.has(connection.session.userId)) connection.sendSerializedFrame(frameJson);
   }
 }
 

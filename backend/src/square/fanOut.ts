@@ -18,11 +18,7 @@ interface FanOutBatch {
 export const FOLLOWER_FAN_OUT_JOB: JobType<FanOutBatch> = { name: "notify_followers" };
 
 /** Safe to repeat for one memory: a follower who already has its notification gets no other. */
-export function enqueueFollowerFanOut(
-  _context: ServerContext,
-  transaction: Transaction,
-  memoryId: string,
-): Promise<void> {
+export function enqueueFollowerFanOut(transaction: Transaction, memoryId: string): Promise<void> {
   return enqueueJob(transaction, FOLLOWER_FAN_OUT_JOB, { memoryId });
 }
 

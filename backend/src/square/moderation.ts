@@ -33,7 +33,7 @@ async function resetProfile(context: ServerContext, transaction: Transaction, us
     .set({ nickname: REPLACEMENT_NICKNAME, avatar_key: null })
     .where("id", "=", userId)
     .execute();
-  await releaseMedia(context, transaction, "avatar", [userId]);
+  await releaseMedia(transaction, "avatar", [userId]);
   runAfterCommit(transaction, () => context.sockets.sendToUsers([userId], { type: "me.changed" }));
 }
 

@@ -6,13 +6,17 @@ import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 
 const PUBLIC_POSTS_PER_USER: RateLimit = { name: "public posts an hour", maxCount: 60, windowMs: HOUR_MS };
 
-export async function checkIsNotBarred(database: Database, userId: string): Promise<void> {
+export async function isBarred(database: Database, userId: string): Promise<boolean> {
   const bar = await database
     .selectFrom("posting_bars")
     .select("user_id")
     .where("user_id", "=", userId)
     .executeTakeFirst();
-  if (bar) {
+  return bar !== undefined;
+}
+
+export async function checkIsNotBarred(database: Database, userId: string): Promise<void> {
+  if (await isBarred(database, userId)) {
     throw new ApiError(
       "forbidden",
       "A moderator has paused your public posting. You can still share with your partner.",

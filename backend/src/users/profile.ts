@@ -47,7 +47,7 @@ async function saveProfileChanges(context: ServerContext, userId: string, change
       .returning("shares_presence")
       .executeTakeFirstOrThrow(createNotFoundError);
     if (avatarKey !== undefined) {
-      await attachMedia(context, transaction, userId, { type: "avatar", id: userId }, avatarKey ? [avatarKey] : []);
+      await attachMedia(transaction, userId, { type: "avatar", id: userId }, avatarKey ? [avatarKey] : []);
     }
     return updatedUser;
   });

@@ -188,3 +188,14 @@ test("after 30 days a deleted album is purged and its owner's storage is freed",
   expect((await owner.request(api.restoreAlbum, { params: { id: album.id } })).status).toBe(404);
   expect((await owner.call(api.getMe)).storageUsedBytes).toBe(0);
 });
+
+test("a barred owner's public album is restored as private", async () => {
+  const owner = await server.createUser();
+  const params = { id: (await createAlbum(owner, { visibility: "public" })).id };
+  await owner.call(api.deleteAlbum, { params });
+  await server.context.database
+    .insertInto("posting_bars")
+    .values({ user_id: owner.id, created_at: server.clock.now() })
+    .execute();
+  expect((await owner.call(api.restoreAlbum, { params })).visibility).toBe("private");
+});

@@ -164,3 +164,12 @@ test("a chat photo saved to an album outlives the message", async () => {
   await server.waitForJobs();
   expect(await downloadMedia(userB, item.media.objectKey)).toEqual(expectedBytes);
 });
+
+test("someone else's binned copy of a file does not replace a new upload of it", async () => {
+  const { owner, admin, album } = await createSharedAlbum(server);
+  const bytes = await createTestImage();
+  await binItem(admin, await addPhoto(admin, album, bytes));
+  const item = await addPhoto(owner, album, bytes);
+  await owner.call(api.removeAlbumMember, { params: { id: album.id, userId: admin.id } });
+  expect(await listItemIds(owner, album)).toEqual([item.id]);
+});

@@ -126,3 +126,14 @@ test("a change of time zone sends the partner no frame while presence is hidden"
   await userA.call(api.updateMe, { body: { timeZone: "Asia/Tokyo" } });
   expect(await socketB.drainFrames()).toEqual([]);
 });
+
+test("a user with two sockets is online until both have closed", async () => {
+  const { userA, userB, socketA } = await connectCouple(server);
+  const isOnline = async () => (await userB.call(api.getPartnerPresence)).isOnline;
+  const secondSocket = await userA.openSocket();
+  await waitUntil("the user to be online", isOnline);
+  await socketA.close();
+  expect(await isOnline()).toBe(true);
+  await secondSocket.close();
+  await waitUntil("the user to be offline", async () => !(await isOnline()));
+});

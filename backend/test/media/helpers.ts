@@ -1,10 +1,11 @@
-import { hash, randomUUID } from "node:crypto";
+import { hash } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 
 import { api, UPLOAD_PART_BYTES, type MediaKind, type MediaVariant } from "@moonthread/core";
 
 import { putBytes, uploadMedia } from "../support/media";
+import { createMemory } from "../support/memories";
 import type { TestClient } from "../support/TestClient";
 import type { TestServer } from "../support/testServer";
 
@@ -32,15 +33,15 @@ export function putPart(uploadUrl: string, bytes: Buffer, index: number) {
   return putBytes(`${uploadUrl}/parts/${index}`, bytes.subarray(start, start + UPLOAD_PART_BYTES));
 }
 
-export function postMemory(author: TestClient, objectKeys: string[]) {
+export function attachToMemory(author: TestClient, objectKeys: string[]) {
   const media = objectKeys.map((objectKey) => ({ objectKey }));
-  return author.call(api.createMemory, { body: { clientId: randomUUID(), text: "", media, visibility: "partner" } });
+  return createMemory(author, { text: "", media, visibility: "partner" });
 }
 
 /** Uploads `bytes` into a partner-visible memory. */
 export async function shareMedia(author: TestClient, bytes: Buffer, kind?: MediaKind) {
   const media = await uploadMedia(author, bytes, kind);
-  const memory = await postMemory(author, [media.objectKey]);
+  const memory = await attachToMemory(author, [media.objectKey]);
   return { ...media, memoryId: memory.id };
 }
 

@@ -187,9 +187,7 @@ describe("copies", () => {
     const { params, url, memoryId } = await shareWithPartner(bytes);
     const view = await fetchBytes(url);
     const copy = await userB.call(api.copyMedia, { params, body: { clientId: name } });
-    await runTransaction(server.context.database, (transaction) =>
-      releaseMedia(server.context, transaction, "memory", [memoryId]),
-    );
+    await runTransaction(server.context.database, (transaction) => releaseMedia(transaction, "memory", [memoryId]));
     await server.waitForJobs();
 
     const copiedBytes = await downloadMedia(userB, copy.objectKey, "original");

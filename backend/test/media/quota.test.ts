@@ -7,7 +7,7 @@ import { expect, test } from "vitest";
 
 import { startServerForFile } from "../support/fixtures";
 import { createTestImage, putBytes, uploadMedia } from "../support/media";
-import { getStorageUsed, listLocalFiles, postMemory, putPart, shareMedia, startUpload } from "./helpers";
+import { getStorageUsed, listLocalFiles, attachToMemory, putPart, shareMedia, startUpload } from "./helpers";
 
 const QUOTA_BYTES = 10_000_000;
 
@@ -42,8 +42,8 @@ test("only its uploader learns that an upload has expired", async () => {
   const { userA, userB } = await server.createCouple();
   const { objectKey } = await uploadMedia(userA, image);
   await runSweepsAfter(DAY_MS);
-  await expect(postMemory(userA, [objectKey])).rejects.toMatchObject({ code: "upload_expired" });
-  await expect(postMemory(userB, [objectKey])).rejects.toMatchObject({ code: "not_found" });
+  await expect(attachToMemory(userA, [objectKey])).rejects.toMatchObject({ code: "upload_expired" });
+  await expect(attachToMemory(userB, [objectKey])).rejects.toMatchObject({ code: "not_found" });
 });
 
 test("after random concurrent operations, usage equals the files held and no blob is orphaned or missing", async () => {
@@ -58,10 +58,10 @@ test("after random concurrent operations, usage equals the files held and no blo
       () => user.call(api.completeUpload, { params }),
       () => user.call(api.cancelUpload, { params }),
       () => user.call(api.updateMe, { body: { avatarKey: objectKey } }),
-      () => postMemory(user, [objectKey]),
+      () => attachToMemory(user, [objectKey]),
       async () => {
         const copy = await user.call(api.copyMedia, { params, body: { clientId: randomUUID() } });
-        return postMemory(user, [copy.objectKey]);
+        return attachToMemory(user, [copy.objectKey]);
       },
     ];
     for (const plan = plans[index]; plan.length > 0;) {

@@ -9,7 +9,7 @@ import { describe, expect, test } from "vitest";
 import { startServerForFile } from "../support/fixtures";
 import { createTestImage, createTestVideo, createTestVoice, TEST_VOICE_WAVEFORM } from "../support/media";
 import { downloadMedia, fetchBytes, putBytes, uploadMedia } from "../support/media";
-import { getStorageUsed, hashBytes, postMemory, putPart, shareMedia, startUpload } from "./helpers";
+import { getStorageUsed, hashBytes, attachToMemory, putPart, shareMedia, startUpload } from "./helpers";
 
 const server = await startServerForFile();
 const { userA, userB } = await server.createCouple();
@@ -50,7 +50,7 @@ describe("receiving", () => {
     const { objectKey, uploadUrl } = await startUpload(userA, UPLOAD_PART_BYTES + 1);
     await putBytes(`${uploadUrl}/parts/1`, Buffer.alloc(1));
     await expect(userA.call(api.completeUpload, { params: { objectKey } })).rejects.toMatchObject({ code: "conflict" });
-    await expect(postMemory(userA, [objectKey])).rejects.toMatchObject({ code: "conflict" });
+    await expect(attachToMemory(userA, [objectKey])).rejects.toMatchObject({ code: "conflict" });
   });
 
   test("a short body is refused and can be sent again", async () => {
@@ -159,12 +159,12 @@ describe("processing", () => {
 describe("attaching", () => {
   test("only the uploader can attach a file", async () => {
     const { objectKey } = await uploadMedia(userA, image);
-    await expect(postMemory(userB, [objectKey])).rejects.toMatchObject({ code: "not_found" });
+    await expect(attachToMemory(userB, [objectKey])).rejects.toMatchObject({ code: "not_found" });
   });
 
   test("a file belongs to one owner, even when two race for it", async () => {
     const { objectKey } = await uploadMedia(userA, image);
-    const results = await Promise.allSettled([1, 2].map(() => postMemory(userA, [objectKey])));
+    const results = await Promise.allSettled([1, 2].map(() => attachToMemory(userA, [objectKey])));
     expect(results.map((result) => result.status).sort()).toEqual(["fulfilled", "rejected"]);
   });
 

@@ -1,7 +1,10 @@
 import { api } from "@moonthread/core";
 import { expect, test } from "vitest";
 
+import { lockUsers } from "../../src/access/users";
+import { runTransaction } from "../../src/database/transaction";
 import { startServerForFile, startServerForTest } from "../support/fixtures";
+import { waitForBlockedQuery } from "../support/locks";
 import { createMemory, createPhotoMemory, editMemory, reloadMemory } from "../support/memories";
 import { waitUntil } from "../support/waitUntil";
 
@@ -83,4 +86,23 @@ test("sharing three memories at once lists three notifications and sends one pus
   const countShares = async (route) =>
     (await userB.call(route)).items.filter(({ type }) => type === "sharedMemory").length;
   expect([await countShares(api.listNotifications), await countShares(api.listPendingPushes)]).toEqual([3, 1]);
+});
+
+test("an edit that frees a photo holds no lock that an unpairing needs while it waits for that unpairing", async () => {
+  const { userA, userB, coupleId } = await server.createCouple();
+  const memory = await createPhotoMemory(userA);
+  const { edit } = await runTransaction(server.context.database, async (transaction) => {
+    await lockUsers(transaction, [userA.id, userB.id]);
+    const edit = editMemory(userA, memory, { media: [] });
+    await waitForBlockedQuery(server, "users");
+    await transaction
+      .selectFrom("couple_members")
+      .selectAll()
+      .where("couple_id", "=", coupleId)
+      .forUpdate()
+      .noWait()
+      .execute();
+    return { edit };
+  });
+  expect((await edit).media).toEqual([]);
 });

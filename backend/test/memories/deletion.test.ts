@@ -3,8 +3,9 @@ import { expect, test } from "vitest";
 
 import { runTransaction } from "../../src/database/transaction";
 import { deleteUserData } from "../../src/memories/deletion";
+import { getStorageUsed } from "../media/helpers";
 import { startServerForFile } from "../support/fixtures";
-import { createPhotoMemory, listHomeTexts } from "../support/memories";
+import { createMemory, createPhotoMemory, listHomeTexts } from "../support/memories";
 
 const server = await startServerForFile();
 
@@ -13,10 +14,6 @@ async function createDeletedMemory(visibility = "partner") {
   const params = { id: (await createPhotoMemory(couple.userA, { text: "ferry", visibility })).id };
   await couple.userA.call(api.deleteMemory, { params });
   return { ...couple, params };
-}
-
-async function getUsedBytes(user) {
-  return (await user.call(api.getMe)).storageUsedBytes;
 }
 
 test("a memory can be restored on its last day", async () => {
@@ -38,13 +35,13 @@ test("the purge job frees the storage of expired memories", async () => {
   const { userA } = await createDeletedMemory();
   server.clock.advanceTime(30 * DAY_MS);
   await server.runRecurringJob("purge_deleted_memories");
-  expect(await getUsedBytes(userA)).toBe(0);
+  expect(await getStorageUsed(userA)).toBe(0);
 });
 
 test("deleting forever frees the storage at once", async () => {
   const { userA, params } = await createDeletedMemory();
   await userA.call(api.purgeMemory, { params });
-  expect(await getUsedBytes(userA)).toBe(0);
+  expect(await getStorageUsed(userA)).toBe(0);
 });
 
 test("deleting forever spares a memory that another device has restored", async () => {
@@ -73,5 +70,14 @@ test("deleting a user's data frees the files of live and deleted memories", asyn
   const { userA } = await createDeletedMemory();
   await createPhotoMemory(userA, { visibility: "public" });
   await runTransaction(server.context.database, (transaction) => deleteUserData(server.context, transaction, userA.id));
-  expect(await getUsedBytes(userA)).toBe(0);
+  expect(await getStorageUsed(userA)).toBe(0);
+});
+
+test("a late retry of a create does not publish a memory that was deleted forever", async () => {
+  const author = await server.createUser();
+  const fields = { clientId: "queued on another device", visibility: "public" } as const;
+  const params = { id: (await createMemory(author, fields)).id };
+  await author.call(api.deleteMemory, { params });
+  await author.call(api.purgeMemory, { params });
+  await expect(createMemory(author, fields)).rejects.toMatchObject({ code: "not_found" });
 });

@@ -7,10 +7,10 @@ import { createLogger } from "../../src/logger";
 import { createSmtpMailer } from "../../src/mail/mailer";
 import { startServerForTest } from "../support/fixtures";
 import { findFreePort } from "../support/freePort";
+import { waitForBlockedQuery } from "../support/locks";
 import { createSampleRecords } from "../support/sampleRecords";
 import { startServerProcess } from "../support/serverProcess";
 import { TestClient } from "../support/TestClient";
-import { waitUntil } from "../support/waitUntil";
 
 test("after a lost LISTEN connection, sockets are told to reconnect and delivery across processes resumes", async () => {
   const server = await startServerForTest();
@@ -71,12 +71,7 @@ test("SIGTERM lets a request in progress finish, then the process exits cleanly"
   const lockClient = await server.context.pool.connect();
   await lockClient.query("BEGIN; SELECT 1 FROM users FOR UPDATE");
   const update = client.call(api.updateMe, { body: { nickname: "Drained" } });
-  await waitUntil("the request to wait for the lock", async () => {
-    const { rowCount } = await server.context.pool.query(
-      "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%\"users\"%'",
-    );
-    return rowCount > 0;
-  });
+  await waitForBlockedQuery(server, "users");
   const exitCode = serverProcess.stop();
   await socket.closeCode;
   await lockClient.query("COMMIT");

@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 
 import { startServerForFile } from "../support/fixtures";
+import { createTestImage, uploadMedia } from "../support/media";
 import type { TestUser } from "../support/testServer";
 import { TestSocket } from "../support/TestSocket";
 
@@ -16,6 +17,12 @@ async function sendRequest(user: TestUser, methodAndPath: string, body?: object,
   const response = await fetch(`${server.url}/api${path}`, { method, headers, body: JSON.stringify(body) });
   return { status: response.status, ...(response.status !== 204 && (await response.json())) };
 }
+
+test("a whole MediaRef is accepted as a memory's media", async () => {
+  const file = await uploadMedia(userA, await createTestImage());
+  const body = { clientId: randomUUID(), text: null, media: [file], visibility: "partner" };
+  expect((await sendRequest(userA, "POST /memories", body)).media).toMatchObject([{ objectKey: file.objectKey }]);
+});
 
 test("null for an optional field counts as absent", async () => {
   const body = { clientId: randomUUID(), text: "tea", media: null, coupleId: null, visibility: "partner" };

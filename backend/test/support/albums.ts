@@ -4,6 +4,7 @@ import { api, type AlbumMemberRole, type AlbumVisibility, type RouteBody } from 
 import type { Pool } from "pg";
 
 import { createTestImage, uploadMedia } from "./media";
+import { listAllItems } from "./square";
 import type { TestClient } from "./TestClient";
 import type { TestServer } from "./testServer";
 
@@ -51,18 +52,12 @@ export function binItem(user: TestClient, item: Identified & { albumId: string }
 }
 
 /** Follows the cursor through the album's items or, with `route`, its recycle bin. */
-export async function listItems(
+export function listItems(
   viewer: TestClient,
   { id }: Identified,
   route: typeof api.listAlbumItems | typeof api.listAlbumBin = api.listAlbumItems,
 ) {
-  let page = await viewer.call(route, { params: { id } });
-  const items = [...page.items];
-  while (page.nextCursor) {
-    page = await viewer.call(route, { params: { id }, query: { cursor: page.nextCursor } });
-    items.push(...page.items);
-  }
-  return items;
+  return listAllItems(viewer, route, { params: { id } });
 }
 
 export async function listItemIds(viewer: TestClient, album: Identified) {

@@ -9,6 +9,7 @@ import {
   type Visibility,
 } from "@moonthread/core";
 
+import { createMemory } from "./memories";
 import type { TestClient } from "./TestClient";
 
 interface Identified {
@@ -23,7 +24,7 @@ export function withId({ id }: Identified) {
 }
 
 export function postMemory(author: TestClient, text = "A memory", visibility: Visibility = "public") {
-  return author.call(api.createMemory, { body: { clientId: randomUUID(), text, visibility } });
+  return createMemory(author, { text, visibility });
 }
 
 export async function setMemoryVisibility(author: TestClient, memory: Identified, visibility: Visibility) {

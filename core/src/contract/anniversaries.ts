@@ -101,7 +101,7 @@ export const anniversaryRoutes = {
     summary: "List own and shared anniversaries by days left; past dates follow, the latest first.",
     query: createObjectSchema({
       ...pageQueryShape,
-      pageSize: number().integer().min(1).max(MAX_ANNIVERSARY_PAGE_SIZE),
+      limit: number().integer().min(1).max(MAX_ANNIVERSARY_PAGE_SIZE),
     }),
     response: declareResponse<Page<Anniversary>>(),
   }),

@@ -3,6 +3,7 @@ import { array, number, string } from "yup";
 import type { CalendarDate, Instant } from "../dates";
 import { MAX_CHARACTERS } from "../limits";
 import {
+  attachmentSchema,
   calendarDateSchema,
   clientIdSchema,
   createObjectSchema,
@@ -10,6 +11,7 @@ import {
   idSchema,
   pageQuerySchema,
   pageQueryShape,
+  searchTextSchema,
 } from "../schemas";
 import { VISIBILITIES, type Visibility } from "../visibility";
 import type { Engagement } from "./engagement";
@@ -69,7 +71,7 @@ const contentShape = {
   /** If this couple has ended, `partner` is saved as `private`. */
   coupleId: idSchema.optional(),
   text: memoryTextSchema.optional(),
-  media: array(createObjectSchema({ objectKey: idSchema }))
+  media: array(attachmentSchema)
     .max(MAX_IMAGES_PER_MEMORY, `A memory can have up to ${MAX_IMAGES_PER_MEMORY} photos.`)
     .optional(),
   date: calendarDateSchema.optional(),
@@ -89,11 +91,7 @@ export const memoryRoutes = {
     summary: "List Home, latest date first: the user's memories and what the partner shares from this couple.",
     query: createObjectSchema({
       ...pageQueryShape,
-      query: createTextSchema({
-        subject: "A search",
-        maxCharacters: MAX_CHARACTERS.searchQuery,
-        allowEmpty: true,
-      }).optional(),
+      query: searchTextSchema,
       visibility: visibilitySchema.optional(),
     }),
     response: declareResponse<Page<Memory>>(),

@@ -1,6 +1,5 @@
 import type { Instant } from "../dates";
-import { MAX_CHARACTERS } from "../limits";
-import { createObjectSchema, createTextSchema, pageQuerySchema, pageQueryShape } from "../schemas";
+import { createObjectSchema, pageQuerySchema, pageQueryShape, searchTextSchema } from "../schemas";
 import { declareResponse, defineRoute, type Page } from "./route";
 import type { UserSummary } from "./users";
 
@@ -30,11 +29,7 @@ export const peopleRoutes = {
     summary: "Find users by nickname: the partner, followed users, then everyone. No query lists the first two groups.",
     query: createObjectSchema({
       ...pageQueryShape,
-      query: createTextSchema({
-        subject: "A search",
-        maxCharacters: MAX_CHARACTERS.searchQuery,
-        allowEmpty: true,
-      }).optional(),
+      query: searchTextSchema,
     }),
     response: declareResponse<Page<Person>>(),
   }),

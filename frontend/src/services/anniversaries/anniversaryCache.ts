@@ -13,7 +13,7 @@ export const anniversaryKeys = {
 
 export function fetchAllAnniversaries(client: ApiClient, signal?: AbortSignal): Promise<Anniversary[]> {
   return fetchAllPages((cursor) =>
-    client.call(api.listAnniversaries, { query: { cursor, pageSize: MAX_ANNIVERSARY_PAGE_SIZE }, signal }),
+    client.call(api.listAnniversaries, { query: { cursor, limit: MAX_ANNIVERSARY_PAGE_SIZE }, signal }),
   );
 }
 

@@ -1,0 +1,31 @@
+import { api } from "@moonthread/core";
+import { expect, test } from "vitest";
+
+import { createAlbum, setVisibility } from "../support/albums";
+import { sendMessage } from "../support/chat";
+import { startServerForFile } from "../support/fixtures";
+import { createMemory } from "../support/memories";
+import { TestClient } from "../support/TestClient";
+
+const server = await startServerForFile();
+const { userA } = await server.createCouple();
+const album = await createAlbum(userA);
+const message = await sendMessage(await userA.openSocket(), "tea?");
+
+// This scale rounds every limit up to one.
+const limitedServer = await startServerForFile({
+  environment: { ...server.sharedEnvironment, RATE_LIMIT_SCALE: "1e-9" },
+});
+const client = new TestClient(limitedServer.url, userA.token);
+
+test.each([
+  ["new memories", () => createMemory(client)],
+  ["album changes", () => setVisibility(client, album, "private")],
+  [
+    "changes to messages",
+    () => client.call(api.editMessage, { params: { id: message.id }, body: { text: "coffee?" } }),
+  ],
+])("%s above the rate limit are refused with the limit's name", async (limitName, sendRequest) => {
+  await sendRequest();
+  await expect(sendRequest()).rejects.toThrow(`the limit of 1 ${limitName}`);
+});
