@@ -13,6 +13,7 @@ import { startServer } from "@moonthread/backend/server";
 import { readSettings } from "@moonthread/backend/settings/settings";
 import { StartupError } from "@moonthread/backend/settings/StartupError";
 import { TestClock } from "@moonthread/backend/test/support/TestClock";
+import { waitUntil } from "@moonthread/backend/test/support/waitUntil";
 
 import { appUrl, findLanAddress, ports, toolsPageUrl } from "./addresses";
 import { startAssistantStandIn } from "./assistantStandIn";
@@ -43,6 +44,12 @@ function startExpo(): ChildProcess {
       EXPO_PUBLIC_FOLDER: relative(PROJECT_ROOT, publicDirectory),
     },
   });
+}
+
+async function isExpoListening(expo: ChildProcess): Promise<boolean> {
+  if (expo.exitCode !== null) throw new StartupError(`Expo's dev server exited with code ${expo.exitCode}.`);
+  const response = await fetch(`${appUrl}/status`).catch(() => undefined);
+  return response !== undefined;
 }
 
 async function runDevEnvironment(): Promise<void> {
@@ -79,6 +86,7 @@ async function runDevEnvironment(): Promise<void> {
 
   const expo = startExpo();
   for (const signal of ["SIGINT", "SIGTERM", "exit"]) process.on(signal, () => expo.kill());
+  await waitUntil("Expo's dev server", () => isExpoListening(expo));
   const lanAddress = findLanAddress();
   console.log(`
 Moonthread is running. Ctrl-C stops it.

@@ -42,7 +42,7 @@ test("a batch survives a reload, a cancelled or bad file stops no other, and a d
   resumeTransfers();
   await expect(getTiles(page)).toHaveCount(4);
   await expect(getVisibleText(page, "1 file wasn't added")).toBeVisible();
-  await expect(getVisibleText(page, "1 was already in the album")).toBeVisible();
+  await expect(getVisibleText(page, "1 file was already in the album")).toBeVisible();
   await checkScreen(page, "album-upload-results");
 });
 

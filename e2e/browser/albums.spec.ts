@@ -63,7 +63,7 @@ test("acceptance 8: a guest has no upload or delete controls, and can upload onc
   await getButton(ownerPage, "Add 小月亮呀").click();
   await getButton(ownerPage, "Close").click();
 
-  await getButton(guestPage, "Us, 1 item · guest").click();
+  await getButton(guestPage, "Us, 1 item · by Mei").click();
   await getButton(guestPage, "Select").click();
   await expect(getButton(guestPage, "Download")).toBeVisible();
   await expect(getButton(guestPage, /^(Delete|Recycle bin)/)).toHaveCount(0);
@@ -104,7 +104,7 @@ test("a new album is shared with the partner in one tap, renamed, deleted and re
     .getByRole("dialog", { name: /^Delete/ })
     .getByRole("button", { name: "Delete album" })
     .click();
-  await getButton(page, "Deleted albums").click();
+  await getButton(page, "Recently deleted").click();
   await getVisibleText(page, "0 items · 30 days left").waitFor();
   await checkScreen(page, "albums-deleted");
   await getButton(page, "Restore: The two of us").click();

@@ -35,6 +35,11 @@
       svg {
         flex-shrink: 0;
       }
+      textarea::placeholder {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
       :focus-visible {
         outline: 2px solid #6b88d6;
         outline-offset: -2px;

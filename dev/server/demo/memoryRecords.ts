@@ -89,12 +89,6 @@ export const DEMO_MEMORIES: DemoMemory[] = [
     pictures: ["tent", "meadow", "dunes"],
   },
   {
-    author: "jun",
-    age: [140, "days"],
-    visibility: "private",
-    text: "She hums when she reads recipes. I don't think she knows, and I'm never telling her.",
-  },
-  {
     author: "mei",
     age: [270, "days"],
     visibility: "partner",
@@ -103,10 +97,16 @@ export const DEMO_MEMORIES: DemoMemory[] = [
   },
   {
     author: "mei",
-    age: [1, "years"],
+    age: [330, "days"],
     visibility: "partner",
     text: "The power went out, so we counted stars from the roof. You got to forty and fell asleep.",
     pictures: ["night"],
+  },
+  {
+    author: "jun",
+    age: [1, "years"],
+    visibility: "private",
+    text: "She hums when she reads recipes. I don't think she knows, and I'm never telling her.",
   },
   {
     author: "jun",
@@ -117,7 +117,7 @@ export const DEMO_MEMORIES: DemoMemory[] = [
   },
   {
     author: "jun",
-    age: [2, "years"],
+    age: [700, "days"],
     visibility: "partner",
     text: "Our first trip. One umbrella, no map, zero regrets.",
     pictures: ["umbrella"],

@@ -1,5 +1,5 @@
 import { postComment, withId } from "@moonthread/backend/test/support/square";
-import { api, HOUR_MS, MINUTE_MS, type Comment } from "@moonthread/core";
+import { api, DAY_MS, MINUTE_MS, type Comment } from "@moonthread/core";
 
 import type { DemoSeeder } from "./DemoSeeder";
 import { DEMO_ENGAGEMENTS, DEMO_FOLLOWS } from "./squareRecords";
@@ -23,7 +23,7 @@ export const seedSquare: DemoSeeder = async ({ users, setRecordAge }) => {
     for (const person of likedBy) await users[person].call(api.likeMemory, withId(memory));
   }
 
-  setRecordAge(6 * HOUR_MS);
+  setRecordAge(3 * DAY_MS);
   for (const [follower, followee] of DEMO_FOLLOWS) await users[follower].call(api.followUser, withId(users[followee]));
   // Gives the moderator's queue an entry.
   await users.jun.call(api.createReport, { body: { targetType: "profile", targetId: users.theo.id, reason: "other" } });

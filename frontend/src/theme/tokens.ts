@@ -7,6 +7,7 @@ export interface Colors {
   /** The selected segment on an `input` track. */
   selection: string;
   border: string;
+  fieldBorder: string;
   outline: string;
   textMain: string;
   textSecond: string;
@@ -49,6 +50,7 @@ export const darkColors: Colors = {
   input: "#2A2731",
   selection: "#463F4D",
   border: "rgba(255, 255, 255, 0.08)",
+  fieldBorder: "rgba(255, 255, 255, 0.12)",
   outline: "#7D7277",
   textMain: "#F5F0F1",
   textSecond: "#A89BA0",
@@ -69,6 +71,7 @@ export const lightColors: Colors = {
   input: "#F3EBEC",
   selection: "#FFFFFF",
   border: "rgba(42, 28, 35, 0.09)",
+  fieldBorder: "rgba(42, 28, 35, 0.2)",
   outline: "#96868D",
   textMain: "#2A1C23",
   textSecond: "#66555D",

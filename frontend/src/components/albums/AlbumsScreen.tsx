@@ -30,7 +30,7 @@ export function AlbumsScreen(): ReactNode {
 
   const header = (
     <ScreenHeader title="Albums" leading="none">
-      <IconButton icon={Trash2} label="Deleted albums" onPress={() => router.push("/albums/deleted")} />
+      <IconButton icon={Trash2} label="Recently deleted" onPress={() => router.push("/albums/deleted")} />
     </ScreenHeader>
   );
   return (

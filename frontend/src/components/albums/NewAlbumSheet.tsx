@@ -21,7 +21,7 @@ import { albumKeys } from "@/services/albums/albumKeys";
 import { spacing } from "@/theme/tokens";
 import { createClientId } from "@/utils/clientId";
 
-const VISIBILITY_LABEL = "Who can see it";
+const VISIBILITY_LABEL = "Who can see this";
 const VISIBILITY_OPTIONS = [
   { value: "private", title: "Private", detail: "Only you and people you invite." },
   { value: "public", title: "Public", detail: "Everyone, from your profile." },
@@ -66,6 +66,7 @@ export function NewAlbumSheet({ visible, onClose }: { visible: boolean; onClose(
         maxCharacters={MAX_CHARACTERS.albumName}
         error={creation.errorMessage}
         enterKeyHint="done"
+        autoFocus
       />
       <Field label={VISIBILITY_LABEL}>
         <View role="radiogroup" aria-label={VISIBILITY_LABEL} style={styles.options}>

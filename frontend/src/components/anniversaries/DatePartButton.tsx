@@ -21,7 +21,7 @@ export function DatePartButton({
     <Touchable
       aria-label={`${label} ${value}`}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.raised, borderColor: colors.border }]}
+      style={[styles.button, { backgroundColor: colors.raised, borderColor: colors.fieldBorder }]}
     >
       <View>
         <Typography variant="caption" color="textSecond">

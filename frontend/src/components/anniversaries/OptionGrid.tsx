@@ -44,7 +44,7 @@ export function OptionGrid({
             {option.icon}
             <Typography variant="bodyStrong">{option.label}</Typography>
             {option.caption ? (
-              <Typography variant="caption" color="textSecond">
+              <Typography variant="caption" color="textSecond" centered>
                 {option.caption}
               </Typography>
             ) : null}

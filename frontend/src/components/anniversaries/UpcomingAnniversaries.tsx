@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -23,11 +23,16 @@ export function UpcomingAnniversaries(): ReactNode {
   function renderContent(): ReactNode {
     if (upcoming.length > 0) {
       return (
-        <View style={styles.tiles}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.tiles}
+        >
           {upcoming.map((anniversary) => (
             <UpcomingTile key={anniversary.id} anniversary={anniversary} />
           ))}
-        </View>
+        </ScrollView>
       );
     }
     if (query.isLoading) return <Skeleton blockCount={1} blockHeight={84} />;
@@ -63,5 +68,6 @@ export function UpcomingAnniversaries(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  scroller: { marginHorizontal: -spacing.page },
+  tiles: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
 });

@@ -1,6 +1,6 @@
 import { formatDate } from "@moonthread/core/base";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AUDIENCES } from "@/components/audience/audiences";
 import { Card } from "@/components/ui/Card";
@@ -13,16 +13,13 @@ import { useTheme } from "@/theme/useTheme";
 import { AnniversaryLink } from "./AnniversaryLink";
 import { CALENDAR_ICONS, DateCaption } from "./DateCaption";
 
-const MIN_TILE_WIDTH = 96;
-
 export function UpcomingTile({ anniversary }: { anniversary: LocalAnniversary }): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const { amount, unit } = splitCountdown(anniversary.daysLeft);
   const isToday = anniversary.daysLeft === 0;
   const icon = anniversary.visibility === "private" ? AUDIENCES.private.icon : CALENDAR_ICONS[anniversary.calendar];
   return (
-    <AnniversaryLink anniversary={anniversary} style={[styles.target, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+    <AnniversaryLink anniversary={anniversary} style={styles.target}>
       <Card style={[styles.card, isToday && { borderColor: colors.thread }]}>
         <View style={styles.countdown}>
           <Typography variant="serifTitle" color={isToday ? "accent" : "textMain"}>
@@ -42,8 +39,8 @@ export function UpcomingTile({ anniversary }: { anniversary: LocalAnniversary })
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, minWidth: "auto", maxWidth: "100%" },
-  card: { flexGrow: 1, padding: spacing.md, paddingRight: 2, gap: spacing.xs },
+  target: { flexGrow: 1, minWidth: 92, maxWidth: 220 },
+  card: { flexGrow: 1, padding: spacing.md, gap: spacing.xs, boxShadow: "none" },
   countdown: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
   title: { flexGrow: 1 },
 });

@@ -67,7 +67,7 @@ export function HomeScreen(): ReactNode {
       icon={BookHeart}
       title="Record your first memory"
       message="A line or a photo is enough. You choose who sees it."
-      action={{ label: "Write a memory", onPress: () => router.push("/memories/new") }}
+      action={{ label: "Write a memory", variant: "outlined", onPress: () => router.push("/memories/new") }}
     />
   );
   return (

@@ -30,7 +30,7 @@ export function UnsentMemoryCard({ entry }: { entry: OutboxEntry<MemoryDraft> })
     const isConfirmed = await confirmAction({
       title: base ? "Delete these changes?" : "Delete this memory?",
       message: "This was never saved, so it can't be brought back.",
-      confirmLabel: "Delete for good",
+      confirmLabel: "Delete forever",
     });
     if (isConfirmed) account.outbox.removeEntry(entry.clientId);
   }

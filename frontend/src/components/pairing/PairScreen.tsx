@@ -29,15 +29,13 @@ export function PairScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Pair with your partner" />}>
       <ScrollBody>
+        {requests.length === 0 && <Typography color="textSecond">Send them your code, or enter theirs.</Typography>}
         {incomingRequests.map((request) => (
           <PairRequestCard key={request.id} request={request} />
         ))}
         <Entrance>
           <InviteCodeCard />
         </Entrance>
-        <Typography color="textSecond" centered>
-          Send them your code, or enter theirs.
-        </Typography>
         {outgoingRequests.map((request) => (
           <PairRequestCard key={request.id} request={request} />
         ))}

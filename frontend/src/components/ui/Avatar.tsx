@@ -1,5 +1,6 @@
 import { getFirstCharacter, type UserSummary } from "@moonthread/core/base";
 import { Image } from "expo-image";
+import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
@@ -19,9 +20,16 @@ export function Avatar({ user, size = 40, tone }: Props): ReactNode {
   const backgroundColor = tone ? colors[tone] : colors.people[parseInt(user.id.slice(-4), 16) % colors.people.length];
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-      <Text allowFontScaling={false} style={{ fontFamily: fonts.bold, fontSize: size * 0.42, color: colors.onButton }}>
-        {getFirstCharacter(user.nickname.toUpperCase())}
-      </Text>
+      {user.nickname ? (
+        <Text
+          allowFontScaling={false}
+          style={{ fontFamily: fonts.bold, fontSize: size * 0.42, color: colors.onButton }}
+        >
+          {getFirstCharacter(user.nickname.toUpperCase())}
+        </Text>
+      ) : (
+        <UserRound size={size * 0.46} strokeWidth={1.5} color={colors.onButton} />
+      )}
       {user.avatarUrl && user.avatarKey && (
         <Image
           alt=""

@@ -12,7 +12,7 @@ export interface BareInputProps extends TextInputProps {
 /** A themed text input without a label; the other inputs are built on it. */
 export function BareInput({ variant = "body", style, ...props }: BareInputProps): ReactNode {
   const { colors } = useTheme();
-  const colorStyle = { color: colors.textMain, backgroundColor: colors.raised, borderColor: colors.border };
+  const colorStyle = { color: colors.textMain, backgroundColor: colors.raised, borderColor: colors.fieldBorder };
   return (
     <TextInput
       placeholderTextColor={colors.textQuiet}

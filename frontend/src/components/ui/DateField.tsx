@@ -45,7 +45,7 @@ export function DateField({
         aria-label={`${label}: ${formattedDate}`}
         feedback="fade"
         onPress={openPicker}
-        style={[styles.control, { backgroundColor: colors.raised, borderColor: colors.border }]}
+        style={[styles.control, { backgroundColor: colors.raised, borderColor: colors.fieldBorder }]}
       >
         <Typography style={styles.value}>{formattedDate}</Typography>
         <Calendar size={18} color={colors.textSecond} />

@@ -1,11 +1,13 @@
-import { isCalendarDate } from "@moonthread/core/base";
+import { formatDate, isCalendarDate } from "@moonthread/core/base";
 import { useState, type CSSProperties, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { fonts, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import type { DateFieldProps } from "./DateFieldProps";
 import { Field } from "./Field";
+import { Typography } from "./Typography";
 
 export function DateField({
   label,
@@ -18,33 +20,61 @@ export function DateField({
   const { colors } = useTheme();
   // While a date is being typed, the input passes through values such as "" and "0002-05-20".
   const [typedValue, setTypedValue] = useState<string>();
+  const [isFocused, setIsFocused] = useState(false);
 
   function handleChange(text: string): void {
     setTypedValue(text);
     if (isCalendarDate(text) && text >= "1000") onChange(text);
   }
 
+  function handleBlur(): void {
+    setIsFocused(false);
+    setTypedValue(undefined);
+  }
+
   return (
     <Field label={label} error={error}>
-      <input
-        type="date"
-        aria-label={label}
-        required
-        value={typedValue ?? value}
-        min={minDate}
-        max={maxDate ?? "9999-12-31"}
-        onChange={(event) => handleChange(event.target.value)}
-        onBlur={() => setTypedValue(undefined)}
-        style={{
-          ...inputStyle,
-          color: colors.textMain,
-          background: colors.raised,
-          border: `1px solid ${colors.border}`,
-        }}
-      />
+      <View>
+        <input
+          type="date"
+          aria-label={label}
+          required
+          value={typedValue ?? value}
+          min={minDate}
+          max={maxDate ?? "9999-12-31"}
+          onChange={(event) => handleChange(event.target.value)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={{
+            ...inputStyle,
+            color: colors.textMain,
+            background: colors.raised,
+            border: `1px solid ${colors.fieldBorder}`,
+          }}
+        />
+        {/* The browser writes "01/08/2027", which is a different day in different countries. */}
+        {!isFocused && (
+          <View aria-hidden style={[styles.writtenDate, { backgroundColor: colors.raised }]}>
+            <Typography numberOfLines={1}>{formatDate(value, "D MMM YYYY")}</Typography>
+          </View>
+        )}
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves the input's border and its calendar button visible.
+  writtenDate: {
+    position: "absolute",
+    top: 3,
+    bottom: 3,
+    left: spacing.lg,
+    right: 60,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+});
 
 const inputStyle: CSSProperties = {
   boxSizing: "border-box",

@@ -13,7 +13,7 @@ interface Props {
   icon: LucideIcon;
   title: string;
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; onPress(): void; variant?: "filled" | "outlined" };
 }
 
 export function EmptyState({ icon, title, message, action }: Props): ReactNode {
@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
       <Typography color="textSecond" centered style={styles.message}>
         {message}
       </Typography>
-      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      {action && <Button {...action} style={styles.action} />}
     </Entrance>
   );
 }

@@ -12,6 +12,9 @@ import { useTheme } from "@/theme/useTheme";
 import { Button } from "./Button";
 import { QueryFallback } from "./QueryFallback";
 
+// A phone's keyboard covers the last rows. The web list would pass these props on to its DOM element.
+const keyboardProps = Platform.select({ native: { keyboardShouldPersistTaps: "handled", keyboardDismissMode: "on-drag" } as const });
+
 type ListProps<Row> = Pick<
   LegendListProps<Row>,
   "estimatedItemSize" | "extraData" | "getItemType" | "onScroll" | "maintainVisibleContentPosition"
@@ -73,9 +76,7 @@ export function PagedList<Row>(props: Props<Row>): ReactNode {
       ListFooterComponent={<View style={[styles.inset, styles.footer]}>{renderFooter()}</View>}
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1.5}
-      keyboardShouldPersistTaps="handled"
-      // A phone's keyboard covers the last rows. A browser would also blur the input on a programmatic scroll.
-      keyboardDismissMode={Platform.OS === "web" ? undefined : "on-drag"}
+      {...keyboardProps}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing && !isOffline}

@@ -18,9 +18,9 @@ export function getAlbumIcon(album: Album): LucideIcon {
   return album.memberCount > 0 ? UsersRound : Lock;
 }
 
-function describeSharing({ visibility, role, memberCount, firstMemberNickname }: Album): string | undefined {
+function describeSharing({ visibility, role, owner, memberCount, firstMemberNickname }: Album): string | undefined {
   if (visibility === "public") return "public";
-  if (role === "guest" || role === "admin") return role;
+  if (role === "guest" || role === "admin") return `by ${owner.nickname}`;
   if (memberCount === 0) return undefined;
   return memberCount === 1 ? `with ${firstMemberNickname}` : `with ${memberCount} people`;
 }

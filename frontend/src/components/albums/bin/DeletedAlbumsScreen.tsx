@@ -1,12 +1,13 @@
 import { RETENTION_DAYS } from "@moonthread/core/base";
+import Images from "lucide-react-native/icons/images";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 
 import { AUDIENCES } from "@/components/audience/audiences";
+import { DeletedRecordCard } from "@/components/ui/DeletedRecordCard";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow } from "@/components/ui/ListRow";
 import { PagedList } from "@/components/ui/PagedList";
+import { RecordSummary } from "@/components/ui/RecordSummary";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useDeletedAlbums } from "@/hooks/albums/useAlbumQueries";
@@ -17,36 +18,39 @@ import { showErrorToast } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
 import { navigateToTab } from "@/utils/navigation";
 
-import { RecoveryActions } from "./RecoveryActions";
-
 export function DeletedAlbumsScreen(): ReactNode {
   const account = useAccount();
   const { items: albums, query } = useDeletedAlbums();
   return (
-    <Screen header={<ScreenHeader title="Deleted albums" />}>
+    <Screen header={<ScreenHeader title="Recently deleted" subtitle="Albums" />}>
       <PagedList
         query={query}
         rows={albums}
         estimatedItemSize={128}
         getRowKey={(album) => album.id}
         renderRow={(album) => (
-          <ListGroup>
-            <ListRow
-              icon={AUDIENCES[album.visibility].icon}
+          <DeletedRecordCard
+            restoreAction={{
+              accessibilityLabel: `Restore: ${album.name}`,
+              onPress: () => void restoreDeletedAlbum(account, album).catch(showErrorToast),
+            }}
+            deleteAction={{
+              accessibilityLabel: `Delete forever: ${album.name}`,
+              onPress: () => void deleteAlbumForever(account, album).catch(showErrorToast),
+            }}
+          >
+            <RecordSummary
+              icon={Images}
               title={album.name}
-              detail={`${formatCount(album.itemCount, "item")} · ${describeDaysLeft(album.daysLeft)}`}
+              captionIcon={AUDIENCES[album.visibility].icon}
+              caption={`${formatCount(album.itemCount, "item")} · ${describeDaysLeft(album.daysLeft)}`}
             />
-            <RecoveryActions
-              subject={album.name}
-              onRestore={() => void restoreDeletedAlbum(account, album).catch(showErrorToast)}
-              onDeleteForever={() => void deleteAlbumForever(account, album).catch(showErrorToast)}
-            />
-          </ListGroup>
+          </DeletedRecordCard>
         )}
         empty={
           <EmptyState
             icon={Trash2}
-            title="No deleted albums"
+            title="Nothing to bring back"
             message={`An album you delete waits here for ${RETENTION_DAYS} days, in case you change your mind.`}
             action={{ label: "Back to Albums", onPress: () => navigateToTab("/albums") }}
           />

@@ -81,7 +81,13 @@ export function ItemGrid({ album, pagedItems: { items, query }, selection, onOpe
       getItemType={(row) => row.type}
       renderRow={renderRow}
       header={<AlbumOverview album={album} />}
-      skeleton={<GridSkeleton columnCount={columnCount} gap={TILE_GAP} borderRadius={radius.small} />}
+      skeleton={
+        album.itemCount === 0 ? (
+          emptyState
+        ) : (
+          <GridSkeleton columnCount={columnCount} gap={TILE_GAP} borderRadius={radius.small} />
+        )
+      }
       empty={emptyState}
     />
   );

@@ -21,7 +21,7 @@ export function DuplicatesCard({ items }: { items: AddedAlbumItem[] }): ReactNod
   return (
     <StatusCard
       icon={CopyCheck}
-      title={`${formatCount(items.length, "was", "were")} already in the album`}
+      title={`${formatCount(items.length, "file was", "files were")} already in the album`}
       detail="Nothing is stored twice."
       trailing={
         <IconButton
