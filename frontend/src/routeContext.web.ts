@@ -4,12 +4,15 @@ import "./app/(account)/_layout";
 import "./app/(account)/(tabs)/_layout";
 import "./app/(account)/(tabs)/index";
 
-/** Expo sets the mode: "lazy" in an export (`asyncRoutes` in app.json), which makes every other route a chunk. */
+/**
+ * In an export, every other route is a chunk of its own. The mode must agree with `asyncRoutes` in app.json, which
+ * Expo's dev server ignores for a single-page app.
+ */
 export const routeContext: ReturnType<typeof require.context> = require.context(
   "./app",
   true,
   /\.tsx$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as "lazy" | "sync",
+  process.env.NODE_ENV === "production" ? "lazy" : "sync",
 );
 
 const PRELOAD_DELAY_MS = 2000;
