@@ -48,4 +48,4 @@ export const PLANNING_INTRODUCTION: Introduction = {
   openers: ["Help me plan this day", "Something special on a small budget", "We'll be apart that day"],
 };
 
-export const ROLE_SUGGESTIONS = ["Shy classmate", "First date", "Old friend"];
+export const ROLE_SUGGESTIONS = ["Shy classmate", "First date", "Poet"];
