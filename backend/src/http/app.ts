@@ -1,5 +1,5 @@
 import cors from "@fastify/cors";
-import { ApiError, HOUR_MS, SECOND_MS } from "@moonthread/core";
+import { ApiError, HOUR_MS, MINUTE_MS, SECOND_MS } from "@moonthread/core";
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 
 import type { ServerContext } from "../context";
@@ -7,6 +7,9 @@ import { drainOnClose } from "./drain";
 import { sendError } from "./errors";
 import { addSecurityHeaders } from "./securityHeaders";
 import { serveWebApp } from "./webApp";
+
+/** By default, a client that stops in the middle of a request holds its connection forever. */
+const INACTIVITY_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** Many HTTP clients declare a content type (JSON, or a form) on a request without a body, which Fastify rejects. */
 function acceptEmptyBodies(app: FastifyInstance): void {
@@ -22,6 +25,7 @@ function acceptEmptyBodies(app: FastifyInstance): void {
 export async function createHttpApp(context: ServerContext): Promise<FastifyInstance> {
   const { trustedProxies } = context.settings.operations;
   const app = fastify({
+    connectionTimeout: INACTIVITY_TIMEOUT_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Fastify's request lines are at level info and hold the URL, which can carry a link signature or search text.
     loggerInstance: context.logger.child({}, { level: "error" }) as FastifyBaseLogger,

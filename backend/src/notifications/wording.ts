@@ -21,7 +21,7 @@ const WORDING: Record<NotificationType, { message: string; path: string }> = {
   anniversary: { message: "You have a reminder", path: "/anniversaries/:id" },
   unpaired: { message: "Your pairing has ended. You can read and export your chat for 30 days", path: "/me/couple" },
   chatExpiring: { message: "A closed chat is about to be deleted. Export it to keep a copy", path: "/chat/closed/:id" },
-  moderation: { message: "After a report, a moderator took something of yours off the Square", path: "/notifications" },
+  moderation: { message: "After a report, a moderator limited what you share publicly", path: "/notifications" },
 };
 
 export function describeNotification(row: Row<"notifications">): { message: string; path: string } {

@@ -15,6 +15,8 @@ const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 const CLOSE_TIMEOUT_MS = SECOND_MS;
 /** Reading pauses at this many unfinished frames, so a flooding client fills its own TCP buffer and not our heap. */
 const MAX_PENDING_FRAMES = 64;
+/** On one process. Each frame to a user is sent to all of their sockets. */
+const MAX_SOCKETS_PER_USER = 500;
 const SOCKET_CLOSE_POLICY_VIOLATION = 1008;
 const SOCKET_CLOSE_TRY_AGAIN = 1013;
 
@@ -43,6 +45,7 @@ export function startSocketServer(
   // The token is in the first frame and never in a cookie, so any Origin is safe to accept.
   const server = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
   const socketsAwaitingPong = new WeakSet<WebSocket>();
+  const socketLimit = MAX_SOCKETS_PER_USER * context.settings.rateLimitScale;
 
   function dispatchFrame(connection: Connection, frame: UncheckedFrame | undefined): void | Promise<void> {
     if (frame?.type === "ping") return connection.sendFrame({ type: "pong" });
@@ -91,6 +94,8 @@ export function startSocketServer(
     try {
       const session = await findSession(context, frame.token).finally(() => socket.resume());
       if (!session || context.sockets.isRecentlyRevoked(session)) socket.close(SOCKET_CLOSE_UNAUTHENTICATED);
+      else if (context.sockets.listConnections(session.userId).length >= socketLimit)
+        socket.close(SOCKET_CLOSE_TRY_AGAIN);
       else if (socket.readyState === WebSocket.OPEN) serveConnection(new Connection(session, socket), earlyMessages);
     } catch (error) {
       context.logger.warn({ err: error }, "socket authentication failed");

@@ -6,6 +6,7 @@ import { sendMessage } from "../support/chat";
 import { startServerForFile } from "../support/fixtures";
 import { createMemory } from "../support/memories";
 import { TestClient } from "../support/TestClient";
+import { TestSocket } from "../support/TestSocket";
 
 const server = await startServerForFile();
 const { userA } = await server.createCouple();
@@ -28,4 +29,11 @@ test.each([
 ])("%s above the rate limit are refused with the limit's name", async (limitName, sendRequest) => {
   await sendRequest();
   await expect(sendRequest()).rejects.toThrow(`the limit of 1 ${limitName}`);
+});
+
+test("a socket above the user's limit is told to try again later", async () => {
+  await client.openSocket();
+  const socket = await TestSocket.open(limitedServer.url);
+  socket.sendFrame({ type: "auth", token: userA.token });
+  expect(await socket.closeCode).toBe(1013);
 });
