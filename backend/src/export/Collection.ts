@@ -6,7 +6,7 @@ import type { Html } from "./keepsake/html";
 /** Paths are relative to the collection's directory. */
 export interface ExportedFile {
   kind: MediaKind;
-  /** Null when the file was removed during the export, or its copy for this user was still being made. */
+  /** Null when the file is damaged, was removed during the export, or has no copy for this user yet. */
   path: string | null;
   previewPath: string | null;
   width: number | null;
@@ -34,5 +34,6 @@ export interface Collection<Item extends { id: string } = { id: string }> {
 /** What the keepsake's cover says about a collection. */
 export interface CollectionSummary extends Pick<Collection, "section" | "directory" | "title"> {
   itemCount: number;
+  missingFileCount: number;
   coverPath: string | undefined;
 }

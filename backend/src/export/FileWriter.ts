@@ -1,11 +1,20 @@
+import { once } from "node:events";
+import { Readable } from "node:stream";
+
 import { hasErrorCode, type CalendarDate, type MediaVariant } from "@moonthread/core";
 
 import type { MediaOwnerType } from "../database/tables/media";
-import { openMediaContent, type MediaContent } from "../media/content";
+import { openMediaContent } from "../media/content";
 import { loadMediaRefs } from "../media/mediaRefs";
+import { StorageError } from "../media/storage/StorageError";
 import type { ExportedFile } from "./Collection";
 import { checkSessionIsLive, type ExportScope } from "./ExportScope";
 import type { ZipWriter } from "./ZipWriter";
+
+interface OpenFile {
+  extension: string;
+  bytes: Readable;
+}
 
 /** Copies the files of one collection into its directory, and remembers their paths for the collection's JSON. */
 export class FileWriter {
@@ -45,17 +54,27 @@ export class FileWriter {
     const content = await this.openIfAvailable(objectKey, variant);
     if (!content) return null;
     const path = `${basePath}.${content.extension}`;
-    await this.zip.addEntry(`${this.directory}/${path}`, content.readBytes(), { compress: false });
+    await this.zip.addEntry(`${this.directory}/${path}`, content.bytes, { compress: false });
     return path;
   }
 
   /** Access is checked as each file starts, because a large export runs for hours. */
-  private async openIfAvailable(objectKey: string, variant: MediaVariant): Promise<MediaContent | undefined> {
+  private async openIfAvailable(objectKey: string, variant: MediaVariant): Promise<OpenFile | undefined> {
     const { context, session } = this.scope;
     try {
-      return await openMediaContent(context, session, objectKey, variant);
+      const content = await openMediaContent(context, session, objectKey, variant);
+      const bytes = Readable.from(content.readBytes(), { objectMode: false });
+      // A file can be skipped only before its entry has started.
+      await once(bytes, "readable");
+      return { extension: content.extension, bytes };
     } catch (error) {
-      if (!hasErrorCode(error, "not_found", "unavailable")) throw error;
+      if (error instanceof StorageError) {
+        // An outage of the store fails the export, because a later one can be whole.
+        if (error.reason !== "damaged") throw error;
+        context.logger.error({ err: error, objectKey }, "export skipped a damaged file");
+      } else if (!hasErrorCode(error, "not_found", "unavailable", "unsupported_media")) {
+        throw error;
+      }
       await checkSessionIsLive(context, session);
       return undefined;
     }

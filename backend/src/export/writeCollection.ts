@@ -49,7 +49,14 @@ export async function writeCollection(
   collection: Collection,
 ): Promise<CollectionSummary> {
   const { section, directory, title, fileOwnerType } = collection;
-  const summary: CollectionSummary = { section, directory, title, itemCount: 0, coverPath: undefined };
+  const summary: CollectionSummary = {
+    section,
+    directory,
+    title,
+    itemCount: 0,
+    missingFileCount: 0,
+    coverPath: undefined,
+  };
   const fileWriter = new FileWriter(scope, zip, directory);
   const pageStartDates: CalendarDate[] = [];
 
@@ -64,7 +71,9 @@ export async function writeCollection(
       renderCollectionPage(collection, { pageNumber, hasNextPage: page.hasNextPage }, content),
     );
     summary.itemCount += items.length;
-    summary.coverPath ??= items.flatMap((item) => item.files.flatMap((file) => file.previewPath ?? []))[0];
+    const files = items.flatMap((item) => item.files);
+    summary.missingFileCount += files.filter((file) => file.path === null).length;
+    summary.coverPath ??= files.flatMap((file) => file.previewPath ?? [])[0];
   }
 
   if (pageStartDates.length > 1) {

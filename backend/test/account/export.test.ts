@@ -1,9 +1,10 @@
 import { posix } from "node:path";
 
 import { api, DAY_MS, MINUTE_MS } from "@moonthread/core";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createLogger } from "../../src/logger";
+import { StorageError } from "../../src/media/storage/StorageError";
 import { addPhoto, binItem, createAlbum, createSharedAlbum } from "../support/albums";
 import { connectCouple, sendMessage } from "../support/chat";
 import { insertAssistantQuestion, insertMessages } from "../support/insertedRecords";
@@ -15,7 +16,7 @@ import { createSampleRecords } from "../support/sampleRecords";
 import { withId } from "../support/square";
 import type { TestClient } from "../support/TestClient";
 
-// Two tests make an export fail, which the server logs.
+// Some tests cause faults that the server logs.
 const server = await startServerForFile({ dependencies: { logger: createLogger("silent") } });
 const { pool } = server.context;
 
@@ -155,19 +156,30 @@ test("a link ends with its session", async () => {
   expect((await fetch(url)).status).toBe(404);
 });
 
-test("an unreadable file fails the download and is reported on the socket", async () => {
+test("a damaged file is left out, and the cover says so", async () => {
   const user = await server.createUser();
   const { media } = await createPhotoMemory(user);
   const { rows } = await pool.query("SELECT blob_id FROM media_parts WHERE file_id = $1", [media[0].objectKey]);
   for (const row of rows) await server.context.media.store.deleteBlob(row.blob_id);
-  const socket = await user.openSocket();
 
+  const { entries, readItems } = await readExport(user);
+  expect(readItems("memories")).toMatchObject([{ files: [{ path: null }] }]);
+  expect(String(entries["index.html"])).toContain("1 file could not be included.");
+});
+
+test("an unreachable store fails the download", async () => {
+  const user = await server.createUser();
+  await createPhotoMemory(user);
+  const spy = vi
+    .spyOn(server.context.media.store, "readBlob")
+    .mockRejectedValue(new StorageError("unreachable", "timeout"));
+  onTestFinished(() => spy.mockRestore());
   await expect(fetchBytes(await createLink(user))).rejects.toThrow("terminated");
-  await socket.takeFrame("export.progress", (frame) => frame.status === "failed");
 });
 
 test("revoking the session aborts a running export", async () => {
   const user = await server.createUser();
+  const otherDeviceSocket = await (await server.signIn(user.email)).openSocket();
   const lockHolder = await pool.connect();
   onTestFinished(() => lockHolder.release());
   await lockHolder.query("BEGIN; LOCK TABLE memories");
@@ -175,4 +187,5 @@ test("revoking the session aborts a running export", async () => {
   await user.call(api.signOut);
   await lockHolder.query("COMMIT");
   await expect(response.arrayBuffer()).rejects.toThrow("terminated");
+  await otherDeviceSocket.takeFrame("export.progress", (frame) => frame.status === "failed");
 });

@@ -38,6 +38,12 @@ function renderDaysTogether({ startDate, timeZone }: ExportedCouple, now: Date):
     together, since ${formatDate(startDate, "D MMMM YYYY")}</p>`;
 }
 
+function renderMissingFilesNote(summaries: CollectionSummary[]): Html | undefined {
+  const fileCount = summaries.reduce((total, summary) => total + summary.missingFileCount, 0);
+  if (fileCount === 0) return undefined;
+  return buildHtml`<p class="missing">${fileCount} ${fileCount === 1 ? "file" : "files"} could not be included.</p>`;
+}
+
 export function renderCoverPage(
   scope: ExportScope,
   couple: ExportedCouple | undefined,
@@ -56,7 +62,7 @@ export function renderCoverPage(
   });
   const body = buildHtml`<header class="cover">
     ${MARK}<p class="eyebrow">A Moonthread keepsake</p><h1>${names}</h1>
-    ${couple && renderDaysTogether(couple, scope.startedAt)}
+    ${couple && renderDaysTogether(couple, scope.startedAt)}${renderMissingFilesNote(summaries)}
   </header>
   <main>${groups.length > 0 ? groups : buildHtml`<p class="note">Nothing had been kept here yet.</p>`}</main>
   <footer>${KNOT}<p class="quiet">Made on ${formatDate(scope.today, "D MMMM YYYY")}. It needs no account and no connection.<br>

@@ -12,12 +12,12 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
   const { colors } = useTheme();
   const { usedBytes, quotaBytes, bytesByCategory } = usage;
   const usedPercentage = Math.floor((100 * usedBytes) / quotaBytes);
-  const legend: Record<StorageCategory, { label: string; color: string }> = {
+  const legend: Record<StorageCategory, { label: string; color?: string }> = {
     albums: { label: "Albums", color: colors.thread },
     memories: { label: "Memories", color: colors.moon },
     chat: { label: "Chat", color: colors.partner },
-    bin: { label: "Bin", color: colors.outline },
-    other: { label: "Other", color: colors.me },
+    bin: { label: "Recycle bins", color: colors.outline },
+    other: { label: "Other", color: colors.people[1] },
   };
   const segments = STORAGE_CATEGORIES.filter((category) => category !== "other" || bytesByCategory.other > 0).map(
     (category) => ({ ...legend[category], sizeBytes: bytesByCategory[category] }),
