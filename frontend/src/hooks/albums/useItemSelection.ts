@@ -1,6 +1,7 @@
 import type { AlbumItem } from "@moonthread/core/base";
-import { useEffect, useMemo, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useMemo, useState } from "react";
+
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 
 export interface ItemSelection {
   /** Undefined outside select mode. */
@@ -12,16 +13,7 @@ export interface ItemSelection {
 
 export function useItemSelection(): ItemSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
-  const isSelecting = selectedIds !== undefined;
-
-  useEffect(() => {
-    if (!isSelecting || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setSelectedIds(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isSelecting]);
+  useHardwareBack(selectedIds !== undefined, () => setSelectedIds(undefined));
 
   return useMemo(
     () => ({

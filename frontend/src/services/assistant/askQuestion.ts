@@ -97,5 +97,7 @@ export async function askQuestion(account: Account, question: Question): Promise
 
   if (!progress.questionId) restoreDraft(account, text);
   refreshQueries(account.queryClient, queryKeys.assistant);
-  AccessibilityInfo.announceForAccessibility(progress.errorMessage ?? "The assistant has replied");
+  AccessibilityInfo.announceForAccessibility(
+    progress.helpNotice?.text ?? progress.errorMessage ?? "The assistant has replied",
+  );
 }

@@ -1,6 +1,7 @@
 import type { AiConversation, AiMessage, AssistantMode } from "@moonthread/core/base";
 
 import type { Account } from "@/services/account/Account";
+import { scopeToAccount } from "@/services/account/accountScope";
 import { createClientId } from "@/utils/clientId";
 import { ObservableValue } from "@/utils/ObservableValue";
 
@@ -27,20 +28,14 @@ export interface AssistantState {
   exchanges: Partial<Record<string, Exchange>>;
 }
 
-// The state is outside React, so that a reply continues while its screen is closed.
-const statesByAccount = new WeakMap<Account, ObservableValue<AssistantState>>();
-
 export function createConversation(mode: AssistantMode, anniversaryId: string | null = null): OpenConversation {
   return { id: createClientId(), mode, roleName: null, anniversaryId, isStored: false };
 }
 
-export function getAssistantState(account: Account): ObservableValue<AssistantState> {
-  const state =
-    statesByAccount.get(account) ??
-    new ObservableValue<AssistantState>({ conversation: createConversation("advice"), exchanges: {} });
-  statesByAccount.set(account, state);
-  return state;
-}
+/** The state is outside React, so that a reply continues while its screen is closed. */
+export const getAssistantState = scopeToAccount(
+  () => new ObservableValue<AssistantState>({ conversation: createConversation("advice"), exchanges: {} }),
+);
 
 export function openConversation(account: Account, conversation: OpenConversation): void {
   const state = getAssistantState(account);
