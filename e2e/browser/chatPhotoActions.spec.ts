@@ -40,6 +40,21 @@ test("the partner's photo becomes a memory for the two of them", async ({ server
     .toMatchObject([{ text: "Worth keeping", media: [{ kind: "image" }] }]);
 });
 
+test("a slow connection shows that the memory is being started", async ({ server, openApp }) => {
+  const { userA, userB } = await server.createCouple();
+  await sendPhoto(userB, await userB.openSocket());
+  const page = await openApp(userA, "/chat");
+  await page.route("**/api/media/*/copy", async (route) => {
+    await getVisibleText(page, "Starting your memory…").waitFor();
+    await route.continue();
+  });
+
+  await chooseMenuAction(page, "Photo", "Make a memory");
+
+  await expect(getTextField(page)).toBeVisible();
+  await expect(getVisibleText(page, "Starting your memory…")).toHaveCount(0);
+});
+
 test("a file dropped on the chat is previewed, then sent", async ({ server, openApp }) => {
   const { userA } = await server.createCouple();
   const page = await openApp(userA, "/chat");

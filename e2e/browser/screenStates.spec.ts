@@ -33,7 +33,7 @@ test("each tab shows a skeleton while its list loads", async ({ server, openApp 
   }
 });
 
-test("each tab offers Try again after a server error, and recovers", async ({ server, openApp }) => {
+test("each tab offers Try again after a server error, which loads the list", async ({ server, openApp }) => {
   const { userA } = await server.createCouple();
   const page = await openApp(userA, STATIC_PATH);
   await startWithListHandler(page, (route) => route.fulfill({ status: 500 }));

@@ -25,10 +25,12 @@ async function captureScreen(page: Page, colorScheme: "dark" | "light") {
   await page.waitForLoadState("networkidle");
   await expect(page.getByRole("alert")).toHaveCount(0);
   await page.evaluate(async () => {
+    // `decode` never settles for a lazy image that is off screen.
+    for (const image of Array.from(document.images)) image.loading = "eager";
     await Promise.allSettled([document.fonts.ready, ...Array.from(document.images, (image) => image.decode())]);
     for (let frame = 0; frame < 20; frame++) await new Promise(requestAnimationFrame);
   });
-  return page.screenshot();
+  return page.screenshot({ animations: "disabled" });
 }
 
 test("renders five screens of the demo in both colour schemes", async ({ server, openApp }) => {

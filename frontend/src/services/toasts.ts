@@ -6,6 +6,7 @@ import { getErrorMessage } from "@/api/errors";
 
 /** Lets a sheet that is closing unmount its toast host first; the toast would disappear with it. */
 const SHOW_DELAY_MS = 80;
+const PENDING_DELAY_MS = 400;
 
 export interface ToastOptions {
   tone?: "info" | "success" | "error";
@@ -28,4 +29,20 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), { tone: "error" });
+}
+
+/** Shows `message` while `task` is slow. For an action chosen in a menu, which leaves no button to show a loader. */
+export async function showToastWhilePending<Result>(message: string, task: Promise<Result>): Promise<Result> {
+  let isShown = false;
+  const timer = setTimeout(() => {
+    isShown = true;
+    Toast.show({ type: "message", text1: message, autoHide: false });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, PENDING_DELAY_MS);
+  try {
+    return await task;
+  } finally {
+    clearTimeout(timer);
+    if (isShown) Toast.hide();
+  }
 }

@@ -27,7 +27,7 @@ function openEditor(): void {
 function renderRow(anniversary: LocalAnniversary, index: number): ReactNode {
   const isNext = index === 0 && anniversary.daysLeft >= 0;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNext && styles.framedRow]}>
       <AnniversaryLink anniversary={anniversary}>
         {isNext ? (
           <CountdownCard anniversary={anniversary} eyebrow="Next" />
@@ -72,4 +72,6 @@ export function AnniversariesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
+  // The list clips each row, and the frame's stroke runs outside its card.
+  framedRow: { paddingTop: 2 },
 });

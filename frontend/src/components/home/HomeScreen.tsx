@@ -6,12 +6,12 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState, type ReactNode } from "react";
 
 import { MemoryCard } from "@/components/memories/MemoryCard";
+import { MemorySkeleton } from "@/components/memories/MemorySkeleton";
 import { UnsentMemoryCard } from "@/components/memories/UnsentMemoryCard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
-import { Skeleton } from "@/components/ui/Skeleton";
 import { useScrollToSavedMemory } from "@/hooks/memories/useScrollToSavedMemory";
 import { useTimeline } from "@/hooks/memories/useTimeline";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
@@ -93,7 +93,7 @@ export function HomeScreen(): ReactNode {
         header={
           filter ? undefined : <HomeOverview onStartSearch={() => setFilter({})} onStartSelection={startSelection} />
         }
-        skeleton={<Skeleton blockCount={2} blockHeight={220} />}
+        skeleton={<MemorySkeleton />}
         empty={emptyState}
       />
       {!filter && <FloatingButton label="Add a memory or anniversary" onPress={openAddMenu} />}

@@ -4,8 +4,8 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { StyleSheet, View } from "react-native";
 
 import { MemoryCard } from "@/components/memories/MemoryCard";
+import { MemorySkeleton } from "@/components/memories/MemorySkeleton";
 import { PagedList } from "@/components/ui/PagedList";
-import { Skeleton } from "@/components/ui/Skeleton";
 import { useFeedUpdates } from "@/hooks/square/useFeedUpdates";
 import { useAccount } from "@/hooks/useAccount";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
@@ -70,7 +70,7 @@ export function FeedList({ feed, isActive, ref }: Props): ReactNode {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
         empty={<EmptyFeed feed={feed} />}
-        skeleton={<Skeleton blockCount={2} blockHeight={300} />}
+        skeleton={<MemorySkeleton />}
       />
       {updates && updates.memoryCount > 0 && <NewMemoriesPill updates={updates} onPress={() => void showNewest()} />}
     </View>

@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 
 import { ProfileAlbums } from "@/components/albums/ProfileAlbums";
 import { MemoryCard } from "@/components/memories/MemoryCard";
+import { MemorySkeleton } from "@/components/memories/MemorySkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { Skeleton } from "@/components/ui/Skeleton";
 import { useAccount } from "@/hooks/useAccount";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { squareKeys } from "@/services/square/squareKeys";
@@ -40,7 +40,7 @@ export function ProfileContent({ profile }: { profile: Profile }): ReactNode {
         </>
       }
       empty={<EmptyState icon={Globe} title="Nothing public yet" message={emptyMessage} />}
-      skeleton={<Skeleton blockCount={1} blockHeight={300} />}
+      skeleton={<MemorySkeleton />}
     />
   );
 }

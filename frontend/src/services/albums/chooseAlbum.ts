@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { fetchAllPages } from "@/api/pagedData";
 import type { Account } from "@/services/account/Account";
 import { chooseOption, confirmAction, type MenuOption } from "@/services/dialogs";
+import { showToastWhilePending } from "@/services/toasts";
 import { createClientId } from "@/utils/clientId";
 
 import { describeAlbum, getAlbumIcon } from "./albumLabels";
@@ -17,7 +18,7 @@ async function fetchWritableAlbums({ client }: Account): Promise<Album[]> {
 
 /** Asks for an album that the user can add to, and offers a new private one. Undefined when dismissed. */
 export async function chooseAlbum(account: Account, title: string): Promise<Album | undefined> {
-  const albums = await fetchWritableAlbums(account);
+  const albums = await showToastWhilePending("Finding your albums…", fetchWritableAlbums(account));
   const hasDefaultAlbum = albums.some((album) => album.name === DEFAULT_ALBUM_NAME && album.canEdit);
   const options = albums.map((album): MenuOption<Album> => ({
     value: album,

@@ -13,6 +13,7 @@ export async function saveToAlbum(account: Account, media: MediaRef): Promise<vo
   try {
     const album = await chooseAlbum(account, "Save to album");
     if (!album) return;
+    showToast("Saving…");
     const clientId = createClientId();
     const { objectKey } = await client.call(api.copyMedia, {
       params: { objectKey: media.objectKey },

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import type { Account } from "@/services/account/Account";
 import { getCachedUser } from "@/services/account/currentUser";
 import { writeDraft } from "@/services/account/drafts";
-import { showErrorToast } from "@/services/toasts";
+import { showErrorToast, showToastWhilePending } from "@/services/toasts";
 import { createClientId } from "@/utils/clientId";
 
 import { getDefaultVisibility, getDraftKey, getEditorPath, type MemoryDraft } from "./MemoryDraft";
@@ -13,10 +13,11 @@ import { getDefaultVisibility, getDraftKey, getEditorPath, type MemoryDraft } fr
 export async function makeMemoryFrom(account: Account, media: MediaRef): Promise<void> {
   const clientId = createClientId();
   try {
-    const copy = await account.client.call(api.copyMedia, {
+    const copyRequest = account.client.call(api.copyMedia, {
       params: { objectKey: media.objectKey },
       body: { clientId },
     });
+    const copy = await showToastWhilePending("Starting your memory…", copyRequest);
     const visibility = getDefaultVisibility(getCachedUser(account).coupleId);
     const draft: MemoryDraft = { changes: { media: [copy], visibility } };
     writeDraft(account, getDraftKey(clientId), draft);
