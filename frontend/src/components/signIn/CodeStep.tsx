@@ -29,7 +29,7 @@ export function CodeStep({ client, email, onChangeEmail, onSignedIn }: Props): R
   const [code, setCode] = useState("");
 
   const verification = useSubmission(async (typedCode: string) => {
-    const body = { email, code: parseInput(signInCodeSchema, typedCode), ...describeSignInDevice() };
+    const body = { email, code: parseInput(signInCodeSchema, typedCode), ...(await describeSignInDevice()) };
     await onSignedIn(await client.call(api.verifyEmailCode, { body }));
   });
   const resend = useSubmission(async () => {

@@ -38,7 +38,7 @@ export function ProviderButton({ provider, client, onSignedIn }: Props): ReactNo
       throw new ApiError("unavailable", `Signing in with ${provider.label} didn't work. Please try again.`);
     }
     if (result.type !== "success") return;
-    const body = { code: result.params.code, codeVerifier: request?.codeVerifier, ...describeSignInDevice() };
+    const body = { code: result.params.code, codeVerifier: request?.codeVerifier, ...(await describeSignInDevice()) };
     await onSignedIn(await client.call(api.signInSocially, { body }));
   });
 

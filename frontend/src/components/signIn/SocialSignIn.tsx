@@ -6,8 +6,6 @@ import type { ApiClient } from "@/api/ApiClient";
 import { Typography } from "@/components/ui/Typography";
 import { useIsAppInForeground } from "@/hooks/useIsAppInForeground";
 
-import { ProviderButton } from "./ProviderButton";
-
 interface Props {
   client: ApiClient;
   onSignedIn(session: SignInResult): Promise<void>;
@@ -16,17 +14,20 @@ interface Props {
 /** One button for each provider that the operator has set up. */
 export function SocialSignIn({ client, onSignedIn }: Props): ReactNode {
   const [providers, setProviders] = useState<SocialProvider[]>([]);
+  const [buttonModule, setButtonModule] = useState<typeof import("./ProviderButton")>();
   const isInForeground = useIsAppInForeground();
   useEffect(() => {
+    async function loadProviders(): Promise<void> {
+      const { items } = await client.call(api.listSocialProviders);
+      // Two routes show these buttons, so a static import would put expo-auth-session in the web's first load.
+      if (items.length > 0) setButtonModule(await import("./ProviderButton"));
+      setProviders(items);
+    }
     // When the server is unreachable the e-mail form reports it, and the next foreground asks again.
-    if (isInForeground)
-      client.call(api.listSocialProviders).then(
-        ({ items }) => setProviders(items),
-        () => undefined,
-      );
+    if (isInForeground) loadProviders().catch(() => undefined);
   }, [client, isInForeground]);
 
-  if (providers.length === 0) return null;
+  if (!buttonModule || providers.length === 0) return null;
   // PKCE needs `crypto.subtle`, which browsers withhold outside https and localhost.
   const isAvailable = Platform.OS !== "web" || window.isSecureContext;
   return (
@@ -36,7 +37,7 @@ export function SocialSignIn({ client, onSignedIn }: Props): ReactNode {
       </Typography>
       {isAvailable &&
         providers.map((provider) => (
-          <ProviderButton key={provider.id} provider={provider} client={client} onSignedIn={onSignedIn} />
+          <buttonModule.ProviderButton key={provider.id} provider={provider} client={client} onSignedIn={onSignedIn} />
         ))}
     </>
   );
