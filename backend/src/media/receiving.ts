@@ -1,10 +1,11 @@
 import type { IncomingMessage } from "node:http";
 
-import { ApiError, createNotFoundError, MEBIBYTE, UPLOAD_PART_BYTES, type MediaRef } from "@moonthread/core";
+import { ApiError, createNotFoundError, MEBIBYTE, MINUTE_MS, UPLOAD_PART_BYTES, type MediaRef } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
+import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { completeUpload, releaseOnRefusal } from "./completion";
 import { selectLiveSession } from "./liveSession";
 import type { MediaFile } from "./MediaFile";
@@ -21,6 +22,8 @@ interface UploadParams {
 }
 
 const MAX_POSTER_BYTES = 8 * MEBIBYTE;
+/** A poster costs no quota, and waits in memory until a worker is free. */
+const POSTER_RATE_LIMIT: RateLimit = { name: "video previews", maxCount: 300, windowMs: MINUTE_MS };
 
 async function authorizeUpload(
   context: ServerContext,
@@ -91,6 +94,7 @@ export async function receivePoster(
 ): Promise<void> {
   const { file } = await authorizeUpload(context, params);
   checkAcceptsPoster(file);
+  await enforceRateLimit(context, POSTER_RATE_LIMIT, file.uploader_id);
   const bytes = await collectBytes(readBody(request, 1, MAX_POSTER_BYTES));
   const { thumbhash, variants } = await context.media.workers.processPoster(bytes);
   const parts = await writeVariants(context, variants);

@@ -31,14 +31,14 @@ const EXPECTED_DATES: Record<string, string> = {
 async function sendCorpusFile(row: Record<string, string>) {
   const original = await readFile(join(corpusDirectory!, "media", row.file));
   const { objectKey, uploadUrl } = await startUpload(userA, original.length);
-  const { kind } = await putBytes(uploadUrl, original);
+  const { kind, takenAt } = await putBytes(uploadUrl, original);
   await sendMessage(socket, { kind: kind === "audio" ? "voice" : kind, media: { objectKey } });
 
   const media = await userB.call(api.getMedia, { params: { objectKey } });
   const size = { width: Number(row.shown_width) || null, height: Number(row.shown_height) || null };
-  expect(media).toMatchObject({ kind: row.kind, ...size, sizeBytes: original.length });
+  expect(media).toMatchObject({ kind: row.kind, ...size, sizeBytes: original.length, takenAt: null });
   expect(Math.abs(Number(media.durationSec) - Number(row.duration_sec))).toBeLessThanOrEqual(0.1);
-  if (row.file in EXPECTED_DATES) expect(media.takenAt).toBe(EXPECTED_DATES[row.file]);
+  if (row.file in EXPECTED_DATES) expect(takenAt).toBe(EXPECTED_DATES[row.file]);
   expect(hashBytes(await downloadMedia(userA, objectKey, "original"))).toBe(hashBytes(original));
   return { media, size, original, view: await downloadMedia(userB, objectKey, "original") };
 }
