@@ -8,7 +8,8 @@ import { Modal } from "react-native";
 import { confirmAction } from "@/services/dialogs";
 
 import { pressButton, pressModalButton } from "./support/actions";
-import { createChatServer, createMessage } from "./support/chatRecords";
+import { createMessage } from "./support/chatRecords";
+import { createChatServer } from "./support/chatServer";
 import { InMemoryServer } from "./support/InMemoryServer";
 import { COUPLE, createUuid, PAIRED_USER, UNPAIRED_USER } from "./support/records";
 import { advanceTime, renderApp } from "./support/renderApp";

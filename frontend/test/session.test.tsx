@@ -8,7 +8,8 @@ import { SessionManager } from "@/services/session/SessionManager";
 import { loadSession, saveSession } from "@/services/session/storedSession";
 import { showToast } from "@/services/toasts";
 
-import { CHAT, createChatServer, createMessage } from "./support/chatRecords";
+import { CHAT, createMessage } from "./support/chatRecords";
+import { createChatServer } from "./support/chatServer";
 import { createCacheFile } from "./support/fakeMedia/cacheFiles";
 import { RecordingPushService } from "./support/RecordingPushService";
 import { createUuid, PAIRED_USER } from "./support/records";

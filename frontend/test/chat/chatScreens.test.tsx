@@ -5,7 +5,8 @@ import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
 import { pressButton, pressModalButton } from "../support/actions";
-import { CHAT, createChatServer, createMessage } from "../support/chatRecords";
+import { CHAT, createMessage } from "../support/chatRecords";
+import { createChatServer } from "../support/chatServer";
 import { createMediaRef, FakeUploadServer } from "../support/fakeMedia/FakeUploadServer";
 import { createImageAsset, selectAssets } from "../support/fakeMedia/pickedAssets";
 import type { InMemoryServer } from "../support/InMemoryServer";

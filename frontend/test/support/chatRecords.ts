@@ -1,7 +1,6 @@
-import { api, type Chat, type Message } from "@moonthread/core/base";
+import type { Chat, Message } from "@moonthread/core/base";
 
-import { InMemoryServer } from "./InMemoryServer";
-import { COUPLE, createPage, createUuid, PARTNER } from "./records";
+import { COUPLE, createUuid, PARTNER } from "./records";
 
 export const CHAT: Chat = {
   id: createUuid(5),
@@ -42,15 +41,4 @@ export function createMessage(seq: number, fields: Partial<Message> = {}): Messa
     createdAt: "2024-05-20T12:00:00.000Z",
     ...fields,
   };
-}
-
-export function createChatServer(messages: Message[] = [createMessage(1)], chat = CHAT) {
-  return new InMemoryServer()
-    .setHandler(api.getChat, () => chat)
-    .setHandler(api.listChatChanges, () => ({ chat, items: [], rev: chat.rev, hasMore: false }))
-    .setHandler(api.listMessages, () => ({
-      ...createPage([...messages].reverse()),
-      newerCursor: null,
-      anchorId: null,
-    }));
 }
