@@ -1,4 +1,5 @@
 import type { AppDependencies } from "@/hooks/useAppDependencies";
+import { routeContext } from "@/routeContext";
 import { startApp } from "@/startApp";
 
 import { registerBackgroundCheck } from "./device/backgroundTask";
@@ -13,4 +14,4 @@ const dependencies: AppDependencies = {
 
 registerBackgroundCheck(dependencies);
 enableOfflineSupport();
-startApp(dependencies);
+startApp(routeContext, dependencies);

@@ -4,16 +4,8 @@ import "./app/(account)/_layout";
 import "./app/(account)/(tabs)/_layout";
 import "./app/(account)/(tabs)/index";
 
-/**
- * In an export, every other route is a chunk of its own. The mode must agree with `asyncRoutes` in app.json, which
- * Expo's dev server ignores for a single-page app.
- */
-export const routeContext: ReturnType<typeof require.context> = require.context(
-  "./app",
-  true,
-  /\.tsx$/,
-  process.env.NODE_ENV === "production" ? "lazy" : "sync",
-);
+/** Every other route is a chunk of its own. This must agree with `asyncRoutes` in app.json. */
+export const routeContext: ReturnType<typeof require.context> = require.context("./app", true, /\.tsx$/, "lazy");
 
 const PRELOAD_DELAY_MS = 2000;
 

@@ -5,9 +5,7 @@ import type { ReactNode } from "react";
 import { AppDependenciesContext, type AppDependencies } from "@/hooks/useAppDependencies";
 import { connectDeviceState } from "@/services/deviceState";
 
-import { routeContext } from "./routeContext";
-
-export function startApp(dependencies: AppDependencies): void {
+export function startApp(routeContext: ReturnType<typeof require.context>, dependencies: AppDependencies): void {
   connectDeviceState(dependencies.network.serverUrl);
 
   function App(): ReactNode {

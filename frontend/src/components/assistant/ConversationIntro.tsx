@@ -55,7 +55,9 @@ export function ConversationIntro({ conversation, roleError, onModeChange, onAsk
         </Entrance>
       )}
       <Typography variant="caption" color="textQuiet" centered style={styles.footnote}>
-        Your partner can’t see this. The assistant is an AI: it can be wrong, and it can’t read your chat or memories.
+        {
+          "Your partner can't see this. The assistant is an AI: it can be wrong, and it can't read your chat or memories."
+        }
       </Typography>
     </ScrollView>
   );

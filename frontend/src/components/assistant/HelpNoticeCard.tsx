@@ -17,7 +17,7 @@ export function HelpNoticeCard({ notice }: { notice: HelpNotice }): ReactNode {
       <View style={styles.heading}>
         <LifeBuoy size={22} color={colors.moon} />
         <Typography variant="heading" style={styles.title}>
-          You’re not alone
+          {"You're not alone"}
         </Typography>
       </View>
       <HelpDetails notice={notice} />

@@ -79,7 +79,7 @@ export async function deleteAlbum(account: Account, { id, name, memberCount }: A
   await account.client.call(api.deleteAlbum, { params: { id } });
   navigateToTab("/albums");
   discardCachedAlbum(account.queryClient, id);
-  showToast("Album deleted", {
+  showToast("Moved to Recently deleted", {
     action: { label: "Undo", onPress: () => void restoreAlbum(account, id).catch(showErrorToast) },
   });
 }

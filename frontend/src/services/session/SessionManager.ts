@@ -90,7 +90,7 @@ export class SessionManager {
       network: this.dependencies.network,
       storage: AsyncStorage,
       outbox: { operations: outboxOperations, fileTransfer, createClientId },
-      showNotice: showToast,
+      showNotice: (message) => showToast(message, { position: "top" }),
     });
     const { account } = handle;
     const { socket, queryClient } = account;
