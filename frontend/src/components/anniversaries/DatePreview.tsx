@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { Typography } from "@/components/ui/Typography";
 import { useToday } from "@/hooks/useToday";
 import { listRuleOccurrences } from "@/services/anniversaries/anniversaryEditing";
-import { formatCountdown } from "@/services/anniversaries/anniversaryText";
+import { formatDaysRemaining } from "@/services/anniversaries/anniversaryText";
 import { spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
@@ -48,7 +48,7 @@ export function DatePreview({ rule }: { rule: DateRule }): ReactNode {
         <View style={styles.texts}>
           <Typography variant="bodyStrong">{formatDate(nextDate, "dddd D MMMM YYYY")}</Typography>
           <Typography variant="small" color="accent">
-            {formatCountdown(countDaysBetween(today, nextDate))}
+            {formatDaysRemaining(countDaysBetween(today, nextDate))}
           </Typography>
         </View>
       </View>

@@ -3,7 +3,9 @@ import type { Album } from "@moonthread/core/base";
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";
 import type { LocalFile } from "@/services/media/LocalFile";
-import { formatCount } from "@/utils/format";
+import { deleteLocalFile } from "@/services/media/localFileStore";
+import { selectOutboxEntries } from "@/store/store";
+import { formatCount, formatNumber } from "@/utils/format";
 
 import { chooseAlbum } from "./chooseAlbum";
 import { countUploads, uploadOperation, type AlbumUpload } from "./operations";
@@ -11,6 +13,9 @@ import { removeUploadResults } from "./uploadResults";
 
 /** Browsers open six connections to a host. Two photo queues and one video queue leave three for everything else. */
 const PHOTO_QUEUE_COUNT = 2;
+
+/** The outbox is one storage row of about 700 bytes an entry, and Android cannot read a row above about 2 MB. */
+const MAX_OUTBOX_ENTRIES = 1500;
 
 export const ALBUM_PICK_REQUEST = { purpose: "album", kinds: ["image", "video"], maxCount: 1000 } as const;
 
@@ -22,7 +27,7 @@ function chooseQueueKey(file: LocalFile): string {
 }
 
 /** One outbox entry for each file, so that a refused file stops no other. */
-export function enqueueUploads(account: Account, album: Album, files: LocalFile[]): void {
+function enqueueUploads(account: Account, album: Album, files: LocalFile[]): void {
   // A new batch counts from zero. Duplicates stay until the user dismisses them.
   if (countUploads(account, "sending") === 0) removeUploadResults(account, (item) => !item.isDuplicate);
 
@@ -30,6 +35,18 @@ export function enqueueUploads(account: Account, album: Album, files: LocalFile[
   for (const file of files) {
     account.outbox.enqueueEntry(uploadOperation, payload, { files: [file], queueKey: chooseQueueKey(file) });
   }
+}
+
+/** Queues as many of `files` as the outbox has room for, and tells the user about the rest. */
+export function uploadPickedFiles(account: Account, album: Album, files: LocalFile[]): void {
+  const freeCount = Math.max(0, MAX_OUTBOX_ENTRIES - selectOutboxEntries(account.store.getState()).length);
+  enqueueUploads(account, album, files.slice(0, freeCount));
+
+  const refusedFiles = files.slice(freeCount);
+  if (refusedFiles.length === 0) return;
+  void Promise.allSettled(refusedFiles.map((file) => deleteLocalFile(account.userId, file.name)));
+  const limit = `Up to ${formatNumber(MAX_OUTBOX_ENTRIES)} uploads can wait at once.`;
+  account.showNotice(`${limit} Add the last ${formatCount(refusedFiles.length, "file")} when these have finished.`);
 }
 
 export function retryUploads({ outbox }: Account, uploads: AlbumUpload[]): void {

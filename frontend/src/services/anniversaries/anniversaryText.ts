@@ -10,7 +10,7 @@ export function splitCountdown(daysLeft: number, futureSuffix = ""): { amount: s
 }
 
 /** For example "Today", "3 days left" or "47 days ago". */
-export function formatCountdown(daysLeft: number): string {
+export function formatDaysRemaining(daysLeft: number): string {
   const { amount, unit } = splitCountdown(daysLeft, " left");
   return `${amount} ${unit}`.trim();
 }

@@ -1,1 +1,1 @@
-export { CoupleScreen as default } from "@/components/me/CoupleScreen";
+export { CoupleSettingsScreen as default } from "@/components/me/CoupleSettingsScreen";

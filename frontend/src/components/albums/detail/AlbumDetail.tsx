@@ -11,7 +11,7 @@ import { useItemSelection } from "@/hooks/albums/useItemSelection";
 import { useDroppedMedia } from "@/hooks/media/useDroppedMedia";
 import { useRecoveredMedia } from "@/hooks/media/useRecoveredMedia";
 import { useAccount } from "@/hooks/useAccount";
-import { ALBUM_PICK_REQUEST, enqueueUploads } from "@/services/albums/uploads";
+import { ALBUM_PICK_REQUEST, uploadPickedFiles } from "@/services/albums/uploads";
 import type { LocalFile } from "@/services/media/LocalFile";
 import { pickMedia } from "@/services/media/pickMedia";
 
@@ -30,7 +30,7 @@ export function AlbumDetail({ album }: { album: Album }): ReactNode {
   const selectedItems = selectedIds && pagedItems.items.filter((item) => selectedIds.has(item.id));
 
   const importRequest = { ...ALBUM_PICK_REQUEST, targetId: album.id };
-  const uploadFiles = (files: LocalFile[]): void => enqueueUploads(account, album, files);
+  const uploadFiles = (files: LocalFile[]): void => uploadPickedFiles(account, album, files);
   const isDragging = useDroppedMedia({ ...importRequest, enabled: album.canUpload }, uploadFiles);
   useRecoveredMedia(importRequest, uploadFiles);
 

@@ -11,7 +11,7 @@ import { navigateToTab } from "@/utils/navigation";
 import { CoupleSettings } from "./CoupleSettings";
 import { UnpairRow } from "./UnpairRow";
 
-export function CoupleScreen(): ReactNode {
+export function CoupleSettingsScreen(): ReactNode {
   const couple = useCouple();
   const isUnpaired = couple === null;
   useFocusEffect(
