@@ -4,7 +4,7 @@ import { sql, type NotNull, type SqlBool } from "kysely";
 import { getAlbumPermissions, getVisibleAlbum, selectVisibleAlbumItems } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import { buildPage, selectPage } from "../database/pagination";
+import { buildPage, decodeCursor, selectPage } from "../database/pagination";
 import type { Database } from "../database/schema";
 import { presentAlbumItems } from "./presenter";
 
@@ -38,12 +38,16 @@ export async function listAlbumItems(
   context: ServerContext,
   session: Session,
   albumId: string,
-  { cursor, limit = PAGE_SIZE }: RouteQuery<typeof api.listAlbumItems>,
+  { cursor, endCursor, limit = PAGE_SIZE }: RouteQuery<typeof api.listAlbumItems>,
 ): Promise<Page<AlbumItem>> {
   const album = await getVisibleAlbum(context.database, session.userId, albumId);
   let query = selectItems(context.database, session.userId, albumId).selectAll().where("deleted_at", "is", null);
   // The extra condition changes no result; it lets PostgreSQL use the partial index of public items.
   if (album.role === null) query = query.where(sql<SqlBool>`NOT is_members_only`);
+  if (endCursor) {
+    const [takenAt, id] = decodeCursor(endCursor, ["instant", "uuid"]);
+    query = query.where(sql<SqlBool>`(taken_at, id) >= (${takenAt}, ${id})`);
+  }
   const rows = await selectPage(query, ["taken_at", "id"], cursor, { pageSize: limit }).execute();
   const page = buildPage(rows, (row) => [row.taken_at, row.id], limit);
   return { ...page, items: await presentAlbumItems(context, session, album, page.items) };

@@ -35,6 +35,26 @@ test("items page by date taken, each once, also when many share an instant", asy
   expect(new Set(items.map((item) => item.id)).size).toBe(24);
 });
 
+test("endCursor ends the list where a page ended, also after an insertion into that page", async () => {
+  const { owner, album } = await createSharedAlbum(server);
+  const addPhotoOfYear = async (year: number) =>
+    addPhoto(owner, album, await createTestImage({ takenAt: `${year}-05-20T12:00:00.000Z` }));
+  const [newestItem, boundaryItem] = await Promise.all([2023, 2021, 2020].map(addPhotoOfYear));
+  const params = { id: album.id };
+  const { nextCursor } = await owner.call(api.listAlbumItems, { params, query: { limit: 2 } });
+  const insertedItem = await addPhotoOfYear(2022);
+  expect(await owner.call(api.listAlbumItems, { params, query: { endCursor: nextCursor } })).toMatchObject({
+    items: [{ id: newestItem.id }, { id: insertedItem.id }, { id: boundaryItem.id }],
+    nextCursor: null,
+  });
+});
+
+test("a malformed endCursor is refused", async () => {
+  const { owner, album } = await createSharedAlbum(server);
+  const request = owner.call(api.listAlbumItems, { params: { id: album.id }, query: { endCursor: "malformed" } });
+  await expect(request).rejects.toMatchObject({ code: "invalid_input" });
+});
+
 test("a file that is already in the album is pointed out and not stored twice", async () => {
   const { owner, album } = await createSharedAlbum(server);
   const bytes = await createTestImage();

@@ -103,9 +103,11 @@ export const albumRoutes = {
   listAlbumItems: defineRoute({
     method: "GET",
     path: "/albums/:id/items",
-    summary: "List an album's items by date taken, newest first: 20 a page, or `limit`.",
+    summary:
+      "List an album's items by date taken, newest first: 20 a page, or `limit`. With `endCursor`, the list ends where the page with that `nextCursor` ended.",
     query: createObjectSchema({
       ...pageQueryShape,
+      endCursor: pageQueryShape.cursor,
       limit: number().integer().min(1).max(MAX_ALBUM_PAGE_SIZE).optional(),
     }),
     response: declareResponse<Page<AlbumItem>>(),

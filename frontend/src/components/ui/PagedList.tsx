@@ -13,11 +13,18 @@ import { Button } from "./Button";
 import { QueryFallback } from "./QueryFallback";
 
 // A phone's keyboard covers the last rows. The web list would pass these props on to its DOM element.
-const keyboardProps = Platform.select({ native: { keyboardShouldPersistTaps: "handled", keyboardDismissMode: "on-drag" } as const });
+const keyboardProps = Platform.select({
+  native: { keyboardShouldPersistTaps: "handled", keyboardDismissMode: "on-drag" } as const,
+});
 
 type ListProps<Row> = Pick<
   LegendListProps<Row>,
-  "estimatedItemSize" | "extraData" | "getItemType" | "onScroll" | "maintainVisibleContentPosition"
+  | "estimatedItemSize"
+  | "extraData"
+  | "getItemType"
+  | "onScroll"
+  | "onFirstVisibleItemChanged"
+  | "maintainVisibleContentPosition"
 >;
 
 type Pagination = Pick<PagedQuery<unknown>["query"], "hasNextPage" | "isFetchingNextPage" | "fetchNextPage">;

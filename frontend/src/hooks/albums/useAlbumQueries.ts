@@ -1,8 +1,7 @@
 import { api, type Album, type AlbumItem, type AlbumMember, type DeletedAlbum } from "@moonthread/core/base";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 
-import type { PagedData } from "@/api/pagedData";
 import { useAccount } from "@/hooks/useAccount";
 import { useOutboxEntries } from "@/hooks/useOutboxEntries";
 import { usePagedQuery, type PagedQuery } from "@/hooks/usePagedQuery";
@@ -10,9 +9,7 @@ import { findCachedAlbum } from "@/services/albums/albumCache";
 import { albumKeys } from "@/services/albums/albumKeys";
 import { binOperation } from "@/services/albums/operations";
 
-/** A phone shows about 20 tiles at once, so the default page would not outrun a fling. */
-const GRID_PAGE_SIZE = 60;
-const MAX_PAGES_OF_CLOSED_ALBUM = 3;
+import { useItemWindow, type ItemWindow } from "./useItemWindow";
 
 export function useAlbums(): PagedQuery<Album> {
   const { client } = useAccount();
@@ -56,7 +53,10 @@ export function useAlbumMembers(id: string): PagedQuery<AlbumMember> {
 }
 
 /** Hides the items that a queued write moves out of this list, so a refetch cannot bring them back. */
-function useQueuedBinChanges({ items, query }: PagedQuery<AlbumItem>, isBin: boolean): PagedQuery<AlbumItem> {
+function useQueuedBinChanges<Item extends { id: string }>(
+  { items, query }: PagedQuery<Item>,
+  isBin: boolean,
+): PagedQuery<Item> {
   const entries = useOutboxEntries(binOperation);
   const remainingItems = useMemo(() => {
     const isBinnedById = new Map(entries.flatMap(({ payload }) => payload.itemIds.map((id) => [id, payload.isBinned])));
@@ -65,27 +65,9 @@ function useQueuedBinChanges({ items, query }: PagedQuery<AlbumItem>, isBin: boo
   return { items: remainingItems, query };
 }
 
-export function useAlbumItems(id: string): PagedQuery<AlbumItem> {
-  const { client, queryClient } = useAccount();
-  // Without this, a long scroll would stay in memory, and reopening the album would refetch every page of it.
-  useEffect(
-    () => () => {
-      const data = queryClient.getQueryData<PagedData<AlbumItem>>(albumKeys.items(id));
-      if (!data || data.pages.length <= MAX_PAGES_OF_CLOSED_ALBUM) return;
-      const firstPages = {
-        pages: data.pages.slice(0, MAX_PAGES_OF_CLOSED_ALBUM),
-        pageParams: data.pageParams.slice(0, MAX_PAGES_OF_CLOSED_ALBUM),
-      };
-      queryClient.setQueryData(albumKeys.items(id), firstPages);
-    },
-    [id, queryClient],
-  );
-  const pagedItems = usePagedQuery({
-    queryKey: albumKeys.items(id),
-    fetchPage: (cursor, signal) =>
-      client.call(api.listAlbumItems, { params: { id }, query: { cursor, limit: GRID_PAGE_SIZE }, signal }),
-  });
-  return useQueuedBinChanges(pagedItems, false);
+export function useAlbumItems(id: string, openItemId: string | undefined): ItemWindow {
+  const itemWindow = useItemWindow(id, openItemId);
+  return { ...itemWindow, ...useQueuedBinChanges(itemWindow, false) };
 }
 
 export function useAlbumBin(id: string): PagedQuery<AlbumItem> {

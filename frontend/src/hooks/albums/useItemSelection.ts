@@ -1,13 +1,13 @@
-import type { AlbumItem } from "@moonthread/core/base";
 import { useMemo, useState } from "react";
 
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import type { GridItem } from "@/services/albums/itemPages";
 
 export interface ItemSelection {
   /** Undefined outside select mode. */
   selectedIds: ReadonlySet<string> | undefined;
   /** Enters select mode and selects `items`; deselects them when all are selected already. */
-  toggleItems(items: AlbumItem[]): void;
+  toggleItems(items: GridItem[]): void;
   endSelection(): void;
 }
 

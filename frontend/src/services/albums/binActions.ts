@@ -8,6 +8,7 @@ import { formatBytes, formatCount } from "@/utils/format";
 import { refreshAlbum, removeCachedItems } from "./albumCache";
 import { albumKeys } from "./albumKeys";
 import { splitIntoChunks } from "./gridRows";
+import type { GridItem } from "./itemPages";
 import { binOperation } from "./operations";
 
 function enqueueBinChange({ outbox }: Account, album: Album, allItemIds: string[], isBinned: boolean): void {
@@ -17,7 +18,7 @@ function enqueueBinChange({ outbox }: Account, album: Album, allItemIds: string[
   }
 }
 
-export function binItems(account: Account, album: Album, items: AlbumItem[]): void {
+export function binItems(account: Account, album: Album, items: GridItem[]): void {
   const itemIds = items.map((item) => item.id);
   enqueueBinChange(account, album, itemIds, true);
   const outcome = account.socket.isReady ? "moved to the recycle bin" : "will be deleted when you're back online";

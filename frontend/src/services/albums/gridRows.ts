@@ -1,7 +1,8 @@
-import type { AlbumItem, CalendarDate } from "@moonthread/core/base";
+import type { CalendarDate } from "@moonthread/core/base";
 
 import { convertToCalendarDate } from "@/utils/localDates";
 
+import type { GridItem } from "./itemPages";
 import type { AlbumUpload } from "./operations";
 
 const COLLAPSED_UPLOAD_ROW_COUNT = 2;
@@ -9,8 +10,8 @@ const COLLAPSED_UPLOAD_ROW_COUNT = 2;
 export type GridRow =
   | { type: "uploads"; key: string; uploads: AlbumUpload[] }
   | { type: "moreUploads"; key: string; hiddenCount: number }
-  | { type: "heading"; key: string; date: CalendarDate; items: AlbumItem[] }
-  | { type: "items"; key: string; items: AlbumItem[] };
+  | { type: "heading"; key: string; date: CalendarDate; items: GridItem[] }
+  | { type: "items"; key: string; items: GridItem[] };
 
 export function splitIntoChunks<Value>(values: Value[], chunkSize: number): Value[][] {
   return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
@@ -18,8 +19,8 @@ export function splitIntoChunks<Value>(values: Value[], chunkSize: number): Valu
   );
 }
 
-function groupByDateTaken(items: AlbumItem[]): Map<CalendarDate, AlbumItem[]> {
-  const itemsByDate = new Map<CalendarDate, AlbumItem[]>();
+function groupByDateTaken(items: GridItem[]): Map<CalendarDate, GridItem[]> {
+  const itemsByDate = new Map<CalendarDate, GridItem[]>();
   for (const item of items) {
     const date = convertToCalendarDate(new Date(item.takenAt));
     const group = itemsByDate.get(date);
@@ -42,7 +43,7 @@ export function buildUploadRows(uploads: AlbumUpload[], columnCount: number, isE
 }
 
 /** A heading for each day in the device's time zone, followed by that day's items in rows of `columnCount`. */
-export function buildItemRows(items: AlbumItem[], columnCount: number): GridRow[] {
+export function buildItemRows(items: GridItem[], columnCount: number): GridRow[] {
   return [...groupByDateTaken(items)].flatMap(([date, dayItems]): GridRow[] => [
     { type: "heading", key: date, date, items: dayItems },
     ...splitIntoChunks(dayItems, columnCount).map((chunk, index): GridRow => ({

@@ -23,9 +23,9 @@ import { SelectionHeader } from "./SelectionHeader";
 
 export function AlbumDetail({ album }: { album: Album }): ReactNode {
   const account = useAccount();
-  const pagedItems = useAlbumItems(album.id);
   const selection = useItemSelection();
   const [openItemId, setOpenItemId] = useState(useLocalSearchParams<{ itemId?: string }>().itemId);
+  const pagedItems = useAlbumItems(album.id, openItemId);
   const { selectedIds, endSelection } = selection;
   const selectedItems = selectedIds && pagedItems.items.filter((item) => selectedIds.has(item.id));
 

@@ -10,6 +10,7 @@ import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { setAlbumCover } from "@/services/albums/albumActions";
 import { albumKeys } from "@/services/albums/albumKeys";
 import { binItems } from "@/services/albums/binActions";
+import { findLoadedNeighbors, type GridItem } from "@/services/albums/itemPages";
 import { formatBytes } from "@/utils/format";
 
 /** The next page is requested this many items before the last loaded one. */
@@ -17,7 +18,7 @@ const PREFETCH_DISTANCE = 5;
 
 interface Props {
   album: Album;
-  pagedItems: PagedQuery<AlbumItem>;
+  pagedItems: PagedQuery<GridItem>;
   /** Undefined while the viewer is closed. */
   itemId: string | undefined;
   onChangeItem(itemId: string | undefined): void;
@@ -40,18 +41,21 @@ function useViewerItems(albumId: string, loadedItems: AlbumItem[], itemId: strin
 
 export function AlbumViewer({
   album,
-  pagedItems: { items: loadedItems, query },
+  pagedItems: { items: gridItems, query },
   itemId,
   onChangeItem,
 }: Props): ReactNode {
   const account = useAccount();
+  const loadedItems = useMemo(() => findLoadedNeighbors(gridItems, itemId), [gridItems, itemId]);
   const items = useViewerItems(album.id, loadedItems, itemId);
   const files = useMemo(() => items.map((item) => item.media), [items]);
   const openIndex = items.findIndex((item) => item.id === itemId);
 
+  const findGridIndex = (index: number): number => gridItems.findIndex((item) => item.id === items[index]?.id);
+
   function handleIndexChange(index: number): void {
     onChangeItem(items[index]?.id);
-    if (query.hasNextPage && index >= loadedItems.length - PREFETCH_DISTANCE)
+    if (query.hasNextPage && findGridIndex(index) >= gridItems.length - PREFETCH_DISTANCE)
       void query.fetchNextPage({ cancelRefetch: false });
   }
 
@@ -70,7 +74,8 @@ export function AlbumViewer({
         const item = items[index];
         if (!item) return {};
         const subtitle = `${formatInstant(item.takenAt, "h:mm a")} · ${formatBytes(item.media.sizeBytes)}`;
-        return { title: formatInstant(item.takenAt, "D MMMM YYYY"), subtitle };
+        const position = { index: findGridIndex(index), itemCount: gridItems.length };
+        return { title: formatInstant(item.takenAt, "D MMMM YYYY"), subtitle, position };
       }}
       actions={(index) => {
         const item = items[index];

@@ -1,16 +1,17 @@
-import { countDaysBetween, formatDate, type AlbumItem, type CalendarDate } from "@moonthread/core/base";
+import { countDaysBetween, formatDate, type CalendarDate } from "@moonthread/core/base";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import type { ItemSelection } from "@/hooks/albums/useItemSelection";
 import { useToday } from "@/hooks/useToday";
+import type { GridItem } from "@/services/albums/itemPages";
 
 const RECENT_DAY_NAMES = ["Today", "Yesterday"];
 
 interface Props {
   date: CalendarDate;
-  items: AlbumItem[];
+  items: GridItem[];
   selection: ItemSelection;
 }
 

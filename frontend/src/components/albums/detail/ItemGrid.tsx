@@ -1,4 +1,4 @@
-import type { Album, AlbumItem } from "@moonthread/core/base";
+import type { Album } from "@moonthread/core/base";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Images from "lucide-react-native/icons/images";
 import { useMemo, useState, type ReactNode } from "react";
@@ -9,8 +9,9 @@ import { PagedList } from "@/components/ui/PagedList";
 import { useAlbumUploads } from "@/hooks/albums/useAlbumUploads";
 import { useGridColumns } from "@/hooks/albums/useGridColumns";
 import type { ItemSelection } from "@/hooks/albums/useItemSelection";
-import type { PagedQuery } from "@/hooks/usePagedQuery";
+import type { ItemWindow } from "@/hooks/albums/useItemWindow";
 import { buildItemRows, buildUploadRows, type GridRow } from "@/services/albums/gridRows";
+import { isLoadedItem, type GridItem } from "@/services/albums/itemPages";
 import { radius, spacing } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
 
@@ -20,18 +21,25 @@ import { UploadTile } from "../uploads/UploadTile";
 import { AlbumOverview } from "./AlbumOverview";
 import { DayHeading } from "./DayHeading";
 import { ItemTile } from "./ItemTile";
+import { PlaceholderTile } from "./PlaceholderTile";
 
 const TILE_GAP = spacing.xs;
 
 interface Props {
   album: Album;
-  pagedItems: PagedQuery<AlbumItem>;
+  pagedItems: ItemWindow;
   selection: ItemSelection;
   onOpenItem(itemId: string): void;
   onAdd(): void;
 }
 
-export function ItemGrid({ album, pagedItems: { items, query }, selection, onOpenItem, onAdd }: Props): ReactNode {
+export function ItemGrid({
+  album,
+  pagedItems: { items, query, moveWindow },
+  selection,
+  onOpenItem,
+  onAdd,
+}: Props): ReactNode {
   const columnCount = useGridColumns(3);
   const { sending, failed } = useAlbumUploads(album.id);
   const [showsAllUploads, setShowsAllUploads] = useState(false);
@@ -40,6 +48,11 @@ export function ItemGrid({ album, pagedItems: { items, query }, selection, onOpe
     () => [...buildUploadRows([...failed, ...sending], columnCount, showsAllUploads), ...itemRows],
     [failed, sending, columnCount, showsAllUploads, itemRows],
   );
+
+  function renderTile(item: GridItem): ReactNode {
+    if (!isLoadedItem(item)) return <PlaceholderTile key={item.id} />;
+    return <ItemTile key={item.id} item={item} selection={selection} onOpen={onOpenItem} />;
+  }
 
   function renderRow(row: GridRow): ReactNode {
     if (row.type === "heading") return <DayHeading date={row.date} items={row.items} selection={selection} />;
@@ -51,7 +64,7 @@ export function ItemGrid({ album, pagedItems: { items, query }, selection, onOpe
       <TileRow columnCount={columnCount} gap={TILE_GAP}>
         {row.type === "uploads"
           ? row.uploads.map((upload) => <UploadTile key={upload.clientId} upload={upload} />)
-          : row.items.map((item) => <ItemTile key={item.id} item={item} selection={selection} onOpen={onOpenItem} />)}
+          : row.items.map(renderTile)}
       </TileRow>
     );
   }
@@ -80,6 +93,7 @@ export function ItemGrid({ album, pagedItems: { items, query }, selection, onOpe
       getRowKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderRow={renderRow}
+      onFirstVisibleItemChanged={({ item: row }) => moveWindow("items" in row ? row.items[0]?.id : undefined)}
       header={<AlbumOverview album={album} />}
       skeleton={
         album.itemCount === 0 ? (

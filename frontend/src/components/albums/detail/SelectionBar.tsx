@@ -1,4 +1,4 @@
-import type { Album, AlbumItem } from "@moonthread/core/base";
+import type { Album, MediaRef } from "@moonthread/core/base";
 import Download from "lucide-react-native/icons/download";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
@@ -6,14 +6,17 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { useAccount } from "@/hooks/useAccount";
+import { useSubmission } from "@/hooks/useSubmission";
 import { binItems } from "@/services/albums/binActions";
+import { loadItem, type GridItem } from "@/services/albums/itemPages";
 import { saveToDevice } from "@/services/media/saveToDevice";
+import { showErrorToast } from "@/services/toasts";
 import { spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 interface Props {
   album: Album;
-  items: AlbumItem[];
+  items: GridItem[];
   onDone(): void;
 }
 
@@ -22,11 +25,13 @@ export function SelectionBar({ album, items, onDone }: Props): ReactNode {
   const account = useAccount();
   const buttonProps = { compact: true, disabled: items.length === 0, style: styles.action };
 
-  function downloadItems(): void {
-    const files = items.map((item) => item.media);
+  async function downloadItems(): Promise<void> {
+    const files: MediaRef[] = [];
+    for (const item of items) files.push((await loadItem(account, album.id, item)).media);
     void saveToDevice(account, files);
     onDone();
   }
+  const download = useSubmission(() => downloadItems().catch(showErrorToast));
 
   function deleteItems(): void {
     binItems(account, album, items);
@@ -35,7 +40,14 @@ export function SelectionBar({ album, items, onDone }: Props): ReactNode {
 
   return (
     <View style={[styles.bar, { borderTopColor: colors.border }]}>
-      <Button {...buttonProps} variant="outlined" icon={Download} label="Download" onPress={downloadItems} />
+      <Button
+        {...buttonProps}
+        variant="outlined"
+        icon={Download}
+        label="Download"
+        loading={download.isPending}
+        onPress={download.submit}
+      />
       {album.canUseBin && <Button {...buttonProps} icon={Trash2} label="Delete" onPress={deleteItems} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Album, AlbumItem } from "@moonthread/core/base";
+import type { Album } from "@moonthread/core/base";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,11 +6,13 @@ import { Button } from "@/components/ui/Button";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAccount } from "@/hooks/useAccount";
 import { setAlbumCover } from "@/services/albums/albumActions";
+import { loadItem, type GridItem } from "@/services/albums/itemPages";
+import { showErrorToast } from "@/services/toasts";
 import { formatNumber } from "@/utils/format";
 
 interface Props {
   album: Album;
-  items: AlbumItem[];
+  items: GridItem[];
   onDone(): void;
 }
 
@@ -18,8 +20,8 @@ export function SelectionHeader({ album, items, onDone }: Props): ReactNode {
   const account = useAccount();
   const onlyItem = items.length === 1 ? items[0] : undefined;
 
-  function setCover(item: AlbumItem): void {
-    setAlbumCover(account, album, item);
+  async function setCover(item: GridItem): Promise<void> {
+    setAlbumCover(account, album, await loadItem(account, album.id, item));
     onDone();
   }
 
@@ -30,7 +32,13 @@ export function SelectionHeader({ album, items, onDone }: Props): ReactNode {
       onLeadingPress={onDone}
     >
       {album.canEdit && onlyItem && (
-        <Button compact variant="plain" label="Set as cover" onPress={() => setCover(onlyItem)} style={styles.action} />
+        <Button
+          compact
+          variant="plain"
+          label="Set as cover"
+          onPress={() => void setCover(onlyItem).catch(showErrorToast)}
+          style={styles.action}
+        />
       )}
     </ScreenHeader>
   );

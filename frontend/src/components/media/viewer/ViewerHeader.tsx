@@ -27,6 +27,7 @@ interface Props {
 
 export function ViewerHeader({ caption, index, itemCount, onIndexChange, onClose }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const position = caption.position ?? { index, itemCount };
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <ViewerScrim edge="top" />
@@ -53,7 +54,7 @@ export function ViewerHeader({ caption, index, itemCount, onIndexChange, onClose
             onIndexChange(event.nativeEvent.actionName === "next" ? index + 1 : index - 1)
           }
         >
-          {`${formatNumber(index + 1)} of ${formatNumber(itemCount)}`}
+          {`${formatNumber(position.index + 1)} of ${formatNumber(position.itemCount)}`}
         </Typography>
       )}
     </View>

@@ -13,6 +13,8 @@ export interface ViewerCaption {
   title?: string;
   subtitle?: string;
   text?: string | null;
+  /** What the counter shows when `items` is only a part of a longer list. */
+  position?: { index: number; itemCount: number };
 }
 
 export interface ViewerProps {
