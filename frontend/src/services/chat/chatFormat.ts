@@ -52,7 +52,9 @@ export function formatPresence(
   const lastSeen = lastSeenAt && `Seen ${formatTimeAgo(lastSeenAt, now).replace("Just", "just")}`;
   // A phone's zone database can be older than the partner's zone name, and `Intl` throws for an unknown one.
   const localTime =
-    timeZone && isTimeZone(timeZone) && new Intl.DateTimeFormat("en-US", { timeZone, hour: "numeric", minute: "2-digit" }).format(now);
+    timeZone &&
+    isTimeZone(timeZone) &&
+    new Intl.DateTimeFormat("en-US", { timeZone, hour: "numeric", minute: "2-digit" }).format(now);
   return [isOnline ? "Here now" : lastSeen, localTime && `${localTime.toLowerCase()} for ${nickname}`]
     .filter(Boolean)
     .join(" · ");

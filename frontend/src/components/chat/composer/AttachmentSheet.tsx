@@ -52,7 +52,11 @@ export function AttachmentSheet({ draft: { files = [], caption = "" }, partner, 
   }
 
   return (
-    <Sheet title={`Send to ${partner.nickname}`} visible={isScreenFocused && files.length > 0} onClose={() => void discardFiles()}>
+    <Sheet
+      title={`Send to ${partner.nickname}`}
+      visible={isScreenFocused && files.length > 0}
+      onClose={() => void discardFiles()}
+    >
       <AttachmentStrip files={files} onRemove={removeFile} />
       <Field error={errorMessage}>
         <View style={styles.row}>
