@@ -29,7 +29,7 @@ async function authenticateRequest(context: ServerContext, request: FastifyReque
 
 function checkParams(route: RouteDefinition, params: Record<string, string>): void {
   const isValid = route.params
-    ? route.params.isValidSync({ ...params }, { strict: true })
+    ? Object.entries(route.params).every(([name, schema]) => schema.isValidSync(params[name], { strict: true }))
     : Object.values(params).every(isUuid);
   if (!isValid) throw createNotFoundError();
 }

@@ -75,7 +75,7 @@ export const accountRoutes = {
     path: "/exports/:id/:token",
     summary: "Stream the ZIP archive behind a signed export link.",
     open: true,
-    params: createObjectSchema({ id: idSchema, token: createStringSchema(100) }),
+    params: { id: idSchema, token: createStringSchema(100) },
     query: exportScopeSchema,
     response: declareResponse(),
   }),

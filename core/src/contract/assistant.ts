@@ -113,7 +113,7 @@ const assistantRequestSchema = createObjectSchema({
 
 export type AssistantRequest = InferType<typeof assistantRequestSchema>;
 
-const conversationParamsSchema = createObjectSchema({ id: conversationIdSchema });
+const conversationParamSchemas = { id: conversationIdSchema };
 
 export const assistantRoutes = {
   askAssistant: defineRoute({
@@ -140,7 +140,7 @@ export const assistantRoutes = {
     method: "GET",
     path: "/ai/conversations/:id/messages",
     summary: "List a conversation's messages, newest first.",
-    params: conversationParamsSchema,
+    params: conversationParamSchemas,
     query: pageQuerySchema,
     response: declareResponse<Page<AiMessage>>(),
   }),
@@ -148,14 +148,14 @@ export const assistantRoutes = {
     method: "POST",
     path: "/ai/conversations/:id/stop",
     summary: "Stop the reply in progress, keeping the text so far.",
-    params: conversationParamsSchema,
+    params: conversationParamSchemas,
     response: declareResponse(),
   }),
   deleteAiConversation: defineRoute({
     method: "DELETE",
     path: "/ai/conversations/:id",
     summary: "Delete a conversation.",
-    params: conversationParamsSchema,
+    params: conversationParamSchemas,
     response: declareResponse(),
   }),
   clearAiHistory: defineRoute({

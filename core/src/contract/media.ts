@@ -1,4 +1,4 @@
-import { array, number, object, string } from "yup";
+import { array, number, string } from "yup";
 
 import type { Instant } from "../dates";
 import { GIBIBYTE, MEBIBYTE } from "../limits";
@@ -83,7 +83,7 @@ export interface Upload {
 }
 
 /** Accepts any path parameters: the token's signature covers the object key, and is checked before either is used. */
-const signedParamsSchema = object();
+const signedParamSchemas = {};
 
 export const mediaRoutes = {
   createUpload: defineRoute({
@@ -110,7 +110,7 @@ export const mediaRoutes = {
     path: "/uploads/:objectKey/:token",
     summary: "The upload URL: store the request body as the whole file, and complete the upload.",
     open: true,
-    params: signedParamsSchema,
+    params: signedParamSchemas,
     response: declareResponse<MediaRef>(),
   }),
   uploadPart: defineRoute({
@@ -118,7 +118,7 @@ export const mediaRoutes = {
     path: "/uploads/:objectKey/:token/parts/:index",
     summary: "Store the request body as one part. Parts can be repeated, and sent in any order.",
     open: true,
-    params: signedParamsSchema.shape({ index: createStringSchema(4).matches(/^\d+$/) }),
+    params: { ...signedParamSchemas, index: createStringSchema(4).matches(/^\d+$/) },
     response: declareResponse(),
   }),
   uploadPoster: defineRoute({
@@ -126,7 +126,7 @@ export const mediaRoutes = {
     path: "/uploads/:objectKey/:token/poster",
     summary: "Make a video's thumbnails from the image in the request body.",
     open: true,
-    params: signedParamsSchema,
+    params: signedParamSchemas,
     response: declareResponse(),
   }),
   completeUpload: defineRoute({
@@ -166,7 +166,7 @@ export const mediaRoutes = {
     path: "/files/:objectKey/:token/:fileName",
     summary: "A link's target. Every request checks the session and its access again. Supports Range and HEAD.",
     open: true,
-    params: signedParamsSchema,
+    params: signedParamSchemas,
     response: declareResponse(),
   }),
 };

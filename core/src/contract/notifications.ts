@@ -83,7 +83,7 @@ export interface Push extends PushPayload {
 }
 
 const notificationIdsSchema = array(idSchema).max(MAX_NOTIFICATION_IDS);
-const unsubscribeParamsSchema = createObjectSchema({ userId: idSchema, signature: createStringSchema(64) });
+const unsubscribeParamSchemas = { userId: idSchema, signature: createStringSchema(64) };
 
 export const notificationRoutes = {
   listNotifications: defineRoute({
@@ -137,7 +137,7 @@ export const notificationRoutes = {
     path: "/unsubscribe/:userId/:signature",
     summary: "The HTML page behind an e-mail's unsubscribe link. It changes nothing, since mail scanners open links.",
     open: true,
-    params: unsubscribeParamsSchema,
+    params: unsubscribeParamSchemas,
     response: declareResponse(),
   }),
   unsubscribe: defineRoute({
@@ -145,7 +145,7 @@ export const notificationRoutes = {
     path: "/unsubscribe/:userId/:signature",
     summary: "Switch the fallback e-mails off, from that page or by one-click unsubscribe (RFC 8058). Answers HTML.",
     open: true,
-    params: unsubscribeParamsSchema,
+    params: unsubscribeParamSchemas,
     response: declareResponse(),
   }),
 };

@@ -23,8 +23,8 @@ export interface RouteDefinition {
   summary: string;
   /** True when the route answers without a bearer token. */
   open?: boolean;
-  /** Schema of the path parameters. Without one, each must be a UUID. A mismatch answers 404. */
-  params?: Schema;
+  /** Schemas of the path parameters to check. Without this field, each must be a UUID. A mismatch answers 404. */
+  params?: Record<string, Schema>;
   query?: Schema;
   body?: Schema;
   /** `void` answers 204. */
