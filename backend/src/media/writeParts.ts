@@ -26,7 +26,7 @@ const CHUNKS_PER_PART = UPLOAD_PART_BYTES / CHUNK_BYTES;
 /** Each write wakes a pool thread, so chunks are written in groups. */
 const CHUNKS_PER_WRITE = 4;
 /** How many parts may still be flushing to the store while the next one is received. */
-const MAX_FLUSHING_PARTS = 2;
+const MAX_FLUSHING_PARTS = 3;
 
 async function registerBlobs(context: ServerContext, count: number): Promise<NewBlob[]> {
   const blobs = Array.from({ length: count }, () => ({ id: randomUUID(), key: randomBytes(KEY_BYTES) }));
