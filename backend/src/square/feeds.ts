@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from "@moonthread/core";
 import type { api, Feed, FeedUpdates, Memory, Page, RouteQuery } from "@moonthread/core";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 
 import { selectUnfilteredMemories, selectVisibleMemories, type MemoryQuery } from "../access/memories";
 import { checkUserIsVisible } from "../access/users";
@@ -12,6 +12,7 @@ import { presentMemories } from "../memories/presenter";
 import { presentUserSummary } from "../users/summaries";
 
 const MAX_UPDATE_AUTHORS = 3;
+const RECENT_SCAN_SIZE = 250;
 
 function limitToPublicPage(memories: MemoryQuery, cursor?: string): MemoryQuery {
   const publicMemories = memories.where("memories.visibility", "=", "public").where("memories.deleted_at", "is", null);
@@ -22,12 +23,26 @@ function selectPublicPage(database: Database, viewerId: string, cursor?: string)
   return limitToPublicPage(selectVisibleMemories(database, viewerId), cursor);
 }
 
+/** The page's ids if the newest public memories fill it, as they do for someone who follows many people; else NULL. */
+function selectPageIdsByTime(database: Database, viewerId: string, cursor?: string): RawBuilder<string[] | null> {
+  const recentMemories = limitToPublicPage(selectUnfilteredMemories(database), cursor)
+    .select(["memories.id", "memories.author_id", "memories.published_at"])
+    .limit(RECENT_SCAN_SIZE);
+  return sql`(
+    SELECT array_agg(id)
+    FROM (
+      SELECT recent.id FROM ${recentMemories} AS recent
+      WHERE (SELECT true FROM follows WHERE follower_id = ${viewerId} AND followee_id = recent.author_id)
+      ORDER BY recent.published_at DESC, recent.id DESC LIMIT ${PAGE_SIZE + 1}
+    ) AS page
+    HAVING count(*) > ${PAGE_SIZE})`;
+}
+
 /**
  * A page of N memories can only come from the N followees who posted most recently. Finding those costs one index
  * lookup per followee, so the query's cost does not depend on how many memories are stored.
  */
-function selectFollowingPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
-  // Candidates come from an index-only scan. The final query applies the access rule.
+function selectPageIdsByFollowee(database: Database, viewerId: string, cursor?: string): RawBuilder<string[]> {
   const selectAuthorPage = (authorIdColumn: string): MemoryQuery =>
     limitToPublicPage(selectUnfilteredMemories(database), cursor).where(
       "memories.author_id",
@@ -38,14 +53,21 @@ function selectFollowingPage(database: Database, viewerId: string, cursor?: stri
     .select(["memories.id", "memories.published_at"])
     .limit(1);
   const authorPage = selectAuthorPage("recent_authors.followee_id").select(["memories.id", "memories.published_at"]);
-  const pageIds = sql<string>`ANY(ARRAY(
+  return sql`ARRAY(
     SELECT candidate.id
     FROM (
       SELECT followee_id FROM follows, LATERAL ${latestMemory} AS latest
       WHERE follower_id = ${viewerId}
       ORDER BY latest.published_at DESC, latest.id DESC LIMIT ${PAGE_SIZE + 1}
     ) AS recent_authors, LATERAL ${authorPage} AS candidate
-    ORDER BY candidate.published_at DESC, candidate.id DESC LIMIT ${PAGE_SIZE + 1}))`;
+    ORDER BY candidate.published_at DESC, candidate.id DESC LIMIT ${PAGE_SIZE + 1})`;
+}
+
+/** The candidates are unfiltered; the final query applies the access rule. */
+function selectFollowingPage(database: Database, viewerId: string, cursor?: string): MemoryQuery {
+  // COALESCE evaluates its second argument only when the first is NULL.
+  const pageIds = sql<string>`ANY(COALESCE(
+    ${selectPageIdsByTime(database, viewerId, cursor)}, ${selectPageIdsByFollowee(database, viewerId, cursor)}))`;
   return selectPublicPage(database, viewerId).where("memories.id", "=", pageIds);
 }
 

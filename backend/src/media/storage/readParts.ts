@@ -15,7 +15,7 @@ interface ReadWindow {
   end: number;
 }
 
-const WINDOW_BYTES = 2 * CHUNK_BYTES;
+const WINDOW_BYTES = 4 * CHUNK_BYTES;
 
 export function sumPartSizes(parts: StoredPart[]): number {
   return parts.reduce((total, part) => total + part.size_bytes, 0);
