@@ -7,7 +7,7 @@ import { mountRoute, type RouteHandler } from "./http/routes";
 import type { JobType } from "./jobs/queue";
 import type { JobHandler } from "./jobs/worker";
 import type { Connection } from "./realtime/Connection";
-import type { FrameHandler } from "./realtime/socketServer";
+import type { FrameHandler } from "./realtime/frameDispatch";
 
 export type Feature = (registry: FeatureRegistry, context: ServerContext) => void | Promise<void>;
 

@@ -6,33 +6,22 @@ import type { ServerContext } from "../context";
 import type { Connection } from "../realtime/Connection";
 import type { Topic } from "../realtime/ProcessBus";
 import { SOCKET_CLOSE_RESTART } from "../realtime/SocketHub";
+import { serializeAckFrame, serializeMessageFrame, serializePlainMessage, type MessageFrameType } from "./messageJson";
 import { isPlainMessage, loadMessageRecords, type MessageRecord } from "./messageRecords";
 import { presentMessage } from "./presenter";
-
-type MessageFrameType = "message.new" | "message.updated";
 
 type MessageEvent = [frameType: MessageFrameType, messageId: string, senderId: string, recipientId: string];
 
 const MESSAGE_TOPIC: Topic<MessageEvent> = { name: "message" };
 
 function listMemberConnections({ sockets }: ServerContext, senderId: string, recipientId: string): Connection[] {
-  return [...sockets.listConnections(recipientId), ...sockets.listConnections(senderId)];
+  return sockets.listConnections(recipientId).concat(sockets.listConnections(senderId));
 }
 
 /** A device that misses a frame would not know it. Reconnecting makes it catch up. */
 function closeAfterMissedFrame(context: ServerContext, connections: Connection[], error: unknown): void {
   context.logger.warn({ err: error }, "message delivery failed");
   for (const connection of connections) connection.socket.close(SOCKET_CLOSE_RESTART);
-}
-
-// These two embed `messageJson`, so that a plain message is serialized once for all its sockets.
-function serializeAckFrame({ clientId, id, status }: Message, messageJson: string): string {
-  const ackFields = `"clientId":${JSON.stringify(clientId)},"id":"${id}","status":"${status}"`;
-  return `{"type":"message.ack",${ackFields},"message":${messageJson}}`;
-}
-
-function serializeMessageFrame(type: MessageFrameType, messageJson: string): string {
-  return `{"type":"${type}","message":${messageJson}}`;
 }
 
 async function deliverLocally(
@@ -43,7 +32,7 @@ async function deliverLocally(
 ): Promise<void> {
   const { message, recipientId, replyToId } = record;
   const connections = listMemberConnections(context, message.senderId, recipientId);
-  const sharedJson = isPlainMessage(message.kind, replyToId) ? JSON.stringify(message) : undefined;
+  const sharedJson = isPlainMessage(message.kind, replyToId) ? serializePlainMessage(message) : undefined;
   try {
     for (const connection of connections) {
       const json = sharedJson ?? JSON.stringify(await presentMessage(context, connection.session, record));

@@ -15,7 +15,7 @@ import {
 } from "@moonthread/core";
 import { boolean, mixed, string } from "yup";
 
-import type { UncheckedFrame } from "../realtime/socketServer";
+import type { UncheckedFrame } from "../realtime/frameDispatch";
 
 const frameShape = { type: string().defined() };
 

@@ -1,7 +1,5 @@
-import { setImmediate as waitForNextTurn } from "node:timers/promises";
-
 /** Under load, a bound keeps the database and the server busy at once; with one unbounded batch they take turns. */
-const MAX_BATCH_SIZE = 200;
+const MAX_BATCH_SIZE = 256;
 
 interface PendingItem<Item, Result> {
   item: Item;
@@ -33,13 +31,16 @@ export class Batcher<Item, Result = never> {
   }
 
   private async flushPendingItems(): Promise<void> {
-    await waitForNextTurn();
+    // The items that the current task submits share the first batch.
+    await Promise.resolve();
     while (this.pendingItems.length > 0) {
       const batch = this.pendingItems.splice(0, MAX_BATCH_SIZE);
       try {
         const results = await this.processBatch(batch.map(({ item }) => item));
+        const resolveBatch = (): void => batch.forEach(({ resolve }, index) => resolve(results?.[index]));
         // Deferred, so that the database works on the next batch while the callers handle these results.
-        setImmediate(() => batch.forEach(({ resolve }, index) => resolve(results?.[index])));
+        if (this.pendingItems.length > 0) setImmediate(resolveBatch);
+        else resolveBatch();
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }

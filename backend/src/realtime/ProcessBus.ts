@@ -6,11 +6,10 @@ import { SECOND_MS } from "@moonthread/core";
 import pg from "pg";
 import type { Logger } from "pino";
 
-import { holdProcessLock } from "./processLock";
+import { MAX_BATCH_BYTES, packEnvelopes, unpackEnvelope } from "./envelopes";
+import { hasOtherProcesses, holdProcessLock } from "./processLock";
 
 const CHANNEL = "moonthread";
-/** PostgreSQL rejects a NOTIFY payload of 8,000 bytes or more; the remainder is for the envelope. */
-const MAX_BATCH_BYTES = 7800;
 const RETRY_DELAY_MS = SECOND_MS / 2;
 
 /** Carries the payload type at compile time. */
@@ -19,30 +18,40 @@ export interface Topic<Payload> {
   readonly payloadType?: Payload;
 }
 
-interface Envelope {
-  origin: string;
-  events: [topicName: string, payload: unknown][];
-}
+const PEER_TOPIC: Topic<{ hasSkippedEvents: boolean }> = { name: "peer" };
 
-/** Sends small events (ids, never content) to the other server processes through batched LISTEN/NOTIFY. */
+/**
+ * Sends small events (ids, never content) to the other server processes through batched LISTEN/NOTIFY. A process that
+ * knows of no other skips its events. When a peer appears, it says so, because the peer may have needed the last few.
+ */
 export class ProcessBus {
   readonly processId: string = randomUUID();
-  private readonly envelopePrefix = `{"origin":"${this.processId}"`;
   private readonly subscriptions = new EventEmitter();
-  private readonly reconnectListeners: (() => void)[] = [];
+  private readonly missedEventListeners: (() => void)[] = [];
   private pendingEvents: string[] = [];
   private flushPromise: Promise<void> | undefined;
   private listenClient: pg.Client | undefined;
+  private hasPeers = false;
+  private hasSkippedEvents = false;
   private isStopped = false;
 
   constructor(
     private readonly databaseUrl: string,
     private readonly pool: pg.Pool,
     private readonly logger: Logger,
-  ) {}
+  ) {
+    this.subscribe(PEER_TOPIC, ({ hasSkippedEvents }) => {
+      if (!this.hasPeers) this.announceToPeers();
+      if (hasSkippedEvents) this.reportMissedEvents();
+    });
+  }
 
   /** Call after the commit: a NOTIFY inside a transaction serializes all commits. Local subscribers are not called. */
   publish<Payload>(topic: Topic<Payload>, payload: Payload): void {
+    if (!this.hasPeers) {
+      this.hasSkippedEvents = true;
+      return;
+    }
     const event = JSON.stringify([topic.name, payload]);
     if (Buffer.byteLength(event) > MAX_BATCH_BYTES) {
       throw new Error(`payload of topic ${topic.name} exceeds ${MAX_BATCH_BYTES} bytes`);
@@ -61,9 +70,9 @@ export class ProcessBus {
     });
   }
 
-  /** `listener` runs after the LISTEN connection was lost and restored; events in between were missed. */
-  onReconnect(listener: () => void): void {
-    this.reconnectListeners.push(listener);
+  /** `listener` runs after the LISTEN connection was lost and restored, or when a peer reports skipped events. */
+  onMissedEvents(listener: () => void): void {
+    this.missedEventListeners.push(listener);
   }
 
   async start(): Promise<void> {
@@ -77,8 +86,10 @@ export class ProcessBus {
     client.on("error", (error) => this.logger.warn({ reason: error.message }, "LISTEN connection failed"));
     client.on("notification", ({ payload = "" }) => this.dispatchEnvelope(payload));
     await client.connect();
-    await holdProcessLock(client, this.processId);
+    // In this order, one of two processes that start together sees the other's lock, and the other is listening.
     await client.query(`LISTEN ${CHANNEL}`);
+    await holdProcessLock(client, this.processId);
+    if (await hasOtherProcesses(client)) this.announceToPeers();
     client.once("end", () => void this.reconnect());
   }
 
@@ -88,18 +99,27 @@ export class ProcessBus {
     await this.listenClient?.end();
   }
 
+  private announceToPeers(): void {
+    this.hasPeers = true;
+    this.publish(PEER_TOPIC, { hasSkippedEvents: this.hasSkippedEvents });
+    this.hasSkippedEvents = false;
+  }
+
+  private reportMissedEvents(): void {
+    for (const listener of this.missedEventListeners) listener();
+  }
+
   private dispatchEnvelope(envelope: string): void {
-    // PostgreSQL also notifies the publisher; its own envelopes are dropped unparsed.
-    if (envelope.startsWith(this.envelopePrefix)) return;
-    const { events } = JSON.parse(envelope) as Envelope;
-    for (const [topicName, payload] of events) this.subscriptions.emit(topicName, payload);
+    for (const [topicName, payload] of unpackEnvelope(this.processId, envelope)) {
+      this.subscriptions.emit(topicName, payload);
+    }
   }
 
   private async reconnect(): Promise<void> {
     while (!this.isStopped) {
       try {
         await this.start();
-        for (const listener of this.reconnectListeners) listener();
+        this.reportMissedEvents();
         return;
       } catch {
         await sleep(RETRY_DELAY_MS);
@@ -116,7 +136,7 @@ export class ProcessBus {
         await this.pool.query({
           name: "publish_bus_events",
           text: `SELECT count(pg_notify('${CHANNEL}', payload)) FROM string_to_table($1, E'\\n') AS payload`,
-          values: [this.packEnvelopes(events).join("\n")],
+          values: [packEnvelopes(this.processId, events).join("\n")],
         });
       } catch (error) {
         this.logger.warn({ err: error }, "NOTIFY failed");
@@ -126,22 +146,5 @@ export class ProcessBus {
       }
     }
     this.flushPromise = undefined;
-  }
-
-  private packEnvelopes(events: string[]): string[] {
-    const batches: string[][] = [];
-    let batch: string[] = [];
-    let batchBytes = Infinity;
-    for (const event of events) {
-      const eventBytes = Buffer.byteLength(event) + 1;
-      if (batchBytes + eventBytes > MAX_BATCH_BYTES) {
-        batch = [];
-        batchBytes = 0;
-        batches.push(batch);
-      }
-      batch.push(event);
-      batchBytes += eventBytes;
-    }
-    return batches.map((batchEvents) => `${this.envelopePrefix},"events":[${batchEvents.join()}]}`);
   }
 }

@@ -21,7 +21,7 @@ export class SocketHub extends EventEmitter<{ connect: [Connection]; disconnect:
     bus.subscribe(FRAME_TOPIC, ({ userId, frame }) => this.sendLocally(userId, frame));
     bus.subscribe(REVOCATION_TOPIC, (session) => this.closeLocalSession(session));
     // Frames and revocations were missed. Reconnecting makes each client authenticate and catch up again.
-    bus.onReconnect(() => {
+    bus.onMissedEvents(() => {
       for (const connection of this.listAllConnections()) connection.socket.close(SOCKET_CLOSE_RESTART);
     });
   }

@@ -12,3 +12,11 @@ export async function holdProcessLock(client: pg.Client, processId: string): Pro
 export function isProcessRunning(processIdColumn: string): RawBuilder<SqlBool> {
   return sql<SqlBool>`NOT pg_try_advisory_xact_lock(hashtextextended(${sql.ref(processIdColumn)}::text, 0))`;
 }
+
+/** True when a connection other than `client` holds a process lock in this database. */
+export async function hasOtherProcesses(client: pg.Client): Promise<boolean> {
+  const { rowCount } = await client.query(`
+    SELECT FROM pg_locks JOIN pg_database ON pg_database.oid = pg_locks.database
+    WHERE datname = current_database() AND locktype = 'advisory' AND mode = 'ShareLock' AND pid <> pg_backend_pid()`);
+  return rowCount !== 0;
+}

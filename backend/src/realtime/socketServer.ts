@@ -1,39 +1,26 @@
 import type { Server } from "node:http";
+import type { Duplex } from "node:stream";
 
-import { ApiError, clientIdSchema, SECOND_MS, SOCKET_CLOSE_UNAUTHENTICATED, SOCKET_PATH } from "@moonthread/core";
+import { SECOND_MS, SOCKET_CLOSE_UNAUTHENTICATED, SOCKET_PATH } from "@moonthread/core";
 import { WebSocket, WebSocketServer, type RawData } from "ws";
 
 import { findSession } from "../auth/sessions";
 import type { ServerContext } from "../context";
-import { convertToApiError } from "../http/errors";
 import { Connection } from "./Connection";
+import { createFrameReceiver, parseFrame, type FrameHandler } from "./frameDispatch";
 import { SOCKET_CLOSE_RESTART } from "./SocketHub";
 
 const MAX_FRAME_BYTES = 512 * 1024;
 const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 const CLOSE_TIMEOUT_MS = SECOND_MS;
-/** Reading pauses at this many unfinished frames, so a flooding client fills its own TCP buffer and not our heap. */
-const MAX_PENDING_FRAMES = 64;
 /** On one process. Each frame to a user is sent to all of their sockets. */
 const MAX_SOCKETS_PER_USER = 500;
 const SOCKET_CLOSE_POLICY_VIOLATION = 1008;
 const SOCKET_CLOSE_TRY_AGAIN = 1013;
 
-export type UncheckedFrame = { type: string } & Record<string, unknown>;
-export type FrameHandler = (connection: Connection, frame: UncheckedFrame) => void | Promise<void>;
-
 export interface SocketServer {
   stop(): Promise<void>;
-}
-
-function parseFrame(data: RawData): UncheckedFrame | undefined {
-  try {
-    const frame = JSON.parse(data.toString()) as UncheckedFrame | null;
-    return typeof frame?.type === "string" ? frame : undefined;
-  } catch {
-    return undefined;
-  }
 }
 
 /** Accepts sockets, authenticates each by its first frame, and dispatches later frames to `frameHandlers`. */
@@ -47,45 +34,21 @@ export function startSocketServer(
   const socketsAwaitingPong = new WeakSet<WebSocket>();
   const socketLimit = MAX_SOCKETS_PER_USER * context.settings.rateLimitScale;
 
-  function dispatchFrame(connection: Connection, frame: UncheckedFrame | undefined): void | Promise<void> {
-    if (frame?.type === "ping") return connection.sendFrame({ type: "pong" });
-    const handler = frame && frameHandlers.get(frame.type);
-    if (!handler) throw new ApiError("invalid_input", "A frame must be a JSON object with a known type.");
-    return handler(connection, frame);
-  }
-
-  function refuseFrame(connection: Connection, frame: UncheckedFrame | undefined, error: unknown): void {
-    const { code, message } = convertToApiError(error, context.logger);
-    const clientId = clientIdSchema.isValidSync(frame?.clientId, { strict: true }) ? frame.clientId : undefined;
-    connection.sendFrame({ type: "error", clientId, error: { code, message } });
-  }
-
   function serveConnection(connection: Connection, earlyMessages: RawData[]): void {
     const { socket } = connection;
-    let pendingFrameCount = 0;
-    async function handleFrame(frame: UncheckedFrame | undefined): Promise<void> {
-      if (++pendingFrameCount === MAX_PENDING_FRAMES) socket.pause();
-      try {
-        await dispatchFrame(connection, frame);
-      } catch (error) {
-        refuseFrame(connection, frame, error);
-      }
-      if (pendingFrameCount-- === MAX_PENDING_FRAMES) socket.resume();
-    }
-
-    // Synchronous, so that the receive buffer is not retained while the handler waits for the database.
+    const receiveFrame = createFrameReceiver(context, connection, frameHandlers);
     socket.on("message", (data) => {
       // A revoked client can keep writing until the closing handshake times out.
-      if (socket.readyState === WebSocket.OPEN) void handleFrame(parseFrame(data));
+      if (socket.readyState === WebSocket.OPEN) receiveFrame(data.toString());
     });
     socket.on("close", () => context.sockets.removeConnection(connection));
     connection.sendFrame({ type: "ready" });
     context.sockets.addConnection(connection);
-    for (const data of earlyMessages) void handleFrame(parseFrame(data));
+    for (const data of earlyMessages) receiveFrame(data.toString());
   }
 
-  async function authenticateSocket(socket: WebSocket, data: RawData): Promise<void> {
-    const frame = parseFrame(data);
+  async function authenticateSocket(socket: WebSocket, tcpSocket: Duplex, data: RawData): Promise<void> {
+    const frame = parseFrame(data.toString());
     if (frame?.type !== "auth" || typeof frame.token !== "string") return socket.close(SOCKET_CLOSE_POLICY_VIOLATION);
     const earlyMessages: RawData[] = [];
     const queueMessage = (message: RawData): number => earlyMessages.push(message);
@@ -96,7 +59,8 @@ export function startSocketServer(
       if (!session || context.sockets.isRecentlyRevoked(session)) socket.close(SOCKET_CLOSE_UNAUTHENTICATED);
       else if (context.sockets.listConnections(session.userId).length >= socketLimit)
         socket.close(SOCKET_CLOSE_TRY_AGAIN);
-      else if (socket.readyState === WebSocket.OPEN) serveConnection(new Connection(session, socket), earlyMessages);
+      else if (socket.readyState === WebSocket.OPEN)
+        serveConnection(new Connection(session, socket, tcpSocket), earlyMessages);
     } catch (error) {
       context.logger.warn({ err: error }, "socket authentication failed");
       socket.close(SOCKET_CLOSE_TRY_AGAIN);
@@ -105,17 +69,19 @@ export function startSocketServer(
     }
   }
 
-  function acceptSocket(socket: WebSocket): void {
+  function acceptSocket(socket: WebSocket, tcpSocket: Duplex): void {
     const authTimer = setTimeout(() => socket.close(SOCKET_CLOSE_POLICY_VIOLATION), AUTH_TIMEOUT_MS).unref();
     socket.on("error", (error) => context.logger.debug({ err: error }, "socket protocol error"));
     socket.on("pong", () => socketsAwaitingPong.delete(socket));
     socket.once("message", (data) => {
       clearTimeout(authTimer);
-      void authenticateSocket(socket, data);
+      void authenticateSocket(socket, tcpSocket, data);
     });
   }
 
-  httpServer.on("upgrade", (request, tcpSocket, head) => server.handleUpgrade(request, tcpSocket, head, acceptSocket));
+  httpServer.on("upgrade", (request, tcpSocket, head) =>
+    server.handleUpgrade(request, tcpSocket, head, (socket) => acceptSocket(socket, tcpSocket)),
+  );
 
   const heartbeatTimer = setInterval(() => {
     for (const socket of server.clients) {
