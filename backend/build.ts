@@ -10,6 +10,7 @@ await build({
     main: "src/main.ts",
     finishRestore: "src/commands/finishRestore.ts",
     mediaWorker: "src/media/processing/tasks.ts",
+    cipherWorker: "src/media/storage/cipherTasks.ts",
     verifyMedia: "src/commands/verifyMedia.ts",
     rotateMasterKey: "src/commands/rotateMasterKey.ts",
   },

@@ -24,6 +24,10 @@ export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): voi
     crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: "same-site" },
     strictTransportSecurity: publicUrl.startsWith("https:") && { includeSubDomains: false },
+    // Only Internet Explorer and Flash read these, and every thumbnail would carry them.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

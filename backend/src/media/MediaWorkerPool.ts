@@ -11,6 +11,8 @@ import { StorageError } from "./storage/StorageError";
 
 /** Includes the time in the queue. It keeps a file that sends a parser into a loop from holding a worker for good. */
 const TASK_TIMEOUT_MS = 5 * MINUTE_MS;
+/** sharp runs in this pool too. If it took every thread, no file could be read meanwhile. */
+const LIBUV_THREAD_COUNT = Number(process.env.UV_THREADPOOL_SIZE) || 4;
 
 function throwWorkerFailure(error: NodeJS.ErrnoException): never {
   if (error.code === "ERR_WORKER_OUT_OF_MEMORY") throw new ApiError("too_large", "That file is too complex to open.");
@@ -29,7 +31,7 @@ export class MediaWorkerPool {
       workerData: { masterKey, media } satisfies StorageSettings,
       execArgv: [],
       minThreads: 0,
-      maxThreads: Math.ceil(availableParallelism() / 2),
+      maxThreads: Math.ceil(Math.min(availableParallelism(), LIBUV_THREAD_COUNT) / 2),
       idleTimeout: MINUTE_MS,
       resourceLimits: { maxOldGenerationSizeMb: 512 },
     });

@@ -2,6 +2,7 @@ import type { Database } from "../database/schema";
 import { checkMasterKey } from "./masterKey";
 import { MediaWorkerPool } from "./MediaWorkerPool";
 import { createMediaStorage, type MediaStorage, type StorageSettings } from "./storage/MediaStorage";
+import { ThreadedCipher } from "./ThreadedCipher";
 import { ThumbnailCache } from "./ThumbnailCache";
 
 export interface MediaRuntime extends MediaStorage {
@@ -21,6 +22,10 @@ export async function openMediaStorage(settings: StorageSettings, database: Data
 export async function openMediaRuntime(settings: StorageSettings, database: Database): Promise<MediaRuntime> {
   const storage = await openMediaStorage(settings, database);
   const workers = new MediaWorkerPool(settings);
+  const cipher = new ThreadedCipher();
   const thumbnailCache = new ThumbnailCache(settings.media.thumbnailCacheBytes);
-  return { ...storage, workers, thumbnailCache, close: () => workers.close() };
+  async function close(): Promise<void> {
+    await Promise.all([workers.close(), cipher.close()]);
+  }
+  return { ...storage, cipher, workers, thumbnailCache, close };
 }

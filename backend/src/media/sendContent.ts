@@ -1,4 +1,4 @@
-import type { IncomingHttpHeaders } from "node:http";
+import type { IncomingHttpHeaders, OutgoingHttpHeaders } from "node:http";
 import { Readable } from "node:stream";
 
 import { ApiError, MINUTE_MS } from "@moonthread/core";
@@ -7,6 +7,7 @@ import parseRange from "range-parser";
 
 import type { MediaContent } from "./content";
 import type { ByteRange } from "./storage/byteRanges";
+import { releaseBuffer } from "./storage/ownedBuffers";
 
 /** A client that stops reading is disconnected. A paused player resumes with a Range request. */
 const STALL_TIMEOUT_MS = MINUTE_MS;
@@ -25,14 +26,29 @@ function readRange(
   return range && [range.start, range.end + 1];
 }
 
-/** Reads the first piece at once, so that a fault of the store is still answered with an error status. */
-async function openBody(content: MediaContent, [start, end]: ByteRange): Promise<Buffer | Readable> {
-  const pieces = content.readBytes(start, end);
-  const firstPiece = (await pieces.next()).value as Buffer;
-  if (firstPiece.length === end - start) return firstPiece;
-  const body = Readable.from(pieces, { highWaterMark: 1 });
-  body.unshift(firstPiece);
-  return body;
+/** Writes past Fastify, because only the callback of `write` tells when a piece can be released. */
+async function streamBody(reply: FastifyReply, firstPiece: Buffer, pieces: AsyncIterable<Buffer>): Promise<void> {
+  const response = reply.hijack().raw;
+  response.setTimeout(STALL_TIMEOUT_MS).writeHead(reply.statusCode, reply.getHeaders() as OutgoingHttpHeaders);
+  const writePiece = (piece: Buffer): Promise<void> =>
+    new Promise((resolve) => {
+      response.once("close", resolve).write(piece, (error) => {
+        if (!error) releaseBuffer(piece);
+        response.off("close", resolve);
+        resolve();
+      });
+    });
+  try {
+    await writePiece(firstPiece);
+    for await (const piece of pieces) {
+      if (response.destroyed) return;
+      await writePiece(piece);
+    }
+    response.end();
+  } catch (error) {
+    reply.log.error({ err: error }, "download failed after its headers were sent");
+    response.destroy();
+  }
 }
 
 export async function sendContent(reply: FastifyReply, content: MediaContent): Promise<void> {
@@ -48,11 +64,13 @@ export async function sendContent(reply: FastifyReply, content: MediaContent): P
     throw new ApiError("range_not_satisfiable", "That range is outside the file.");
   }
   const [start, end] = range ?? [0, content.sizeBytes];
-  const body = method === "HEAD" ? Readable.from([]) : await openBody(content, [start, end]);
+  const pieces = content.readBytes(start, end);
+  // Read before any header is set, so that a fault of the store is still answered with an error status.
+  const firstPiece = method === "HEAD" ? undefined : ((await pieces.next()).value as Buffer);
   if (range) reply.status(206).header("content-range", `bytes ${start}-${end - 1}/${content.sizeBytes}`);
-  if (body instanceof Readable) reply.raw.setTimeout(STALL_TIMEOUT_MS);
-  return reply
+  reply
     .headers(cacheHeaders)
-    .headers({ "accept-ranges": "bytes", "content-type": content.contentType, "content-length": end - start })
-    .send(body);
+    .headers({ "accept-ranges": "bytes", "content-type": content.contentType, "content-length": end - start });
+  if (!firstPiece) return reply.send(Readable.from([]));
+  return firstPiece.length === end - start ? reply.send(firstPiece) : streamBody(reply, firstPiece, pieces);
 }

@@ -7,8 +7,8 @@ import { enqueueBlobDeletion } from "./blobCleanup";
 import type { VariantPart, WrittenPart } from "./parts";
 import type { DerivedVariant } from "./processing/ProcessedMedia";
 import { Checksum } from "./storage/Checksum";
-import { CHUNK_BYTES, encryptChunk, KEY_BYTES } from "./storage/chunkCipher";
-import { ChunkSplitter, type ByteSource } from "./storage/ChunkSplitter";
+import { CHUNK_BYTES, KEY_BYTES } from "./storage/chunkCipher";
+import { BlockSplitter, type ByteSource } from "./storage/BlockSplitter";
 
 interface WriteOptions {
   /** An estimate is enough: it only sets how many blobs one statement registers. */
@@ -22,9 +22,6 @@ interface NewBlob {
   key: Buffer;
 }
 
-const CHUNKS_PER_PART = UPLOAD_PART_BYTES / CHUNK_BYTES;
-/** Each write wakes a pool thread, so chunks are written in groups. */
-const CHUNKS_PER_WRITE = 4;
 /** How many parts may still be flushing to the store while the next one is received. */
 const MAX_FLUSHING_PARTS = 3;
 
@@ -41,23 +38,20 @@ async function registerBlobs(context: ServerContext, count: number): Promise<New
 /** Stores the next part of `splitter`. `onConsumed` is called when its bytes are read, before they are durable. */
 async function writePart(
   context: ServerContext,
-  splitter: ChunkSplitter,
+  splitter: BlockSplitter,
   blob: NewBlob,
   onConsumed: () => void,
 ): Promise<Omit<WrittenPart, "part_index">> {
   const checksum = new Checksum();
   let sizeBytes = 0;
-  async function* encryptPart(): AsyncGenerator<Buffer[]> {
-    const encryptedChunks: Buffer[][] = [];
-    for (let chunkIndex = 0, isLast = false; !isLast; chunkIndex++) {
-      const pieces = await splitter.readChunk();
-      isLast = splitter.isDone || chunkIndex === CHUNKS_PER_PART - 1;
-      for (const piece of pieces) {
-        checksum.addBytes(piece);
-        sizeBytes += piece.length;
-      }
-      encryptedChunks.push(encryptChunk(blob.key, chunkIndex, isLast, pieces));
-      if (isLast || encryptedChunks.length === CHUNKS_PER_WRITE) yield encryptedChunks.splice(0).flat();
+  async function* encryptPart(): AsyncGenerator<Uint8Array[]> {
+    for (let endsBlob = false; !endsBlob;) {
+      const bytes = await splitter.readBlock();
+      const firstChunkIndex = sizeBytes / CHUNK_BYTES;
+      checksum.addBytes(bytes);
+      sizeBytes += bytes.length;
+      endsBlob = splitter.isDone || sizeBytes === UPLOAD_PART_BYTES;
+      yield context.media.cipher.encryptBlock({ key: blob.key, firstChunkIndex, endsBlob, bytes });
     }
     onConsumed();
   }
@@ -65,13 +59,16 @@ async function writePart(
   return { blob_id: blob.id, size_bytes: sizeBytes, digest: checksum.computeDigest() };
 }
 
-/** Encrypts `source` into durable blobs of `UPLOAD_PART_BYTES`, each under a fresh key. The caller records the parts. */
+/**
+ * Encrypts `source` into durable blobs of `UPLOAD_PART_BYTES`, each under a fresh key, and releases its pieces. The
+ * caller records the parts.
+ */
 export async function writeParts(
   context: ServerContext,
   source: ByteSource,
   { sizeBytes, firstPartIndex = 0, onPartStored }: WriteOptions,
 ): Promise<WrittenPart[]> {
-  const splitter = new ChunkSplitter(source);
+  const splitter = new BlockSplitter(source);
   const blobs: NewBlob[] = [];
   const writes: Promise<WrittenPart>[] = [];
 

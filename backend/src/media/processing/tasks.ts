@@ -6,9 +6,17 @@ import { Piscina } from "piscina";
 import { isSupportedContentType } from "../contentTypes";
 import { checkFileSize } from "../fileSize";
 import { createMediaStorage, type StorageSettings } from "../storage/MediaStorage";
+import { moveResult } from "../storage/ownedBuffers";
 import { StorageError } from "../storage/StorageError";
 import { convertParserError } from "./parserErrors";
-import type { ProcessedMedia, ProcessedUpload, TaskOutcome, Thumbnails, UploadTask } from "./ProcessedMedia";
+import type {
+  DerivedVariant,
+  ProcessedMedia,
+  ProcessedUpload,
+  TaskOutcome,
+  Thumbnails,
+  UploadTask,
+} from "./ProcessedMedia";
 import { createSourceFile, type SourceFile } from "./SourceFile";
 
 /** A PNG is identified only after the chunks that precede its pixels, such as a colour profile. */
@@ -16,14 +24,22 @@ const SIGNATURE_BYTES = 256 * 1024;
 
 const storage = createMediaStorage(Piscina.workerData as StorageSettings);
 
-async function captureOutcome<Result>(work: () => Promise<Result>): Promise<TaskOutcome<Result>> {
-  try {
-    return { result: await work() };
-  } catch (error) {
-    if (error instanceof StorageError) return { storageFailure: { reason: error.reason, detail: error.detail } };
-    const { code, message } = convertParserError(error);
-    return { refusal: { code, message } };
-  }
+function describeFailure(error: unknown): TaskOutcome<never> {
+  if (error instanceof StorageError) return { storageFailure: { reason: error.reason, detail: error.detail } };
+  const { code, message } = convertParserError(error);
+  return { refusal: { code, message } };
+}
+
+function moveVariants(result: { variants: DerivedVariant[] }): unknown {
+  // Copied here and not on the main thread, because sharp's own buffers cannot be transferred.
+  const variants = result.variants.map(({ variant, bytes }) => ({ variant, bytes: new Uint8Array(bytes) }));
+  const views = variants.map(({ bytes }) => bytes);
+  return moveResult({ result: { ...result, variants } }, views);
+}
+
+/** The main thread receives a `TaskOutcome`. */
+function captureOutcome(work: () => Promise<ProcessedUpload | Thumbnails>): Promise<unknown> {
+  return work().then(moveVariants, describeFailure);
 }
 
 async function detectContentType(bytes: Uint8Array): Promise<string> {
@@ -58,7 +74,7 @@ function isPlausibleDate(date: Date | undefined, now: Date): boolean {
   return date !== undefined && date.getTime() > DAY_MS && date.getTime() < now.getTime() + DAY_MS;
 }
 
-export function processUpload({ parts, timeZone, now }: UploadTask): Promise<TaskOutcome<ProcessedUpload>> {
+export function processUpload({ parts, timeZone, now }: UploadTask): Promise<unknown> {
   return captureOutcome(async () => {
     const file = createSourceFile(storage, parts);
     const originalContentType = await detectContentType(await file.readBytes(0, SIGNATURE_BYTES));
@@ -67,7 +83,7 @@ export function processUpload({ parts, timeZone, now }: UploadTask): Promise<Tas
   });
 }
 
-export function processPoster(bytes: Uint8Array): Promise<TaskOutcome<Thumbnails>> {
+export function processPoster(bytes: Uint8Array): Promise<unknown> {
   return captureOutcome(async () => {
     await detectContentType(bytes);
     const { createThumbnails } = await import("./thumbnails");

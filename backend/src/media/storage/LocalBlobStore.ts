@@ -5,6 +5,7 @@ import { promisify } from "node:util";
 
 import { StartupError } from "../../settings/StartupError";
 import type { BlobStore } from "./BlobStore";
+import { releaseBuffer } from "./ownedBuffers";
 import { StorageError } from "./StorageError";
 
 // A plain descriptor costs about half as much per read as a FileHandle, which matters for thumbnails.
@@ -22,14 +23,15 @@ async function syncDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-async function appendPieces(handle: FileHandle, pieces: Buffer[]): Promise<void> {
+async function appendPieces(handle: FileHandle, pieces: Uint8Array[]): Promise<void> {
   const { bytesWritten } = await handle.writev(pieces);
   const expectedBytes = pieces.reduce((total, piece) => total + piece.length, 0);
+  pieces.forEach(releaseBuffer);
   // The write that fills a disk is short; only the next one fails.
   if (bytesWritten < expectedBytes) throw new StorageError("full", `wrote ${bytesWritten} of ${expectedBytes} bytes`);
 }
 
-async function writeDurably(path: string, source: AsyncIterable<Buffer[]>): Promise<void> {
+async function writeDurably(path: string, source: AsyncIterable<Uint8Array[]>): Promise<void> {
   const handle = await openHandle(path, "w");
   try {
     // Each write runs while the next pieces are received and encrypted.
@@ -60,7 +62,7 @@ export class LocalBlobStore implements BlobStore {
     }
   }
 
-  async writeBlob(blobId: string, source: AsyncIterable<Buffer[]>): Promise<void> {
+  async writeBlob(blobId: string, source: AsyncIterable<Uint8Array[]>): Promise<void> {
     const path = this.getPath(blobId);
     try {
       const createdDirectory = await mkdir(dirname(path), { recursive: true });

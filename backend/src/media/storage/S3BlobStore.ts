@@ -30,7 +30,7 @@ export class S3BlobStore implements BlobStore {
     );
   }
 
-  async writeBlob(blobId: string, source: AsyncIterable<Buffer[]>): Promise<void> {
+  async writeBlob(blobId: string, source: AsyncIterable<Uint8Array[]>): Promise<void> {
     // The protocol needs the length first, so one part is held in memory.
     const body = await collectBytes(source);
     const response = await this.client.putObject(blobId, body).catch(throwStorageError);

@@ -2,29 +2,49 @@
 // encrypts no other blob. The nonce holds the chunk's index and a last-chunk flag, so reordering and truncation fail.
 import { createCipheriv, createDecipheriv } from "node:crypto";
 
+import { releaseBuffer } from "./ownedBuffers";
+
 export const KEY_BYTES = 32;
 export const CHUNK_BYTES = 256 * 1024;
 export const TAG_BYTES = 16;
 export const ENCRYPTED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
+/** Each read, write and cipher task wakes a thread, so each takes several chunks. The format does not depend on it. */
+export const BLOCK_BYTES = 4 * CHUNK_BYTES;
 
-function buildNonce(chunkIndex: number, isLast: boolean): Buffer {
-  const nonce = Buffer.alloc(12);
-  nonce.writeUInt32BE(chunkIndex, 7);
-  nonce.writeUInt8(isLast ? 1 : 0, 11);
-  return nonce;
+/** Consecutive chunks of one blob. */
+export interface Block {
+  key: Uint8Array;
+  firstChunkIndex: number;
+  endsBlob: boolean;
+  bytes: Uint8Array;
 }
 
-/** Takes and returns the chunk in pieces, which saves copying them into one buffer. */
-export function encryptChunk(key: Buffer, chunkIndex: number, isLast: boolean, pieces: Uint8Array[]): Buffer[] {
-  const cipher = createCipheriv("aes-256-gcm", key, buildNonce(chunkIndex, isLast));
-  const encryptedPieces = pieces.map((piece) => cipher.update(piece));
+/** Each method releases `block.bytes`. */
+export interface BlockCipher {
+  encryptBlock(block: Block): Promise<Uint8Array[]>;
+  /** Returns one piece for each chunk, or undefined when a chunk fails authentication. */
+  decryptBlock(block: Block): Promise<Uint8Array[] | undefined>;
+}
+
+function splitBlock(block: Block, chunkBytes: number): { chunk: Uint8Array; nonce: Buffer }[] {
+  const chunkCount = Math.max(Math.ceil(block.bytes.length / chunkBytes), 1);
+  return Array.from({ length: chunkCount }, (_, index) => {
+    const nonce = Buffer.alloc(12);
+    nonce.writeUInt32BE(block.firstChunkIndex + index, 7);
+    nonce.writeUInt8(block.endsBlob && index === chunkCount - 1 ? 1 : 0, 11);
+    return { chunk: block.bytes.subarray(index * chunkBytes, (index + 1) * chunkBytes), nonce };
+  });
+}
+
+function encryptChunk(key: Uint8Array, nonce: Buffer, chunk: Uint8Array): Buffer[] {
+  const cipher = createCipheriv("aes-256-gcm", key, nonce);
+  const ciphertext = cipher.update(chunk);
   cipher.final();
-  return [...encryptedPieces, cipher.getAuthTag()];
+  return [ciphertext, cipher.getAuthTag()];
 }
 
-/** Returns undefined when authentication fails. */
-export function decryptChunk(key: Buffer, chunkIndex: number, isLast: boolean, chunk: Buffer): Buffer | undefined {
-  const decipher = createDecipheriv("aes-256-gcm", key, buildNonce(chunkIndex, isLast));
+function decryptChunk(key: Uint8Array, nonce: Buffer, chunk: Uint8Array): Buffer | undefined {
+  const decipher = createDecipheriv("aes-256-gcm", key, nonce);
   decipher.setAuthTag(chunk.subarray(-TAG_BYTES));
   const plaintext = decipher.update(chunk.subarray(0, -TAG_BYTES));
   try {
@@ -34,3 +54,18 @@ export function decryptChunk(key: Buffer, chunkIndex: number, isLast: boolean, c
     return undefined;
   }
 }
+
+/** Works on the calling thread. */
+export const inlineCipher: BlockCipher = {
+  async encryptBlock(block) {
+    const pieces = splitBlock(block, CHUNK_BYTES).flatMap(({ chunk, nonce }) => encryptChunk(block.key, nonce, chunk));
+    releaseBuffer(block.bytes);
+    return pieces;
+  },
+  async decryptBlock(block) {
+    const chunks = splitBlock(block, ENCRYPTED_CHUNK_BYTES);
+    const pieces = chunks.map(({ chunk, nonce }) => decryptChunk(block.key, nonce, chunk));
+    releaseBuffer(block.bytes);
+    return pieces.every((piece) => piece !== undefined) ? pieces : undefined;
+  },
+};

@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, decryptChunk, ENCRYPTED_CHUNK_BYTES, TAG_BYTES } from "./chunkCipher";
+import { BLOCK_BYTES, CHUNK_BYTES, ENCRYPTED_CHUNK_BYTES, TAG_BYTES } from "./chunkCipher";
 import type { WrappedKey } from "./Keyring";
 import type { MediaStorage } from "./MediaStorage";
 import { StorageError } from "./StorageError";
@@ -15,7 +15,8 @@ interface ReadWindow {
   end: number;
 }
 
-const WINDOW_BYTES = 4 * CHUNK_BYTES;
+/** While one window is consumed, the next ones are read and decrypted. */
+const READ_AHEAD_WINDOWS = 3;
 
 export function sumPartSizes(parts: StoredPart[]): number {
   return parts.reduce((total, part) => total + part.size_bytes, 0);
@@ -26,7 +27,7 @@ function* listWindows(parts: StoredPart[], start: number, end: number): Generato
   for (const part of parts) {
     const endInPart = Math.min(end - partOffset, part.size_bytes);
     for (let position = Math.max(start - partOffset, 0); position < endInPart;) {
-      const windowEnd = Math.min(position - (position % CHUNK_BYTES) + WINDOW_BYTES, endInPart);
+      const windowEnd = Math.min(position - (position % CHUNK_BYTES) + BLOCK_BYTES, endInPart);
       yield { part, start: position, end: windowEnd };
       position = windowEnd;
     }
@@ -34,33 +35,23 @@ function* listWindows(parts: StoredPart[], start: number, end: number): Generato
   }
 }
 
-/** Reads one window at a time, into a buffer that it reuses. */
-class WindowReader {
-  private buffer = Buffer.alloc(0);
+async function readWindow({ store, keyring, cipher }: MediaStorage, window: ReadWindow): Promise<Buffer[]> {
+  const { part, start, end } = window;
+  const chunkCount = Math.ceil(part.size_bytes / CHUNK_BYTES);
+  const firstChunkIndex = Math.floor(start / CHUNK_BYTES);
+  const endChunkIndex = Math.ceil(end / CHUNK_BYTES);
+  const blobStart = firstChunkIndex * ENCRYPTED_CHUNK_BYTES;
+  const blobEnd = Math.min(endChunkIndex * ENCRYPTED_CHUNK_BYTES, part.size_bytes + chunkCount * TAG_BYTES);
+  const bytes = Buffer.allocUnsafe(blobEnd - blobStart);
+  await store.readBlob(part.blob_id, blobStart, bytes);
 
-  constructor(private readonly storage: MediaStorage) {}
-
-  async readWindow({ part, start, end }: ReadWindow): Promise<Buffer[]> {
-    const chunkCount = Math.ceil(part.size_bytes / CHUNK_BYTES);
-    const firstIndex = Math.floor(start / CHUNK_BYTES);
-    const endIndex = Math.ceil(end / CHUNK_BYTES);
-    const blobOffset = firstIndex * ENCRYPTED_CHUNK_BYTES;
-    const length = Math.min(endIndex * ENCRYPTED_CHUNK_BYTES, part.size_bytes + chunkCount * TAG_BYTES) - blobOffset;
-    if (this.buffer.length < length) this.buffer = Buffer.allocUnsafe(length);
-    const ciphertext = this.buffer.subarray(0, length);
-    await this.storage.store.readBlob(part.blob_id, blobOffset, ciphertext);
-
-    const key = this.storage.keyring.unwrapKey(part);
-    const pieces: Buffer[] = [];
-    for (let index = firstIndex; index < endIndex; index++) {
-      const offset = (index - firstIndex) * ENCRYPTED_CHUNK_BYTES;
-      const chunk = ciphertext.subarray(offset, offset + ENCRYPTED_CHUNK_BYTES);
-      const plaintext = decryptChunk(key, index, index === chunkCount - 1, chunk);
-      if (!plaintext) throw new StorageError("damaged", `chunk ${index} of blob ${part.blob_id} fails authentication`);
-      pieces.push(plaintext.subarray(Math.max(start - index * CHUNK_BYTES, 0), end - index * CHUNK_BYTES));
-    }
-    return pieces;
-  }
+  const key = keyring.unwrapKey(part);
+  const chunks = await cipher.decryptBlock({ key, firstChunkIndex, endsBlob: endChunkIndex === chunkCount, bytes });
+  if (!chunks) throw new StorageError("damaged", `blob ${part.blob_id} fails authentication after byte ${blobStart}`);
+  return chunks.map(({ buffer, byteOffset, length }, index) => {
+    const chunkStart = (firstChunkIndex + index) * CHUNK_BYTES;
+    return Buffer.from(buffer, byteOffset, length).subarray(Math.max(start - chunkStart, 0), end - chunkStart);
+  });
 }
 
 /** Yields the authenticated plaintext from `start` up to `end` of the concatenated `parts`, reading only those chunks. */
@@ -70,16 +61,13 @@ export async function* readParts(
   start = 0,
   end = Infinity,
 ): AsyncGenerator<Buffer> {
-  // Two readers take turns, so that the next window is read while the previous one is consumed.
-  let [reader, idleReader] = [new WindowReader(storage), new WindowReader(storage)];
-  let previousRead = Promise.resolve<Buffer[]>([]);
+  const pendingReads: Promise<Buffer[]>[] = [];
   for (const window of listWindows(parts, start, end)) {
-    const read = reader.readWindow(window);
+    const read = readWindow(storage, window);
     // The consumer may stop before `read` is awaited.
     read.catch(() => undefined);
-    yield* await previousRead;
-    previousRead = read;
-    [reader, idleReader] = [idleReader, reader];
+    pendingReads.push(read);
+    if (pendingReads.length > READ_AHEAD_WINDOWS) yield* (await pendingReads.shift()) ?? [];
   }
-  yield* await previousRead;
+  for (const read of pendingReads) yield* await read;
 }
