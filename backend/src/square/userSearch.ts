@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type api, type Page, type Person, type RouteQuery } from "@moonthread/core";
-import { sql, type RawBuilder, type SqlBool } from "kysely";
+import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely";
 
 import { selectVisibleUsers } from "../access/users";
 import type { Session } from "../auth/Session";
@@ -7,21 +7,30 @@ import type { ServerContext } from "../context";
 import { buildPage, decodeCursor } from "../database/pagination";
 import { presentPersonPage } from "./people";
 
-/** Of the nicknames that contain the search text, the shortest is the closest match. */
-const NAME_LENGTH = sql<number>`length(users.search_name)`;
+/** As in the SQL function `list_ngrams`. */
+const MAX_NGRAM_LENGTH = 3;
 
-/** The n-gram condition is redundant; it lets the planner use the GIN index. */
-function matchesNickname(searchText: string): RawBuilder<SqlBool> {
-  const normalizedText = sql`normalize_nickname(${searchText})`;
-  return sql`users.search_ngrams @> list_ngrams(${normalizedText}) AND strpos(users.search_name, ${normalizedText}) > 0`;
-}
+/** SQL for the `user_id` and `name_length` of some users whose nickname contains the search text. */
+type MatchQuery = RawBuilder<{ user_id: string; name_length: number }>;
 
 /** Disjoint groups in result order: the partner, followed users and, when searching, everyone else. */
-function listGroupConditions(viewerId: string, searchText: string): RawBuilder<SqlBool>[] {
-  const isPartner = sql<SqlBool>`users.id IN (SELECT partner_id FROM couple_members WHERE user_id = ${viewerId})`;
-  const isFollowed = sql<SqlBool>`users.id IN (SELECT followee_id FROM follows WHERE follower_id = ${viewerId})`;
-  const knownGroups = [isPartner, sql<SqlBool>`NOT ${isPartner} AND ${isFollowed}`];
-  return searchText === "" ? knownGroups : [...knownGroups, sql`NOT ${isPartner} AND NOT ${isFollowed}`];
+function listMatchGroups(viewerId: string, searchText: string): MatchQuery[] {
+  const normalizedText = sql`normalize_nickname(${searchText})`;
+  // The n-gram condition is redundant; it lets the planner use the GIN index.
+  const matches = sql`
+    SELECT id AS user_id, length(search_name) AS name_length FROM users
+    WHERE search_ngrams @> list_ngrams(${normalizedText}) AND strpos(search_name, ${normalizedText}) > 0`;
+  // A short text can match most users, so its matches come from a table that already has them in order.
+  const orderedMatches = sql`SELECT user_id, name_length FROM nickname_ngrams WHERE ngram = ${normalizedText}`;
+  const isShort = Array.from(searchText.normalize("NFKC")).length <= MAX_NGRAM_LENGTH;
+
+  const isPartner = sql`user_id IN (SELECT partner_id FROM couple_members WHERE user_id = ${viewerId})`;
+  const isFollowed = sql`user_id IN (SELECT followee_id FROM follows WHERE follower_id = ${viewerId})`;
+  const selectGroup = (source: Expression<unknown>, condition: Expression<unknown>): MatchQuery =>
+    sql`(SELECT * FROM (${source}) AS source WHERE ${condition})`;
+  const knownGroups = [selectGroup(matches, isPartner), selectGroup(matches, sql`NOT ${isPartner} AND ${isFollowed}`)];
+  if (searchText === "") return knownGroups;
+  return [...knownGroups, selectGroup(isShort ? orderedMatches : matches, sql`NOT ${isPartner} AND NOT ${isFollowed}`)];
 }
 
 export async function searchUsers(
@@ -30,19 +39,19 @@ export async function searchUsers(
   { query: searchText = "", cursor }: RouteQuery<typeof api.searchUsers>,
 ): Promise<Page<Person>> {
   const [cursorGroup = -1, cursorLength, cursorId] = cursor ? decodeCursor(cursor, ["integer", "integer", "uuid"]) : [];
-  const isAfterCursor = sql<SqlBool>`(${NAME_LENGTH}, users.id) > (${cursorLength}::bigint, ${cursorId})`;
+  const isAfterCursor = sql<SqlBool>`(name_length, matches.user_id) > (${cursorLength}::bigint, ${cursorId})`;
 
   // One query per group: a single ordering over all matches could not stop after one page.
-  const groupQueries = listGroupConditions(session.userId, searchText).map((isInGroup, groupIndex) =>
+  const groupQueries = listMatchGroups(session.userId, searchText).map((matches, groupIndex) =>
     selectVisibleUsers(context.database, session.userId)
-      .select(["users.id", NAME_LENGTH.as("name_length"), sql.lit(groupIndex).as("group_index")])
+      .innerJoin(matches.as("matches"), "matches.user_id", "users.id")
+      .select(["users.id", "name_length", sql.lit(groupIndex).as("group_index")])
       .where("users.id", "<>", session.userId)
       .where("users.nickname", "<>", "")
-      .where(isInGroup)
-      .where(matchesNickname(searchText))
       .$if(groupIndex === Number(cursorGroup), (query) => query.where(isAfterCursor))
-      .orderBy(NAME_LENGTH)
-      .orderBy("users.id")
+      // Of the nicknames that contain the search text, the shortest is the closest match.
+      .orderBy("name_length")
+      .orderBy("matches.user_id")
       .limit(PAGE_SIZE + 1),
   );
   const remainingQueries = groupQueries.filter((_query, groupIndex) => groupIndex >= Number(cursorGroup));

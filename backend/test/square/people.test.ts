@@ -44,6 +44,20 @@ test("search lists the partner, followed users, the exact match and the rest, on
   expect(await searchIds(searcher, "robin")).toEqual([...ids.slice(0, 3), ...ids.slice(3).sort()]);
 });
 
+test("a short search lists its matches from the shortest, once each across pages", async () => {
+  const nicknames = ["Qx", ...Array.from({ length: 22 }, (_, index) => `Qx ${index + 10}`)];
+  const [shortestId, ...ids] = (await Promise.all(nicknames.map((name) => server.createUser(name)))).map(
+    ({ id }) => id,
+  );
+  expect(await searchIds(viewer, "qx")).toEqual([shortestId, ...ids.sort()]);
+});
+
+test("a short search follows a change of nickname", async () => {
+  const user = await server.createUser("Qy");
+  await user.call(api.updateMe, { body: { nickname: "Qz" } });
+  expect([await searchIds(viewer, "qy"), await searchIds(viewer, "qz")]).toEqual([[], [user.id]]);
+});
+
 test("an empty search lists only the partner and followed users", async () => {
   const { userA, userB } = await server.createCouple();
   await userA.call(api.followUser, withId(viewer));

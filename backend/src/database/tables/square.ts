@@ -28,5 +28,6 @@ export interface SquareTables {
     created_at: Date;
     resolved_at: Date | null;
   };
+  nickname_ngrams: { ngram: string; name_length: number; user_id: string };
   posting_bars: { user_id: string; created_at: Date };
 }
