@@ -17,11 +17,12 @@ const DATE_FORMAT = "YYYY-MM-DD";
 
 // UTC has no daylight saving, so every day is 24 hours long whatever the process's zone is.
 function parseDate(date: CalendarDate): moment.Moment {
-  return moment.utc(date, DATE_FORMAT, true);
+  // `Date` reads this format as UTC, much faster than moment does.
+  return moment.utc(Date.parse(date));
 }
 
 export function isCalendarDate(value: string): boolean {
-  return parseDate(value).isValid();
+  return moment.utc(value, DATE_FORMAT, true).isValid();
 }
 
 export function joinDateParts({ year, month, day }: DateParts): CalendarDate {

@@ -2,10 +2,9 @@ import { ApiError, calendarSystems, listOccurrences, type CalendarDate, type Dat
 
 import type { Row } from "../database/schema";
 
-export type DateRuleColumns = Pick<
-  Row<"anniversaries">,
-  "calendar" | "year" | "month" | "day" | "is_leap_month" | "repeat_yearly"
->;
+export const DATE_RULE_COLUMNS = ["calendar", "year", "month", "day", "is_leap_month", "repeat_yearly"] as const;
+
+export type DateRuleColumns = Pick<Row<"anniversaries">, (typeof DATE_RULE_COLUMNS)[number]>;
 
 export function readDateRule({ calendar, year, month, day, ...row }: DateRuleColumns): DateRule {
   return { calendar, year, month, day, isLeapMonth: row.is_leap_month, repeatYearly: row.repeat_yearly };

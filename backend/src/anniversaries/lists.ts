@@ -1,11 +1,12 @@
 import { countDaysBetween, getCountdownRank, nextOccurrence } from "@moonthread/core";
 import type { Anniversary, api, DeletedAnniversary, Page, RouteQuery } from "@moonthread/core";
+import { sql } from "kysely";
 
 import { selectOwnAnniversaries, selectVisibleAnniversaries } from "../access/anniversaries";
 import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
 import { buildPage, decodeCursor, selectPage } from "../database/pagination";
-import { readDateRule } from "./dateRule";
+import { DATE_RULE_COLUMNS, readDateRule } from "./dateRule";
 import { getUserToday, loadViewerRows, presentAnniversary } from "./presenter";
 
 /** The order depends on the viewer's date, so it is computed here. `MAX_ANNIVERSARIES_PER_USER` bounds the work. */
@@ -15,17 +16,30 @@ export async function listAnniversaries(
   { cursor, limit }: RouteQuery<typeof api.listAnniversaries>,
 ): Promise<Page<Anniversary>> {
   const [afterRank, afterId] = cursor ? decodeCursor(cursor, ["integer", "uuid"]) : ["0", ""];
-  const [rows, today] = await Promise.all([
-    loadViewerRows(selectVisibleAnniversaries(context.database, viewerId).orderBy("anniversaries.id"), viewerId),
+  const anniversaries = selectVisibleAnniversaries(context.database, viewerId);
+  const [rules, today] = await Promise.all([
+    anniversaries
+      .select(["id", ...DATE_RULE_COLUMNS])
+      .orderBy("id")
+      .execute(),
     getUserToday(context, viewerId),
   ]);
-  const rankedRows = rows
-    .map((row) => ({ row, rank: getCountdownRank(countDaysBetween(today, nextOccurrence(readDateRule(row), today))) }))
-    .filter(({ row, rank }) => rank > Number(afterRank) || (rank === Number(afterRank) && row.id > afterId))
+  const ranking = rules
+    .map((rule) => {
+      const daysLeft = countDaysBetween(today, nextOccurrence(readDateRule(rule), today));
+      return { id: rule.id, rank: getCountdownRank(daysLeft) };
+    })
+    .filter(({ id, rank }) => rank > Number(afterRank) || (rank === Number(afterRank) && id > afterId))
     // The sort is stable, so equal ranks stay in id order.
     .sort((left, right) => left.rank - right.rank);
-  const page = buildPage(rankedRows, ({ row, rank }) => [rank, row.id], limit);
-  return { ...page, items: page.items.map(({ row }) => presentAnniversary(row, viewerId, today)) };
+  const page = buildPage(ranking, ({ id, rank }) => [rank, id], limit);
+
+  const pageIds = sql`${page.items.map(({ id }) => id)}::uuid[]`;
+  const pageQuery = anniversaries
+    .where(sql<boolean>`anniversaries.id = ANY(${pageIds})`)
+    .orderBy(sql`array_position(${pageIds}, anniversaries.id)`);
+  const rows = await loadViewerRows(pageQuery, viewerId);
+  return { ...page, items: rows.map((row) => presentAnniversary(row, viewerId, today)) };
 }
 
 export async function listDeletedAnniversaries(
