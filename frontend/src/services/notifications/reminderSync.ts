@@ -33,12 +33,12 @@ export function startReminderSync(account: Account, context: AlertContext): Clea
     const isMuted = settings.getCurrentResult().data?.reminders === false;
     const alertIds = await scheduleReminders(context, isMuted ? [] : applyUnsentWrites(data, unsentEntries));
     if (!alertIds || shallowEqual(alertIds, reportedIds)) return;
-    await client.call(api.reportScheduledReminders, { body: { alertIds } });
     reportedIds = alertIds;
+    await client.call(api.reportScheduledReminders, { body: { alertIds } });
   }
 
   // After a failure, the next reconnect or return to the foreground tries again.
-  const requestSync = (): void => void syncReminders().catch(() => undefined);
+  const requestSync = (): void => void syncReminders().catch(() => (reportedIds = undefined));
 
   requestSync();
   return combineCleanups(
