@@ -6,7 +6,7 @@ import { getMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 
 /** Expo puts whatever two routes import into the first load, so load a large shared part with `import()`. */
-const MAX_FIRST_LOAD_GZIP_BYTES = 680_000;
+const MAX_FIRST_LOAD_GZIP_BYTES = 654_000;
 
 async function listPageScripts(serverUrl: string) {
   const html = await (await fetch(serverUrl)).text();

@@ -3,7 +3,7 @@ import BookHeart from "lucide-react-native/icons/book-heart";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 
 import { MemoryCard } from "@/components/memories/MemoryCard";
 import { MemorySkeleton } from "@/components/memories/MemorySkeleton";
@@ -51,10 +51,14 @@ export function HomeScreen(): ReactNode {
   useHardwareBack(isSelecting || filter !== undefined, () =>
     isSelecting ? setIsSelecting(false) : setFilter(undefined),
   );
+  // The same element each time, so that a change in the timeline does not render the overview again.
+  const overview = useMemo(
+    () => <HomeOverview onStartSearch={() => setFilter({})} onStartSelection={() => setIsSelecting(true)} />,
+    [],
+  );
 
   if (isSelecting) return <MemorySelection timeline={timeline} onClose={() => setIsSelecting(false)} />;
 
-  const startSelection = (): void => setIsSelecting(true);
   const emptyState = timeline.isFiltered ? (
     <EmptyState
       icon={SearchX}
@@ -75,7 +79,7 @@ export function HomeScreen(): ReactNode {
       isTab
       header={
         filter ? (
-          <TimelineFilterBar filter={filter} onChange={setFilter} onStartSelection={startSelection} />
+          <TimelineFilterBar filter={filter} onChange={setFilter} onStartSelection={() => setIsSelecting(true)} />
         ) : (
           <HomeTopBar />
         )
@@ -90,9 +94,7 @@ export function HomeScreen(): ReactNode {
         getItemType={(row) => row.type}
         renderRow={renderRow}
         estimatedItemSize={280}
-        header={
-          filter ? undefined : <HomeOverview onStartSearch={() => setFilter({})} onStartSelection={startSelection} />
-        }
+        header={filter ? undefined : overview}
         skeleton={<MemorySkeleton />}
         empty={emptyState}
       />

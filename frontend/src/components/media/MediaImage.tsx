@@ -1,6 +1,6 @@
 import { Image, type ImageContentFit } from "expo-image";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useDeferredValue, type ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
 
 import type { MediaSource } from "@/hooks/media/useMediaSource";
 import { motion } from "@/theme/tokens";
@@ -16,6 +16,8 @@ interface Props {
 /** Fills its parent. Decorative: the enclosing control has the label. */
 export function MediaImage({ source, thumbhash, contentFit = "cover", isZoomable }: Props): ReactNode {
   const { uri, cacheKey, recyclingKey, handleError } = source;
+  // A browser decodes the preview in JavaScript while rendering, which would hold up the whole screen.
+  const showsPreview = useDeferredValue(true, Platform.OS !== "web");
   if (!uri && !thumbhash) return null;
   return (
     <Image
@@ -23,7 +25,7 @@ export function MediaImage({ source, thumbhash, contentFit = "cover", isZoomable
       source={uri ? { uri, cacheKey } : null}
       recyclingKey={recyclingKey}
       cachePolicy="memory-disk"
-      placeholder={thumbhash ? { thumbhash } : null}
+      placeholder={thumbhash && showsPreview ? { thumbhash } : null}
       contentFit={contentFit}
       placeholderContentFit="cover"
       transition={motion.fadeMs}
