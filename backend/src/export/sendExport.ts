@@ -1,6 +1,6 @@
 import { finished } from "node:stream/promises";
 
-import { MINUTE_MS, type ExportStatus } from "@moonthread/core";
+import { hasErrorCode, MINUTE_MS, type ExportStatus } from "@moonthread/core";
 import type { FastifyReply } from "fastify";
 
 import type { ExportScope } from "./ExportScope";
@@ -32,6 +32,13 @@ async function reportProgress(reply: FastifyReply, { context, session }: ExportS
   }
 }
 
+/** Fastify aborts the connection when the output is destroyed, so the client sees a failed download. */
+function abortExport({ context }: ExportScope, zip: ZipWriter, error: Error): void {
+  // A client that has disconnected or signed out is no fault of the server.
+  if (!zip.output.destroyed && !hasErrorCode(error, "not_found")) context.logger.error({ err: error }, "export failed");
+  zip.output.destroy(error);
+}
+
 export async function sendExport(reply: FastifyReply, scope: ExportScope, exportId: string): Promise<void> {
   reply.headers({
     "content-type": "application/zip",
@@ -47,7 +54,6 @@ export async function sendExport(reply: FastifyReply, scope: ExportScope, export
   void reply.send(zip.output);
   await Promise.all([
     reportProgress(reply, scope, exportId),
-    // Fastify logs the error and aborts the connection, so the client sees a failed download.
-    writeArchive(scope, zip).catch((error: Error) => zip.output.destroy(error)),
+    writeArchive(scope, zip).catch((error: Error) => abortExport(scope, zip, error)),
   ]);
 }

@@ -3,6 +3,12 @@ import { Piscina } from "piscina";
 
 import { ENCRYPTED_CHUNK_BYTES, inlineCipher, type Block, type BlockCipher } from "./storage/chunkCipher";
 import { listOwnedBuffers } from "./storage/ownedBuffers";
+import { StorageError } from "./storage/StorageError";
+
+/** The video conversion takes an untyped error for a malformed file, and would never retry it. */
+function throwWorkerFailure(error: unknown): never {
+  throw new StorageError("unreachable", `the cipher worker failed: ${String(error)}`);
+}
 
 /** Encrypts and decrypts on a worker thread, so that the thread that serves chat only moves a transfer's bytes. */
 export class ThreadedCipher implements BlockCipher {
@@ -39,6 +45,6 @@ export class ThreadedCipher implements BlockCipher {
   private runTask(name: keyof BlockCipher, block: Block): Promise<Uint8Array[] | undefined> {
     // For a single chunk, such as a thumbnail, the round trip would cost more than the work.
     if (block.bytes.length <= ENCRYPTED_CHUNK_BYTES) return inlineCipher[name](block);
-    return this.pool.run(block, { name, transferList: listOwnedBuffers([block.bytes]) });
+    return this.pool.run(block, { name, transferList: listOwnedBuffers([block.bytes]) }).catch(throwWorkerFailure);
   }
 }

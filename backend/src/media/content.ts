@@ -16,7 +16,10 @@ export interface MediaContent {
   sizeBytes: number;
   /** Changes whenever the bytes do. */
   version: string;
-  /** Yields the plaintext from `start` up to `end`. The store is not touched until the first piece is requested. */
+  /**
+   * Yields the plaintext from `start` up to `end`. The store is not touched until the first piece is requested. A sole
+   * piece may be the thumbnail cache's own memory, so the caller may release pieces only when there are several.
+   */
   readBytes(start?: number, end?: number): AsyncGenerator<Buffer>;
 }
 
