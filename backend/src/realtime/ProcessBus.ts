@@ -86,10 +86,16 @@ export class ProcessBus {
     client.on("error", (error) => this.logger.warn({ reason: error.message }, "LISTEN connection failed"));
     client.on("notification", ({ payload = "" }) => this.dispatchEnvelope(payload));
     await client.connect();
-    // In this order, one of two processes that start together sees the other's lock, and the other is listening.
-    await client.query(`LISTEN ${CHANNEL}`);
-    await holdProcessLock(client, this.processId);
-    if (await hasOtherProcesses(client)) this.announceToPeers();
+    try {
+      // In this order, one of two processes that start together sees the other's lock, and the other is listening.
+      await client.query(`LISTEN ${CHANNEL}`);
+      await holdProcessLock(client, this.processId);
+      if (await hasOtherProcesses(client)) this.announceToPeers();
+    } catch (error) {
+      // During a failover a standby accepts the connection but refuses LISTEN; each retry would leave one open.
+      await client.end();
+      throw error;
+    }
     client.once("end", () => void this.reconnect());
   }
 

@@ -45,6 +45,20 @@ test("a retry is acked with the original id, while a deliberate repeat is a new 
   expect((await socketB.drainFrames()).filter((frame) => frame.type === "message.new")).toHaveLength(2);
 });
 
+test("a message that is sent just before its socket closes is delivered", async () => {
+  const { socketA, socketB } = await connectCouple(server);
+  socketA.sendFrame({ type: "message.send", clientId: randomUUID(), kind: "text", text: "good night" });
+  await socketA.close();
+  expect((await socketB.takeFrame("message.new")).message.text).toBe("good night");
+});
+
+test("a socket that sent more frames than may be pending is read again", async () => {
+  const { socketA } = await connectCouple(server);
+  for (let count = 0; count < 200; count++) socketA.sendFrame({ type: "ping" });
+  await expect.poll(() => socketA.frames.filter((frame) => frame.type === "pong")).toHaveLength(200);
+  expect(await sendMessage(socketA, "still there?")).toMatchObject({ seq: 1 });
+});
+
 test("the partners may use the same clientId", async () => {
   const { userA, socketA, socketB } = await connectCouple(server);
   await sendMessage(socketA, { clientId: "c1", text: "mine" });
