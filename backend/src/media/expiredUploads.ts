@@ -1,6 +1,6 @@
 import { ApiError, createNotFoundError, DAY_MS } from "@moonthread/core";
 
-import { addMilliseconds } from "../clock";
+import { addMilliseconds, getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/schema";
 import { runTransaction } from "../database/transaction";
@@ -41,9 +41,14 @@ export async function releaseAbandonedUploads({ database, clock }: ServerContext
       const files = await deleteFiles(transaction, (builder) =>
         builder("id", "in", abandonedIds).and("owner_id", "is", null),
       );
-      const rows = files.map((file) => ({ uploader_id: file.uploader_id, file_id: file.id }));
+      const rows = files.map((file) => ({ uploader_id: file.uploader_id, file_id: file.id, expired_at: clock.now() }));
       if (rows.length > 0) await transaction.insertInto("expired_uploads").values(rows).execute();
       return rows.length;
     });
   } while (releasedCount > 0);
+}
+
+/** From then on the upload answers 404, after which an outbox also sends the file again. */
+export async function purgeExpiredUploads({ database, clock }: ServerContext): Promise<void> {
+  await database.deleteFrom("expired_uploads").where("expired_at", "<=", getRetentionCutoff(clock.now())).execute();
 }

@@ -10,7 +10,7 @@ import { createMediaContent } from "./content";
 import { convertVideo, CONVERT_VIDEO_JOB } from "./conversion";
 import { copyMedia } from "./copying";
 import { DownloadBatcher } from "./DownloadBatcher";
-import { releaseAbandonedUploads } from "./expiredUploads";
+import { purgeExpiredUploads, releaseAbandonedUploads } from "./expiredUploads";
 import { createMediaLink, getMediaRef } from "./links";
 import { receiveFile, receivePart, receivePoster } from "./receiving";
 import { sendContent } from "./sendContent";
@@ -32,7 +32,7 @@ function mountBinaryRoutes(context: ServerContext, scope: FastifyInstance): void
 
 export const registerMedia: Feature = async (registry, context) => {
   registry.app.addHook("onError", async (_request, _reply, error) => {
-    if (error instanceof StorageError) context.logger.error({ detail: error.detail }, `media store: ${error.reason}`);
+    if (error instanceof StorageError) context.logger.error({ err: error }, `media store: ${error.reason}`);
   });
 
   registry.addRoute(api.createUpload, ({ session, body }) => createUpload(context, session, body));
@@ -61,5 +61,6 @@ export const registerMedia: Feature = async (registry, context) => {
   registry.addJob(CONVERT_VIDEO_JOB, (payload) => convertVideo(context, payload));
   registry.addJob(DELETE_BLOBS_JOB, ({ blobIds }) => deleteUnreferencedBlobs(context, blobIds));
   registry.addRecurringJob("release_abandoned_uploads", "20 * * * *", () => releaseAbandonedUploads(context));
+  registry.addRecurringJob("purge_expired_uploads", "35 3 * * *", () => purgeExpiredUploads(context));
   registry.addRecurringJob("sweep_orphaned_blobs", "40 3 * * *", () => sweepOrphanedBlobs(context));
 };

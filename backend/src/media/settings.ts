@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 
 import { MEBIBYTE } from "@moonthread/core";
 
-import { readNumber, readOptional, readRequired, readUrl, type Environment } from "../settings/readers";
+import { readMasterKey, readNumber, readOptional, readRequired, readUrl, type Environment } from "../settings/readers";
 
 export interface S3Settings {
   type: "s3";
@@ -25,19 +25,26 @@ function readS3Settings(environment: Environment): S3Settings {
   const bucket = readRequired(environment, "S3_BUCKET", "the name of an existing bucket");
   return {
     type: "s3",
-    endpoint: new URL(bucket, serverUrl).href,
+    endpoint: new URL(bucket, serverUrl.endsWith("/") ? serverUrl : `${serverUrl}/`).href,
     region: readOptional(environment, "S3_REGION") ?? "us-east-1",
     accessKeyId: readRequired(environment, "S3_ACCESS_KEY_ID", "the store's access key id"),
     secretAccessKey: readRequired(environment, "S3_SECRET_ACCESS_KEY", "the store's secret access key"),
   };
 }
 
+function readMediaDirectory(environment: Environment): string {
+  if (!readOptional(environment, "MEDIA_DIR")) return resolve("data/media");
+  // Only a shell expands these; here they would name a directory that no backup covers.
+  return resolve(readRequired(environment, "MEDIA_DIR", "a path without ~ or $", (path) => !/^~|\$[\w{]/.test(path)));
+}
+
 export function readMediaSettings(environment: Environment): MediaSettings {
+  // A bucket without its endpoint must be refused, or the files would go to the local disk.
+  const usesS3 = readOptional(environment, "S3_ENDPOINT") ?? readOptional(environment, "S3_BUCKET");
   return {
-    store: readOptional(environment, "S3_ENDPOINT")
-      ? readS3Settings(environment)
-      : { type: "local", directory: resolve(readOptional(environment, "MEDIA_DIR") ?? "data/media") },
-    previousMasterKey: readOptional(environment, "PREVIOUS_MASTER_KEY"),
+    store: usesS3 ? readS3Settings(environment) : { type: "local", directory: readMediaDirectory(environment) },
+    previousMasterKey:
+      readOptional(environment, "PREVIOUS_MASTER_KEY") && readMasterKey(environment, "PREVIOUS_MASTER_KEY"),
     thumbnailCacheBytes: readNumber(environment, "THUMBNAIL_CACHE_BYTES", {
       defaultValue: 32 * MEBIBYTE,
       expected: "a whole number of bytes",

@@ -6,6 +6,7 @@ import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { enqueueJob, type JobType } from "../jobs/queue";
 import { createNotifications } from "../notifications/create";
+import { getNotificationCutoff } from "../notifications/retention";
 
 export const FAN_OUT_BATCH_SIZE = 1000;
 
@@ -28,6 +29,8 @@ export function notifyFollowerBatch(context: ServerContext, { memoryId, afterFol
     const memory = await selectVisibleMemories(transaction, STRANGER_ID)
       .select(["author_id", "couple_id", "published_at"])
       .where("id", "=", memoryId)
+      // The notifications of an older memory are purged, so publishing it again would notify a second time.
+      .where("published_at", ">", getNotificationCutoff(context.clock.now()))
       .forShare()
       .executeTakeFirst();
     if (!memory) return;

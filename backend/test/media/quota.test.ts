@@ -46,6 +46,19 @@ test("only its uploader learns that an upload has expired", async () => {
   await expect(attachToMemory(userB, [objectKey])).rejects.toMatchObject({ code: "not_found" });
 });
 
+test("an expired upload is remembered for 30 days", async () => {
+  const user = await server.createUser();
+  const { objectKey } = await startUpload(user, image.length, "image");
+  await runSweepsAfter(DAY_MS);
+  const errorCodes = [];
+  for (const dayCount of [29, 1]) {
+    server.clock.advanceTime(dayCount * DAY_MS);
+    await server.runRecurringJob("purge_expired_uploads");
+    errorCodes.push((await user.request(api.getUpload, { params: { objectKey } })).body.error.code);
+  }
+  expect(errorCodes).toEqual(["upload_expired", "not_found"]);
+});
+
 test("after random concurrent operations, usage equals the files held and no blob is orphaned or missing", async () => {
   const { userA: user } = await server.createCouple();
   const uploads = await Promise.all(Array.from({ length: 12 }, () => startUpload(user, image.length, "image")));

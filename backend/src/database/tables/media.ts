@@ -35,5 +35,5 @@ export interface MediaTables {
     size_bytes: number;
     digest: Buffer;
   };
-  expired_uploads: { uploader_id: string; file_id: string };
+  expired_uploads: { uploader_id: string; file_id: string; expired_at: Date };
 }
