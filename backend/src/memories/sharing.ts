@@ -3,6 +3,7 @@ import type { api, RouteBody, VisibilityChangeResult } from "@moonthread/core";
 import { sql } from "kysely";
 
 import type { ActiveCouple } from "../access/couples";
+import { selectOwnMemories } from "../access/memories";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
@@ -44,14 +45,25 @@ export async function writeMemoryChanges(
     .execute();
 }
 
+/** Each memory that is not public yet counts as one public post, so a repeated request costs nothing. */
+async function checkCanPublishMemories(context: ServerContext, userId: string, memoryIds: string[]): Promise<void> {
+  const { postCount } = await selectOwnMemories(context.database, userId)
+    .select((builder) => builder.fn.countAll<number>().as("postCount"))
+    .where("memories.id", "in", memoryIds)
+    .where("memories.visibility", "<>", "public")
+    .where("memories.deleted_at", "is", null)
+    .executeTakeFirstOrThrow();
+  if (postCount > 0) await checkCanPostPublicly(context, userId, postCount);
+}
+
 export async function changeMemoryVisibility(
   context: ServerContext,
   session: Session,
   body: RouteBody<typeof api.changeMemoryVisibility>,
 ): Promise<VisibilityChangeResult> {
-  if (body.visibility === "public") await checkCanPostPublicly(context, session.userId);
   const versions = new Map(body.memories.map(({ id, version }) => [id, version]));
   const requestedIds = [...versions.keys()];
+  if (body.visibility === "public") await checkCanPublishMemories(context, session.userId, requestedIds);
 
   const resultRows = await runTransaction(context.database, async (transaction) => {
     const { couple, rows } = await lockOwnMemories(transaction, session.userId, requestedIds);

@@ -24,8 +24,8 @@ export async function checkIsNotBarred(database: Database, userId: string): Prom
   }
 }
 
-/** Call it outside any transaction, before making a memory or an album public. */
-export async function checkCanPostPublicly(context: ServerContext, userId: string): Promise<void> {
+/** Call it outside any transaction, before making `postCount` memories or albums public. */
+export async function checkCanPostPublicly(context: ServerContext, userId: string, postCount = 1): Promise<void> {
   await checkIsNotBarred(context.database, userId);
-  await enforceRateLimit(context, PUBLIC_POSTS_PER_USER, userId);
+  await enforceRateLimit(context, PUBLIC_POSTS_PER_USER, userId, postCount);
 }

@@ -1,4 +1,4 @@
-import { api } from "@moonthread/core";
+import { api, type Memory } from "@moonthread/core";
 import { expect, test } from "vitest";
 
 import { createAlbum, setVisibility } from "../support/albums";
@@ -29,6 +29,34 @@ test.each([
 ])("%s above the rate limit are refused with the limit's name", async (limitName, sendRequest) => {
   await sendRequest();
   await expect(sendRequest()).rejects.toThrow(`the limit of 1 ${limitName}`);
+});
+
+/** Returns two private memories of a new user, and a function that publishes some of them on the limited server. */
+async function createUnpublishedMemories() {
+  const author = await server.createUser();
+  const limitedAuthor = new TestClient(limitedServer.url, author.token);
+  function publishMemories(...selection: Memory[]) {
+    const memories = selection.map(({ id, version }) => ({ id, version }));
+    return limitedAuthor.call(api.changeMemoryVisibility, { body: { memories, visibility: "public" } });
+  }
+  return { first: await createMemory(author), second: await createMemory(author), publishMemories };
+}
+
+test("each memory that is published in one request counts as a public post", async () => {
+  const { first, second, publishMemories } = await createUnpublishedMemories();
+  await expect(publishMemories(first, second)).rejects.toThrow("limit of 1 public posts an hour. You have 1 left");
+});
+
+test("a refused selection uses up none of the limit", async () => {
+  const { first, second, publishMemories } = await createUnpublishedMemories();
+  await expect(publishMemories(first, second)).rejects.toMatchObject({ code: "rate_limited" });
+  expect((await publishMemories(first)).items).toMatchObject([{ visibility: "public" }]);
+});
+
+test("repeating a publication does not count again", async () => {
+  const { first, publishMemories } = await createUnpublishedMemories();
+  await publishMemories(first);
+  expect((await publishMemories(first)).items).toMatchObject([{ visibility: "public" }]);
 });
 
 test("a socket above the user's limit is told to try again later", async () => {
