@@ -3,6 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kys
 import type { Database, Tables } from "../database/schema";
 import {
   buildRoleExpression,
+  selectOwnAlbums,
   selectVisibleAlbumItems,
   selectVisibleAlbumMembers,
   selectVisibleAlbums,
@@ -37,10 +38,11 @@ function buildCoverExpression(database: Database, viewerId: string): RawBuilder<
   return sql`COALESCE(${chosen}, CASE WHEN ${buildRoleExpression(viewerId)} IS NULL THEN ${newestPublic} ELSE ${newest} END)`;
 }
 
-/** Visible albums with the viewer's cover and counts. No column's cost depends on the number of items. */
+/** `albums` with the viewer's cover and counts. No column's cost depends on the number of items. */
 export function selectAlbumSummaries(
   database: Database,
   viewerId: string,
+  albums = selectVisibleAlbums(database, viewerId),
 ): SelectQueryBuilder<Tables, "albums" | "users", AlbumSummaryRow> {
   const itemCount = selectVisibleItemCounts(database, viewerId)
     .select((builder) => builder.fn.sum<number>("item_count").as("item_count"))
@@ -48,7 +50,7 @@ export function selectAlbumSummaries(
   const ownItemCount = itemCount.where("uploader_id", "=", viewerId);
   const members = selectVisibleAlbumMembers(database, viewerId).where("album_members.album_id", "=", albumId);
 
-  return selectVisibleAlbums(database, viewerId)
+  return albums
     .innerJoin("users", "users.id", "albums.owner_id")
     .selectAll("albums")
     .select([
@@ -75,9 +77,7 @@ export function selectOwnDeletedAlbums(
   database: Database,
   ownerId: string,
 ): SelectQueryBuilder<Tables, "albums", { item_count: number; deleted_at: Date }> {
-  return database
-    .selectFrom("albums")
-    .where("albums.owner_id", "=", ownerId)
+  return selectOwnAlbums(database, ownerId)
     .where("albums.deleted_at", "is not", null)
     .select([
       sql<Date>`albums.deleted_at`.as("deleted_at"),

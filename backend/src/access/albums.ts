@@ -24,6 +24,11 @@ export function selectVisibleAlbums(database: Database, viewerId: string): Table
     .where(sql<SqlBool>`(albums.visibility = 'public' OR ${buildRoleExpression(viewerId)} IS NOT NULL)`);
 }
 
+/** The owner's albums, including deleted ones that are not purged yet. */
+export function selectOwnAlbums(database: Database, ownerId: string): TableQuery<"albums"> {
+  return database.selectFrom("albums").where("albums.owner_id", "=", ownerId);
+}
+
 /** The item rule, for `album_items` and for `album_item_counts`, which groups items by the same columns. */
 function isItemVisible(
   database: Database,

@@ -1,59 +1,12 @@
-import { ApiError, createNotFoundError, HOUR_MS, type api, type RouteBody } from "@moonthread/core";
+import { ApiError, createNotFoundError, type api, type RouteBody } from "@moonthread/core";
 
-import { selectUnfilteredAlbums, selectVisibleAlbumItems } from "../access/albums";
-import { lockActiveCouple } from "../access/couples";
+import { selectVisibleAlbumItems } from "../access/albums";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
-import type { Database } from "../database/schema";
-import { runTransaction } from "../database/transaction";
-import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { checkCanPostPublicly } from "../square/publicPosting";
 import { announcePublicNarrowing, sendToMembers } from "./frames";
-import { addMember } from "./members";
 import { notifyAlbumPublished } from "./notifications";
 import { runAlbumWrite } from "./permissions";
-
-const ALBUMS_PER_USER: RateLimit = { name: "new albums an hour", maxCount: 1000, windowMs: HOUR_MS };
-
-function findAlbumByClientId(
-  database: Database,
-  ownerId: string,
-  clientId: string,
-): Promise<{ id: string } | undefined> {
-  return selectUnfilteredAlbums(database)
-    .select("id")
-    .where("owner_id", "=", ownerId)
-    .where("client_id", "=", clientId)
-    .executeTakeFirst();
-}
-
-/** Returns the album's id. If the couple has ended, the album is created without the former partner. */
-export async function createAlbum(
-  context: ServerContext,
-  { userId }: Session,
-  { clientId, name, visibility, shareWithPartner, coupleId }: RouteBody<typeof api.createAlbum>,
-): Promise<string> {
-  const existingAlbum = await findAlbumByClientId(context.database, userId, clientId);
-  if (existingAlbum) return existingAlbum.id;
-  await enforceRateLimit(context, ALBUMS_PER_USER, userId);
-  if (visibility === "public") await checkCanPostPublicly(context, userId);
-
-  return runTransaction(context.database, async (transaction) => {
-    const couple = shareWithPartner ? await lockActiveCouple(transaction, userId, coupleId) : undefined;
-    const album = await transaction
-      .insertInto("albums")
-      .values({ owner_id: userId, client_id: clientId, name, visibility, created_at: context.clock.now() })
-      // The update changes nothing; it makes a concurrent repeat return the first request's row.
-      .onConflict((conflict) => conflict.columns(["owner_id", "client_id"]).doUpdateSet({ client_id: clientId }))
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (couple) {
-      await addMember(context, transaction, { albumId: album.id, userId: couple.partnerId, role: "admin" }, userId);
-    }
-    await sendToMembers(context, transaction, album);
-    return album.id;
-  });
-}
 
 export async function updateAlbum(
   context: ServerContext,

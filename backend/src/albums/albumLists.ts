@@ -1,6 +1,6 @@
 import { createNotFoundError, type Album, type DeletedAlbum, type Page } from "@moonthread/core";
 
-import { selectUnfilteredAlbumMembers, selectUnfilteredAlbums } from "../access/albums";
+import { selectOwnAlbums, selectUnfilteredAlbumMembers, selectVisibleAlbums } from "../access/albums";
 import { selectAlbumSummaries, selectOwnDeletedAlbums } from "../access/albumSummaries";
 import { checkUserIsVisible } from "../access/users";
 import type { Session } from "../auth/Session";
@@ -9,8 +9,15 @@ import type { ServerContext } from "../context";
 import { buildPage, selectPage } from "../database/pagination";
 import { presentAlbums } from "./presenter";
 
-export async function getAlbum(context: ServerContext, session: Session, albumId: string): Promise<Album> {
-  const rows = await selectAlbumSummaries(context.database, session.userId).where("albums.id", "=", albumId).execute();
+export async function getAlbum(
+  context: ServerContext,
+  session: Session,
+  albumId: string,
+  albums = selectVisibleAlbums(context.database, session.userId),
+): Promise<Album> {
+  const rows = await selectAlbumSummaries(context.database, session.userId, albums)
+    .where("albums.id", "=", albumId)
+    .execute();
   const [album] = await presentAlbums(context, session, rows);
   if (!album) throw createNotFoundError();
   return album;
@@ -29,9 +36,8 @@ async function loadAlbumPage(
 
 export function listAlbums(context: ServerContext, session: Session, cursor?: string): Promise<Page<Album>> {
   const { database } = context;
-  const albumIds = selectUnfilteredAlbums(database)
+  const albumIds = selectOwnAlbums(database, session.userId)
     .select("id")
-    .where("owner_id", "=", session.userId)
     .unionAll(selectUnfilteredAlbumMembers(database).select("album_id as id").where("user_id", "=", session.userId));
   const albums = selectAlbumSummaries(database, session.userId).where("albums.id", "in", albumIds);
   return loadAlbumPage(context, session, albums, cursor);

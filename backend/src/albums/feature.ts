@@ -1,7 +1,8 @@
 import { api } from "@moonthread/core";
 
 import type { Feature } from "../FeatureRegistry";
-import { createAlbum, updateAlbum } from "./albumEditing";
+import { createAlbum } from "./albumCreation";
+import { updateAlbum } from "./albumEditing";
 import { getAlbum, listAlbums, listDeletedAlbums, listUserAlbums } from "./albumLists";
 import { deleteAlbum, deleteAlbumForever, restoreAlbum } from "./albumRemoval";
 import { binItems, deleteItemsForever, restoreAllItems, restoreItems } from "./bin";
@@ -19,9 +20,7 @@ export const registerAlbums: Feature = (registry, context) => {
     listUserAlbums(context, session, params.id, query.cursor),
   );
   registry.addRoute(api.getAlbum, ({ session, params }) => getAlbum(context, session, params.id));
-  registry.addRoute(api.createAlbum, async ({ session, body }) =>
-    getAlbum(context, session, await createAlbum(context, session, body)),
-  );
+  registry.addRoute(api.createAlbum, ({ session, body }) => createAlbum(context, session, body));
   registry.addRoute(api.updateAlbum, async ({ session, params, body }) => {
     await updateAlbum(context, session, params.id, body);
     return getAlbum(context, session, params.id);

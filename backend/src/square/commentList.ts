@@ -1,25 +1,14 @@
 import { createNotFoundError, PAGE_SIZE, type Comment, type Page } from "@moonthread/core";
-import type { SelectQueryBuilder } from "kysely";
 
-import { canDeleteComment, selectVisibleComments } from "../access/comments";
+import { canDeleteComment, selectOwnComments, selectVisibleComments } from "../access/comments";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { buildPage, decodeCursor } from "../database/pagination";
-import type { Database, Row, Tables } from "../database/schema";
+import type { Row } from "../database/schema";
 import { presentUserSummary } from "../users/summaries";
 import { getVisibleMemory } from "./engagementTarget";
 
 type CommentRow = Row<"comments"> & Pick<Row<"users">, "nickname" | "avatar_key"> & { can_delete: boolean };
-
-function selectCommentRows(
-  database: Database,
-  viewerId: string,
-): SelectQueryBuilder<Tables, "memories" | "comments" | "users", CommentRow> {
-  return selectVisibleComments(database, viewerId)
-    .innerJoin("users", "users.id", "comments.author_id")
-    .selectAll("comments")
-    .select(["users.nickname", "users.avatar_key", canDeleteComment(viewerId).as("can_delete")]);
-}
 
 function presentComment(context: ServerContext, session: Session, row: CommentRow): Comment {
   return {
@@ -35,11 +24,15 @@ function presentComment(context: ServerContext, session: Session, row: CommentRo
   };
 }
 
-export async function getComment(context: ServerContext, session: Session, commentId: string): Promise<Comment> {
-  const row = await selectCommentRows(context.database, session.userId)
+/** Answers a create. Its repeat returns the first result even if that has been deleted since, and so has no text. */
+export async function getOwnComment(context: ServerContext, session: Session, commentId: string): Promise<Comment> {
+  const row = await selectOwnComments(context.database, session.userId)
+    .innerJoin("users", "users.id", "comments.author_id")
+    .selectAll("comments")
+    .select(["users.nickname", "users.avatar_key"])
     .where("comments.id", "=", commentId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return presentComment(context, session, row);
+  return presentComment(context, session, { ...row, can_delete: row.deleted_at === null });
 }
 
 export async function listComments(
@@ -49,7 +42,10 @@ export async function listComments(
   cursor?: string,
 ): Promise<Page<Comment>> {
   await getVisibleMemory(context.database, session.userId, memoryId);
-  let query = selectCommentRows(context.database, session.userId)
+  let query = selectVisibleComments(context.database, session.userId)
+    .innerJoin("users", "users.id", "comments.author_id")
+    .selectAll("comments")
+    .select(["users.nickname", "users.avatar_key", canDeleteComment(session.userId).as("can_delete")])
     .where("comments.memory_id", "=", memoryId)
     .orderBy("comments.thread_seq", "desc")
     .orderBy("comments.seq")

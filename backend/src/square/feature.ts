@@ -2,7 +2,7 @@ import { api } from "@moonthread/core";
 
 import type { Feature } from "../FeatureRegistry";
 import { blockUser, listBlockedUsers, unblockUser } from "./blocks";
-import { getComment, listComments } from "./commentList";
+import { getOwnComment, listComments } from "./commentList";
 import { createComment, deleteComment } from "./comments";
 import { FOLLOWER_FAN_OUT_JOB, notifyFollowerBatch } from "./fanOut";
 import { getFeedUpdates, listSquare, listUserMemories } from "./feeds";
@@ -32,7 +32,7 @@ export const registerSquare: Feature = (registry, context) => {
     listComments(context, session, params.id, query.cursor),
   );
   registry.addRoute(api.createComment, async ({ session, params, body }) =>
-    getComment(context, session, await createComment(context, session.userId, params.id, body)),
+    getOwnComment(context, session, await createComment(context, session.userId, params.id, body)),
   );
   registry.addRoute(api.deleteComment, ({ session, params }) => deleteComment(context, session.userId, params.id));
 

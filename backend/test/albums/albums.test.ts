@@ -27,6 +27,14 @@ test("concurrent creates with one clientId make one album", async () => {
   expect((await userA.call(api.listAlbums)).items).toMatchObject([{ name: "Us", memberCount: 1 }]);
 });
 
+test("a late retry of a deleted album returns it, and leaves it deleted", async () => {
+  const owner = await server.createUser();
+  const album = await createAlbum(owner, { clientId: "retried" });
+  await owner.call(api.deleteAlbum, { params: { id: album.id } });
+  expect(await createAlbum(owner, { clientId: "retried" })).toEqual(album);
+  expect((await owner.call(api.listAlbums)).items).toEqual([]);
+});
+
 test("an album shared with the partner is in their grid, with them as admin", async () => {
   const { userA, userB } = await server.createCouple();
   await createAlbum(userA, { shareWithPartner: true });

@@ -99,6 +99,14 @@ test("a late retry does not bring back a deleted comment", async () => {
   expect(await listCommentTexts(reader, memory)).toEqual([]);
 });
 
+test("a late retry of a deleted comment succeeds, with no text", async () => {
+  const { author, reader, memory } = await createPublicMemory();
+  const input = { ...withId(memory), body: { clientId: "retried", text: "hey" } };
+  const { id } = await reader.call(api.createComment, input);
+  await author.call(api.deleteComment, { params: { id } });
+  expect(await reader.call(api.createComment, input)).toMatchObject({ id, text: "", canDelete: false });
+});
+
 test("a third user cannot delete a comment", async () => {
   const { reader, memory } = await createPublicMemory();
   const [comment, stranger] = await Promise.all([postComment(reader, memory), server.createUser()]);

@@ -22,6 +22,7 @@ export interface Comment {
   author: UserSummary;
   /** The top-level comment that this one answers. */
   parentId: string | null;
+  /** Empty only when a repeated create returns a comment that has been deleted since. */
   text: string;
   canDelete: boolean;
   createdAt: Instant;

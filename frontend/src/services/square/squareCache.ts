@@ -41,6 +41,8 @@ export function cacheFollow(queryClient: QueryClient, userId: string, isFollowed
 
 /** The position within the cached pages is irrelevant: `buildCommentRows` groups comments into threads. */
 export function cacheComment(queryClient: QueryClient, comment: Comment): void {
+  // A retry was answered with a comment that has been deleted since.
+  if (comment.text === "") return;
   queryClient.setQueryData<PagedData<Comment>>(squareKeys.comments(comment.memoryId), (data) => {
     if (!data || data.pages.some((page) => page.items.some((item) => item.id === comment.id))) return undefined;
     const pages = data.pages.map((page, index) => (index === 0 ? { ...page, items: [comment, ...page.items] } : page));
