@@ -1,9 +1,6 @@
 import { isIP } from "node:net";
 
-import { readList, readOptional, readRequired, type Environment } from "../settings/readers";
-import { StartupError } from "../settings/StartupError";
-
-const LOG_LEVELS = ["debug", "info", "warn", "error"];
+import { readChoice, readList, readOptional, type Environment } from "../settings/readers";
 
 export interface OperationsSettings {
   logLevel: string;
@@ -19,20 +16,10 @@ function isAddressRange(value: string): boolean {
   return version !== 0 && Number(prefixLength) >= 1 && Number(prefixLength) <= (version === 4 ? 32 : 128);
 }
 
-function readLogLevel(environment: Environment): string {
-  if (readOptional(environment, "LOG_LEVEL") === undefined) return "info";
-  const isValid = (value: string): boolean => LOG_LEVELS.includes(value.toLowerCase());
-  return readRequired(environment, "LOG_LEVEL", `one of ${LOG_LEVELS.join(", ")}`, isValid).toLowerCase();
-}
-
 export function readOperationsSettings(environment: Environment): OperationsSettings {
-  const trustedProxies = readList(environment, "TRUSTED_PROXIES");
-  if (!trustedProxies.every(isAddressRange)) {
-    throw new StartupError("TRUSTED_PROXIES is invalid: set it to IP addresses or CIDR ranges, separated by commas.");
-  }
   return {
-    logLevel: readLogLevel(environment),
+    logLevel: readChoice(environment, "LOG_LEVEL", ["info", "debug", "warn", "error"]),
     metricsToken: readOptional(environment, "METRICS_TOKEN"),
-    trustedProxies,
+    trustedProxies: readList(environment, "TRUSTED_PROXIES", "IP addresses or CIDR ranges", isAddressRange),
   };
 }

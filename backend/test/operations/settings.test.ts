@@ -11,6 +11,7 @@ const VALID_ENVIRONMENT = {
   SMTP_URL: "smtp://127.0.0.1:2525",
   MAIL_FROM: "Moonthread <hello@moonthread.example>",
 };
+const BUCKET_ENVIRONMENT = { S3_BUCKET: "media", S3_ACCESS_KEY_ID: "id", S3_SECRET_ACCESS_KEY: "secret" };
 
 test.each(Object.keys(VALID_ENVIRONMENT))("a missing %s is named, with what to set", (name) => {
   expect(() => readSettings({ ...VALID_ENVIRONMENT, [name]: " " })).toThrow(`${name} is missing: set it to `);
@@ -23,6 +24,18 @@ test.each([
   ["RATE_LIMIT_SCALE", "0"],
   ["TRUSTED_PROXIES", "proxy.example"],
   ["LOG_LEVEL", "loud"],
+  ["PREVIOUS_MASTER_KEY", "c2hvcnQ="],
+  ["PUBLIC_URL", "https://example.com/moonthread"],
+  ["WEB_ORIGINS", "app.moonthread.example"],
+  ["MODERATOR_EMAILS", "Ana <ana@example.com>"],
+  ["MODERATOR_EMAILS", '["ana@example.com"]'],
+  ["MAIL_FROM", '"Moonthread <hello@moonthread.example>"'],
+  ["SMTP_URL", "smtp://user:12/ab@mail.example"],
+  ["DATABASE_URL", "postgres://user:12#ab@127.0.0.1/moonthread"],
+  ["MEDIA_DIR", "~/media"],
+  ["MEDIA_DIR", "$HOME/media"],
+  ["STORAGE_QUOTA_BYTES", "50GB"],
+  ["STORAGE_QUOTA_BYTES", "1.5"],
 ])("%s=%s is refused by name", (name, value) => {
   expect(() => readSettings({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(`${name} is invalid: set it to `);
 });
@@ -30,6 +43,23 @@ test.each([
 test("surrounding whitespace and a trailing slash are ignored", () => {
   const settings = readSettings({ ...VALID_ENVIRONMENT, PUBLIC_URL: " https://moonthread.example/\r" });
   expect(settings.publicUrl).toBe("https://moonthread.example");
+});
+
+test("web origins are read as a browser sends them", () => {
+  const settings = readSettings({ ...VALID_ENVIRONMENT, WEB_ORIGINS: "https://App.example/, https://www.example:443" });
+  expect(settings.webOrigins).toEqual(["https://app.example", "https://www.example"]);
+});
+
+test.each(["https://store.example/storage/s3", "https://store.example/storage/s3/"])(
+  "the bucket follows the whole path of S3_ENDPOINT=%s",
+  (endpoint) => {
+    const { store } = readSettings({ ...VALID_ENVIRONMENT, ...BUCKET_ENVIRONMENT, S3_ENDPOINT: endpoint }).media;
+    expect(store).toMatchObject({ endpoint: "https://store.example/storage/s3/media" });
+  },
+);
+
+test("a bucket without an endpoint is refused, and not replaced by the local disk", () => {
+  expect(() => readSettings({ ...VALID_ENVIRONMENT, ...BUCKET_ENVIRONMENT })).toThrow("S3_ENDPOINT is missing");
 });
 
 test("an unreachable database stops the start with what to do", async () => {

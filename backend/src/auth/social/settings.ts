@@ -1,7 +1,7 @@
 import { createPrivateKey, type KeyObject } from "node:crypto";
 import { readFileSync } from "node:fs";
 
-import { readList, readOptional, readRequired, type Environment } from "../../settings/readers";
+import { readChoice, readList, readOptional, readRequired, type Environment } from "../../settings/readers";
 import { StartupError } from "../../settings/StartupError";
 
 /** Apple takes a short-lived JWT, signed with the operator's key, as the client secret. */
@@ -52,13 +52,14 @@ function readProvider(environment: Environment, name: string): ProviderSettings 
     issuer: readRequired(environment, `${prefix}ISSUER`, "the provider's https issuer URL", isSecureIssuer),
     clientId: readRequired(environment, `${prefix}CLIENT_ID`, "the client id that the provider issued"),
     clientSecret: readSigningKey(environment, prefix) ?? readOptional(environment, `${prefix}CLIENT_SECRET`),
-    usesFormPost: readOptional(environment, `${prefix}RESPONSE_MODE`) === "form_post",
+    usesFormPost: readChoice(environment, `${prefix}RESPONSE_MODE`, ["query", "form_post"]) === "form_post",
   };
 }
 
 export function readSocialSignInSettings(environment: Environment): SocialSignInSettings {
+  const names = readList(environment, "OIDC_PROVIDERS", "names such as google", (name) => /^[\w-]+$/.test(name));
   return {
-    providers: readList(environment, "OIDC_PROVIDERS").map((name) => readProvider(environment, name)),
-    extraRedirectUris: readList(environment, "OIDC_APP_REDIRECT_URIS"),
+    providers: names.map((name) => readProvider(environment, name)),
+    extraRedirectUris: readList(environment, "OIDC_APP_REDIRECT_URIS", "URLs", (uri) => URL.canParse(uri)),
   };
 }
