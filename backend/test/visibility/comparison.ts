@@ -1,5 +1,6 @@
 import type { TestServer } from "../support/testServer";
 import { Comparer, type Tally } from "./Comparer";
+import { compareExportArchive, compareExportSummary } from "./exportPaths";
 import { canSeeAlbum, canSeeItem, getRole, type Model, type ModelUser } from "./model";
 import {
   compareAlbum,
@@ -14,6 +15,9 @@ import {
 export type Step = () => Promise<{ id: string } | void>;
 
 type RecordSelector = <Item extends { id: string }>(records: Item[]) => Item[];
+
+/** Sockets that connect and the previous comparison's exports cause these; no step does. */
+const UNRELATED_FRAME_TYPES = ["presence.changed", "export.progress"];
 
 /** The owner and members of a deleted album have seen its id, and are still told when a membership of it ends. */
 function listKnownIds(model: Model, viewer: ModelUser) {
@@ -31,7 +35,7 @@ export async function runStep(server: TestServer, model: Model, tally: Tally, st
 
   const comparisons = model.users.map(async (viewer) => {
     const comparer = new Comparer(viewer, tally);
-    const frames = (await viewer.socket.drainFrames()).filter((frame) => frame.type !== "presence.changed");
+    const frames = (await viewer.socket.drainFrames()).filter((frame) => !UNRELATED_FRAME_TYPES.includes(frame.type));
     const mentionsId = (id: string) => JSON.stringify(frames).includes(id);
     const [idsBefore, idsAfter] = [knownIdsBefore.get(viewer)!, listKnownIds(model, viewer)];
     const isHidden = (id: string) => !idsBefore.includes(id) && !idsAfter.includes(id);
@@ -49,7 +53,10 @@ export async function runStep(server: TestServer, model: Model, tally: Tally, st
   return subjectId;
 }
 
-/** Compares every read path for every viewer. `selectRecords` chooses the records whose own routes are read. */
+/**
+ * Compares every read path for every viewer. `selectRecords` chooses the records whose own routes are read, and the
+ * users who download their export.
+ */
 export async function compareReadPaths(
   model: Model,
   tally: Tally,
@@ -64,6 +71,8 @@ export async function compareReadPaths(
     await Promise.all([
       compareLists(comparer, model),
       compareNotifications(comparer, model),
+      compareExportSummary(comparer, model),
+      users.includes(viewer) && compareExportArchive(comparer, model),
       ...memories.map((memory) => compareMemory(comparer, model, memory)),
       ...anniversaries.map((anniversary) => compareAnniversary(comparer, anniversary)),
       ...albums.map((album) => compareAlbum(comparer, model, album)),

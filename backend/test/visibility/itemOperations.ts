@@ -11,6 +11,8 @@ import type { Model, ModelComment, ModelItem, ModelMemory, ModelUser } from "./m
 export const SEARCH_WORD = "secret";
 /** One year before the model's clock, so that every memory is a candidate for On this day. */
 const MEMORY_DATE = "2029-06-15";
+/** The day on the model's clock. An anniversary on it is reminded of at once. */
+const DAY_OF_MONTH = 15;
 
 export async function postMemory(model: Model, author: ModelUser, visibility: Visibility) {
   const { objectKey } = await uploadMedia(author.client, await createTestImage());
@@ -53,8 +55,13 @@ export async function toggleMemoryDeletion(memory: ModelMemory) {
   return memory;
 }
 
-export async function postAnniversary(model: Model, author: ModelUser, visibility: AnniversaryVisibility) {
-  const date = { calendar: "solar", year: 2020, month: 6, day: 15 } as const;
+export async function postAnniversary(
+  model: Model,
+  author: ModelUser,
+  visibility: AnniversaryVisibility,
+  daysLeft = 0,
+) {
+  const date = { calendar: "solar", year: 2020, month: 6, day: DAY_OF_MONTH + daysLeft } as const;
   const body = { clientId: randomUUID(), title: "The day", repeatYearly: true, remind: true, visibility, ...date };
   const { id } = await author.client.call(api.createAnniversary, { body });
   const anniversary: ModelItem = { id, author, visibility, coupleId: author.couple?.id, isDeleted: false };
@@ -67,6 +74,13 @@ export async function setAnniversaryVisibility(anniversary: ModelItem, visibilit
   const { version } = await anniversary.author.client.call(api.getAnniversary, { params });
   await anniversary.author.client.call(api.updateAnniversary, { params, body: { version, visibility } });
   return recordVisibility(anniversary, visibility);
+}
+
+export async function moveAnniversaryToToday(anniversary: ModelItem) {
+  const params = { id: anniversary.id };
+  const { version } = await anniversary.author.client.call(api.getAnniversary, { params });
+  await anniversary.author.client.call(api.updateAnniversary, { params, body: { version, day: DAY_OF_MONTH } });
+  return anniversary;
 }
 
 export async function toggleAnniversaryDeletion(anniversary: ModelItem) {

@@ -1,4 +1,4 @@
-// Every way to read a record. A new read path belongs in this file.
+// Every way to read a record, besides the export. A new read path belongs in this file.
 import { api, type Notification, type Push } from "@moonthread/core";
 
 import type { Comparer } from "./Comparer";
@@ -59,10 +59,13 @@ export function compareLists(comparer: Comparer, model: Model) {
       (album) => canSeeAlbum(viewer, album) && getRole(viewer, album) !== undefined,
     ),
     comparer.compareList([api.listDeletedAlbums], albums, (album) => album.owner === viewer && album.isDeleted),
-    comparer.compareList(
-      [api.searchUsers, { query: { query: "user" } }],
-      users,
-      (user) => user !== viewer && !isBlocked(viewer, user),
+    // A search of up to three characters reads another table.
+    ...["use", "user"].map((query) =>
+      comparer.compareList(
+        [api.searchUsers, { query: { query } }],
+        users,
+        (user) => user !== viewer && !isBlocked(viewer, user),
+      ),
     ),
     viewer.isModerator &&
       comparer.compareList([api.listReports], reportedTargets, ({ id }) => publicIds.includes(id), "targetId"),

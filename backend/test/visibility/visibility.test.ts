@@ -34,6 +34,7 @@ test("a scripted history matches the model on every read path", async () => {
     () => albums.createAlbum(model, author, "public"),
   );
   const [earlierMemory, , partnerMemory, publicMemory, narrowedMemory] = memories;
+  const partnerAnniversary = anniversaries.at(-1);
   const [sharedAlbum, narrowedAlbum] = model.albums;
   await runSteps(
     ...[publicMemory, narrowedMemory].flatMap((memory) => [
@@ -56,12 +57,19 @@ test("a scripted history matches the model on every read path", async () => {
     ...listPublicTargets(model, partner).map((target) => () => items.reportTarget(model, partner, target)),
   );
 
+  // A reminder that the partner once had becomes due while its anniversary is private.
+  await runSteps(
+    () => items.postAnniversary(model, author, "partner", 1),
+    () => items.setAnniversaryVisibility(anniversaries.at(-1), "private"),
+    () => items.moveAnniversaryToToday(anniversaries.at(-1)),
+  );
+
   // Narrowing, and a block between two users who are not the author.
   await runSteps(
     () => items.setMemoryVisibility(narrowedMemory, "partner"),
     () => albums.setMember(narrowedAlbum, moderator, "guest"),
     () => albums.toggleAlbumVisibility(narrowedAlbum),
-    () => items.toggleAnniversaryDeletion(anniversaries.at(-1)),
+    () => items.toggleAnniversaryDeletion(partnerAnniversary),
     () => people.toggleBlock(model, partner, follower),
   );
   await compareReadPaths(model, tally);
