@@ -1,10 +1,8 @@
 import { createNotFoundError, type AlbumPermissions, type AlbumRole } from "@moonthread/core";
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
+import { sql, type RawBuilder, type SqlBool } from "kysely";
 
-import type { Database, Row, Tables, Transaction } from "../database/schema";
+import type { Database, Row, TableQuery, Transaction } from "../database/schema";
 import { isNotBlocked, lockUsers } from "./users";
-
-type TableQuery<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, object>;
 
 /** An album with the viewer's role, which is null for a non-member who sees it because it is public. */
 export type AlbumWithRole = Row<"albums"> & { role: AlbumRole | null };

@@ -56,22 +56,17 @@ export function binItems(
   });
 }
 
+/** Restores the items among `requestedIds` or, without `requestedIds`, the whole bin. */
 export function restoreItems(
   context: ServerContext,
   session: Session,
   albumId: string,
-  requestedIds: string[],
+  requestedIds?: string[],
 ): Promise<void> {
   return runAlbumWrite(context, session, albumId, "canUseBin", async (transaction, album) => {
-    const itemIds = await filterVisibleItemIds(transaction, session.userId, albumId, requestedIds);
-    await transaction.updateTable("album_items").set({ deleted_at: null }).where("id", "in", itemIds).execute();
-    await sendToMembers(context, transaction, album);
-  });
-}
-
-export function restoreAllItems(context: ServerContext, session: Session, albumId: string): Promise<void> {
-  return runAlbumWrite(context, session, albumId, "canUseBin", async (transaction, album) => {
-    const itemIds = selectBinnedItems(transaction, session.userId, albumId).select("id");
+    const itemIds = requestedIds
+      ? await filterVisibleItemIds(transaction, session.userId, albumId, requestedIds)
+      : selectBinnedItems(transaction, session.userId, albumId).select("id");
     await transaction.updateTable("album_items").set({ deleted_at: null }).where("id", "in", itemIds).execute();
     await sendToMembers(context, transaction, album);
   });
@@ -90,11 +85,8 @@ export function deleteItemsForever(
     let items = selectBinnedItems(transaction, session.userId, albumId);
     if (itemIds) items = items.where("id", "in", itemIds);
 
-    for (const { uploader_id: uploaderId } of await items
-      .select("uploader_id")
-      .distinct()
-      .orderBy("uploader_id")
-      .execute()) {
+    const uploaders = await items.select("uploader_id").distinct().orderBy("uploader_id").execute();
+    for (const { uploader_id: uploaderId } of uploaders) {
       if (canDeleteItemForever(album, session.userId, uploaderId)) {
         await purgeItems(transaction, items.where("uploader_id", "=", uploaderId));
       } else if (itemIds) {

@@ -5,7 +5,7 @@ import { createAlbum } from "./albumCreation";
 import { updateAlbum } from "./albumEditing";
 import { getAlbum, listAlbums, listDeletedAlbums, listUserAlbums } from "./albumLists";
 import { deleteAlbum, deleteAlbumForever, restoreAlbum } from "./albumRemoval";
-import { binItems, deleteItemsForever, restoreAllItems, restoreItems } from "./bin";
+import { binItems, deleteItemsForever, restoreItems } from "./bin";
 import { getAlbumItem, listAlbumBin, listAlbumItems } from "./itemLists";
 import { getMember, listMembers } from "./memberLists";
 import { removeMember, setMember } from "./members";
@@ -58,7 +58,7 @@ export const registerAlbums: Feature = (registry, context) => {
   registry.addRoute(api.restoreAlbumItems, ({ session, params, body }) =>
     restoreItems(context, session, params.id, body.itemIds),
   );
-  registry.addRoute(api.restoreAlbumBin, ({ session, params }) => restoreAllItems(context, session, params.id));
+  registry.addRoute(api.restoreAlbumBin, ({ session, params }) => restoreItems(context, session, params.id));
   registry.addRoute(api.purgeAlbumItems, ({ session, params, body }) =>
     deleteItemsForever(context, session, params.id, body.itemIds),
   );

@@ -7,6 +7,7 @@ import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { createNotificationBatch } from "../notifications/create";
+import { DATE_RULE_COLUMNS } from "./dateRule";
 import { enqueueReminderMails } from "./reminderMail";
 import { computeSchedule } from "./reminderSchedule";
 
@@ -33,7 +34,7 @@ async function processBatch(
   const latestDueDate = getLatestDueDate(now, timeZone);
   const rows = await selectRemindersOfAllUsers(transaction)
     .selectAll("reminders")
-    .select(["calendar", "year", "month", "day", "is_leap_month", "repeat_yearly"])
+    .select(DATE_RULE_COLUMNS)
     .where("users.time_zone", "=", timeZone)
     .where("reminders.due_date", "<=", latestDueDate)
     .limit(BATCH_SIZE)

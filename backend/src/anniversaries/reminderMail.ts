@@ -1,4 +1,5 @@
 import { getSessionExpiryCutoff } from "../auth/sessions";
+import { matchAny } from "../database/arrays";
 import type { Database, Transaction } from "../database/schema";
 import { enqueueJobs, type JobType } from "../jobs/queue";
 import type { CreatedNotification } from "../notifications/create";
@@ -27,7 +28,7 @@ export async function enqueueReminderMails(
     .selectFrom("sessions")
     .innerJoin("device_schedules", "device_schedules.session_id", "sessions.id")
     .select(["sessions.user_id", "device_schedules.alert_ids"])
-    .where((builder) => builder("sessions.user_id", "=", builder.fn.any(builder.val(userIds))))
+    .where("sessions.user_id", "=", matchAny(userIds))
     .where("sessions.last_used_at", ">", getSessionExpiryCutoff(now))
     .execute();
   const scheduledKeys = new Set(schedules.flatMap((row) => row.alert_ids.map((alertId) => row.user_id + alertId)));

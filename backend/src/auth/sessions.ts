@@ -4,6 +4,7 @@ import { ApiError, DAY_MS, HOUR_MS, type SignInResult } from "@moonthread/core";
 
 import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import { runTransaction } from "../database/transaction";
 import { getCurrentUser } from "../users/profile";
 import type { Session } from "./Session";
@@ -73,7 +74,7 @@ export async function revokeSessions(context: ServerContext, userId: string, ses
   const rows = await context.database
     .deleteFrom("sessions")
     .where("user_id", "=", userId)
-    .where((builder) => builder("id", "=", builder.fn.any(builder.val(sessionIds))))
+    .where("id", "=", matchAny(sessionIds))
     .returning("id")
     .execute();
   for (const { id } of rows) context.sockets.closeSession({ id, userId });

@@ -6,40 +6,15 @@ import type { Session } from "../auth/Session";
 import { countRetentionDaysLeft } from "../clock";
 import type { ServerContext } from "../context";
 import { buildPage, selectPage } from "../database/pagination";
-import type { Database, Row, Transaction } from "../database/schema";
+import type { Database } from "../database/schema";
 import { presentUserSummary } from "../users/summaries";
+import { findChat, type ChatRow } from "./chatRows";
 import { loadMessageRecords } from "./messageRecords";
 import { presentMessages } from "./presenter";
 
 const REVS_PER_CHANGES_PAGE = 200;
 /** Only this many of the latest messages count as unread, which bounds the cost of opening a chat. */
 const MAX_UNREAD_COUNT = 1000;
-
-export type ChatRow = Row<"chats"> & Row<"chat_members">;
-
-/** Finds the viewer's chat `chatId`, or their open chat when it is undefined. */
-export function findChat(
-  database: Database,
-  viewerId: string,
-  now: Date,
-  chatId?: string,
-): Promise<ChatRow | undefined> {
-  const query = selectVisibleChats(database, viewerId, now).selectAll();
-  return (chatId ? query.where("id", "=", chatId) : query.where("closed_at", "is", null)).executeTakeFirst();
-}
-
-/** Takes the lock under which `seq` and `rev` are assigned. An unpairing waits until `transaction` ends. */
-export function lockOpenChat(
-  context: ServerContext,
-  transaction: Transaction,
-  userId: string,
-): Promise<ChatRow | undefined> {
-  return selectVisibleChats(transaction, userId, context.clock.now())
-    .selectAll()
-    .where("closed_at", "is", null)
-    .forNoKeyUpdate("chats")
-    .executeTakeFirst();
-}
 
 async function presentChat(context: ServerContext, database: Database, session: Session, chat: ChatRow): Promise<Chat> {
   const unreadCount = selectChatMessages(database, chat)

@@ -9,7 +9,7 @@ import type { Tables, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { releaseMedia } from "../media/attachments";
-import { lockOpenChat, type ChatRow } from "./chats";
+import { lockOpenChat, type ChatRow } from "./chatRows";
 import { deliverMessage } from "./delivery";
 import { loadMessageRecords, type MessageRecord } from "./messageRecords";
 import { presentMessage } from "./presenter";

@@ -5,7 +5,7 @@ import { selectChatMessages, type MessageQuery } from "../access/messages";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { buildPage, decodeCursor } from "../database/pagination";
-import { findChat, type ChatRow } from "./chats";
+import { findChat, type ChatRow } from "./chatRows";
 import { loadMessageRecords } from "./messageRecords";
 import { presentMessages } from "./presenter";
 import { foldSearchText } from "./searchText";

@@ -6,7 +6,7 @@ import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/schema";
 import { getUserTimeZone } from "../users/timeZone";
-import { findChat, type ChatRow } from "./chats";
+import { findChat, type ChatRow } from "./chatRows";
 import { loadMessageRecords } from "./messageRecords";
 import { presentMessages } from "./presenter";
 

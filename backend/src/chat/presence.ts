@@ -2,6 +2,7 @@ import { createNotFoundError, type PartnerPresence } from "@moonthread/core";
 import { sql } from "kysely";
 
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import { isProcessRunning } from "../realtime/processLock";
 
 const RUNNING_PROCESS_IDS = sql<string[]>`ARRAY(
@@ -30,7 +31,7 @@ async function notifyPartners({ database, sockets }: ServerContext, userIds: str
     .selectFrom("couple_members")
     .innerJoin("users", "users.id", "couple_members.user_id")
     .select("partner_id")
-    .where((builder) => builder("user_id", "=", builder.fn.any(builder.val(userIds))))
+    .where("user_id", "=", matchAny(userIds))
     .where("shares_presence", "=", true)
     .execute();
   const partnerIds = rows.map((row) => row.partner_id);

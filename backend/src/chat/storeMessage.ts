@@ -6,7 +6,7 @@ import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { attachMedia } from "../media/attachments";
 import { appendToLockedChat, getSendLimit } from "./appendMessages";
-import { lockOpenChat } from "./chats";
+import { lockOpenChat } from "./chatRows";
 import type { MessageDraft } from "./drafts";
 import { loadMessageRecords, type MessageRecord } from "./messageRecords";
 

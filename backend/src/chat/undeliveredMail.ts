@@ -7,7 +7,7 @@ import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { enqueueJob, type JobType } from "../jobs/queue";
 import { sendFallbackMail } from "../notifications/fallbackMail";
-import { findChat } from "./chats";
+import { findChat } from "./chatRows";
 
 const MAIL_DELAY_MS = 15 * MINUTE_MS;
 

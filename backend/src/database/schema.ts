@@ -1,4 +1,4 @@
-import type { Kysely, Selectable, Transaction as KyselyTransaction } from "kysely";
+import type { Kysely, Selectable, SelectQueryBuilder, Transaction as KyselyTransaction } from "kysely";
 
 import type { AccountTables } from "./tables/accounts";
 import type { AlbumTables } from "./tables/albums";
@@ -30,3 +30,5 @@ export interface Tables
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+/** A query on one table that selects no column yet. */
+export type TableQuery<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, object>;

@@ -1,9 +1,8 @@
 import { createNotFoundError, getDateInZone, type CalendarDate } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
-import { findChat } from "../chat/chats";
+import { findChat } from "../chat/chatRows";
 import type { ServerContext } from "../context";
-import { selectLiveSession } from "../media/liveSession";
 
 /** Whose data an export holds, and as of when. */
 export interface ExportScope {
@@ -16,11 +15,6 @@ export interface ExportScope {
   /** Records created later are left out, so that the JSON and the keepsake agree. */
   startedAt: Date;
   today: CalendarDate;
-}
-
-/** Throws `not_found` once the session is revoked. */
-export async function checkSessionIsLive({ database, clock }: ServerContext, session: Session): Promise<void> {
-  await selectLiveSession(database, session.id, clock.now()).executeTakeFirstOrThrow(createNotFoundError);
 }
 
 /** Throws `not_found` unless the user may see the chat `chatId`. */

@@ -3,12 +3,13 @@ import { Readable } from "node:stream";
 
 import { hasErrorCode, type CalendarDate, type MediaVariant } from "@moonthread/core";
 
+import { checkSessionIsLive } from "../auth/liveSession";
 import type { MediaOwnerType } from "../database/tables/media";
 import { openMediaContent } from "../media/content";
 import { loadMediaRefs } from "../media/mediaRefs";
 import { StorageError } from "../media/storage/StorageError";
 import type { ExportedFile } from "./Collection";
-import { checkSessionIsLive, type ExportScope } from "./ExportScope";
+import type { ExportScope } from "./ExportScope";
 import type { ZipWriter } from "./ZipWriter";
 
 interface OpenFile {

@@ -2,12 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { api, buildRoutePath, HOUR_MS, MINUTE_MS, type ExportLink } from "@moonthread/core";
 
+import { checkSessionIsLive } from "../auth/liveSession";
 import type { Session } from "../auth/Session";
 import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { createUrlToken, verifyUrlToken } from "../media/signedUrls";
-import { checkSessionIsLive, loadExportScope, type ExportScope } from "./ExportScope";
+import { loadExportScope, type ExportScope } from "./ExportScope";
 import { buildArchiveName } from "./fileNames";
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;

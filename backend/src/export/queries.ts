@@ -1,13 +1,9 @@
 // What an export holds. Each query narrows an access query, so it can only hold less than its owner sees in the app.
-import type { SelectQueryBuilder } from "kysely";
-
 import { buildRoleExpression, selectVisibleAlbumItems, selectVisibleAlbums } from "../access/albums";
 import { selectVisibleMemories } from "../access/memories";
 import { selectVisibleChats, selectVisibleMessages, type ChatQuery } from "../access/messages";
-import type { Tables } from "../database/schema";
+import type { TableQuery } from "../database/schema";
 import type { ExportScope } from "./ExportScope";
-
-type TableQuery<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, object>;
 
 /** The memories on Home: the user's own, and the partner's from this couple. */
 export function selectExportedMemories({ context, session, startedAt }: ExportScope): TableQuery<"memories"> {

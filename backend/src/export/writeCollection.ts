@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@moonthread/core";
 
+import { checkSessionIsLive } from "../auth/liveSession";
 import type { Collection, CollectionSummary } from "./Collection";
-import { checkSessionIsLive, type ExportScope } from "./ExportScope";
+import type { ExportScope } from "./ExportScope";
 import { FileWriter } from "./FileWriter";
 import {
   CONTENTS_FILE_NAME,

@@ -1,6 +1,7 @@
 import { ApiError } from "@moonthread/core";
 import { sql } from "kysely";
 
+import { matchAny } from "../database/arrays";
 import type { Transaction } from "../database/schema";
 import type { MediaOwnerType } from "../database/tables/media";
 import { deleteFiles } from "./deletion";
@@ -66,6 +67,6 @@ export async function releaseMedia(
   ownerIds: string[],
 ): Promise<void> {
   await deleteFiles(transaction, (builder) =>
-    builder("owner_type", "=", ownerType).and("owner_id", "=", builder.fn.any(builder.val(ownerIds))),
+    builder("owner_type", "=", ownerType).and("owner_id", "=", matchAny(ownerIds)),
   );
 }

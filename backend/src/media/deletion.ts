@@ -1,6 +1,7 @@
 import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import type { Tables, Transaction } from "../database/schema";
 import { enqueueBlobDeletion } from "./blobCleanup";
 import type { MediaFile } from "./MediaFile";
@@ -24,13 +25,10 @@ export async function deleteFiles(transaction: Transaction, filter: FileFilter):
   const fileIds = files.map((file) => file.id);
   const parts = await transaction
     .deleteFrom("media_parts")
-    .where((builder) => builder("file_id", "=", builder.fn.any(builder.val(fileIds))))
+    .where("file_id", "=", matchAny(fileIds))
     .returning("blob_id")
     .execute();
-  await transaction
-    .deleteFrom("media_files")
-    .where((builder) => builder("id", "=", builder.fn.any(builder.val(fileIds))))
-    .execute();
+  await transaction.deleteFrom("media_files").where("id", "=", matchAny(fileIds)).execute();
   const blobIds = parts.map((part) => part.blob_id);
   await enqueueBlobDeletion(transaction, blobIds);
 

@@ -3,11 +3,11 @@ import { sql, type CompiledQuery } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import { selectVisibleMediaFiles } from "../access/media";
+import { selectLiveSession } from "../auth/liveSession";
 import type { Session } from "../auth/Session";
 import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/schema";
-import { selectLiveSession } from "./liveSession";
 import { selectStoredParts } from "./parts";
 import type { ByteRange } from "./storage/byteRanges";
 import type { StoredPart } from "./storage/readParts";

@@ -2,6 +2,7 @@ import type { MediaRef, MediaVariant } from "@moonthread/core";
 
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import type { MediaOwnerType } from "../database/tables/media";
 import { MEDIA_FILE_COLUMNS, type MediaFile } from "./MediaFile";
 import { buildDownloadUrl, createUrlToken, getStableLinkExpiry } from "./signedUrls";
@@ -49,7 +50,7 @@ export async function loadMediaRefs(
     .selectFrom("media_files")
     .select(MEDIA_FILE_COLUMNS)
     .where("owner_type", "=", ownerType)
-    .where((builder) => builder("owner_id", "=", builder.fn.any(builder.val(ownerIds))))
+    .where("owner_id", "=", matchAny(ownerIds))
     .orderBy("position")
     .$narrowType<{ owner_id: string }>()
     .execute();

@@ -2,12 +2,12 @@ import type { IncomingMessage } from "node:http";
 
 import { ApiError, createNotFoundError, MEBIBYTE, MINUTE_MS, UPLOAD_PART_BYTES, type MediaRef } from "@moonthread/core";
 
+import { checkSessionIsLive } from "../auth/liveSession";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { completeUpload, releaseOnRefusal } from "./completion";
-import { selectLiveSession } from "./liveSession";
 import type { MediaFile } from "./MediaFile";
 import { recordParts, type WrittenPart } from "./parts";
 import { readBody } from "./readBody";
@@ -30,9 +30,7 @@ async function authorizeUpload(
   { objectKey, token }: UploadParams,
 ): Promise<{ session: Session; file: MediaFile }> {
   const session = verifyUrlToken(context, "upload", objectKey, token);
-  await selectLiveSession(context.database, session.id, context.clock.now()).executeTakeFirstOrThrow(
-    createNotFoundError,
-  );
+  await checkSessionIsLive(context, session);
   return { session, file: await getOwnFile(context, session.userId, objectKey) };
 }
 

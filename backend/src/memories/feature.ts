@@ -5,9 +5,10 @@ import { subscribeToPublicFrames } from "../sharing/publicFrames";
 import { createMemory } from "./creation";
 import { purgeExpiredMemories, purgeMemory } from "./deletion";
 import { updateMemory } from "./editing";
+import { findHiddenMemoryIds, getMemory } from "./lookup";
 import { deleteMemory, listDeletedMemories, restoreMemory } from "./recentlyDeleted";
 import { changeMemoryVisibility } from "./sharing";
-import { findHiddenMemoryIds, getMemory, listHomeMemories, listOnThisDay, previewMemories } from "./timeline";
+import { listHomeMemories, listOnThisDay, previewMemories } from "./timeline";
 
 export const registerMemories: Feature = (registry, context) => {
   registry.addRoute(api.listMemories, ({ session, query }) => listHomeMemories(context, session, query));

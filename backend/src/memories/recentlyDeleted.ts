@@ -1,4 +1,4 @@
-import { createNotFoundError, hasErrorCode } from "@moonthread/core";
+import { createNotFoundError } from "@moonthread/core";
 import type { DeletedMemory, Page } from "@moonthread/core";
 import type { NotNull } from "kysely";
 
@@ -8,7 +8,7 @@ import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
 import { buildPage, selectPage } from "../database/pagination";
 import { runTransaction } from "../database/transaction";
-import { checkCanPostPublicly } from "../square/publicPosting";
+import { checkCanPostPublicly, isBarred } from "../square/publicPosting";
 import { runAnnouncedWrite } from "./announcements";
 import { lockOwnMemory } from "./locks";
 import { presentMemories } from "./presenter";
@@ -24,25 +24,17 @@ export async function deleteMemory(context: ServerContext, userId: string, memor
   });
 }
 
-/** True when the memory was public and its author has since been barred from public posting. */
-async function mustRestoreAsPrivate(context: ServerContext, userId: string, memoryId: string): Promise<boolean> {
+/** Restoring a public memory is public posting. If its author has been barred since, it comes back as private. */
+export async function restoreMemory(context: ServerContext, userId: string, memoryId: string): Promise<void> {
   const deletedPublicRow = await selectOwnMemories(context.database, userId)
     .select("memories.id")
     .where("memories.id", "=", memoryId)
     .where("memories.visibility", "=", "public")
     .where("memories.deleted_at", "is not", null)
     .executeTakeFirst();
-  try {
-    if (deletedPublicRow) await checkCanPostPublicly(context, userId);
-    return false;
-  } catch (error) {
-    if (hasErrorCode(error, "forbidden")) return true;
-    throw error;
-  }
-}
+  const restoresAsPrivate = deletedPublicRow !== undefined && (await isBarred(context.database, userId));
+  if (deletedPublicRow && !restoresAsPrivate) await checkCanPostPublicly(context, userId);
 
-export async function restoreMemory(context: ServerContext, userId: string, memoryId: string): Promise<void> {
-  const restoresAsPrivate = await mustRestoreAsPrivate(context, userId, memoryId);
   await runTransaction(context.database, async (transaction) => {
     const { scope, row } = await lockOwnMemory(transaction, userId, memoryId);
     if (!row.deleted_at) return;

@@ -1,15 +1,9 @@
-import { ApiError, createNotFoundError, getDateInZone, isCalendarDate, PAGE_SIZE, splitDate } from "@moonthread/core";
+import { ApiError, getDateInZone, isCalendarDate, PAGE_SIZE, splitDate } from "@moonthread/core";
 import type { api, CalendarDate, Memory, Page, RouteQuery } from "@moonthread/core";
 import type { SelectQueryBuilder } from "kysely";
 
 import { findActiveCouple, type ActiveCouple } from "../access/couples";
-import {
-  selectHomeMemories,
-  selectVisibleMemories,
-  selectVisibleMemoriesByAuthor,
-  STRANGER_ID,
-  type MemoryQuery,
-} from "../access/memories";
+import { selectHomeMemories, selectVisibleMemoriesByAuthor, STRANGER_ID, type MemoryQuery } from "../access/memories";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { buildPage, decodeCursor } from "../database/pagination";
@@ -17,7 +11,7 @@ import { assumeUnselective } from "../database/planner";
 import type { Database, Row, Tables } from "../database/schema";
 import { containsText } from "../database/textSearch";
 import { getUserTimeZone } from "../users/timeZone";
-import { presentMemories, presentMemory } from "./presenter";
+import { presentMemories } from "./presenter";
 
 const EARLIEST_YEAR = 1901;
 
@@ -115,25 +109,4 @@ export async function previewMemories(
   if (!viewerId) throw new ApiError("not_paired", "Pair with your partner to see what they would see.");
   const query = selectVisibleMemoriesByAuthor(context.database, viewerId, session.userId);
   return loadTimelinePage(context, session, [query], cursor);
-}
-
-export async function getMemory(context: ServerContext, session: Session, memoryId: string): Promise<Memory> {
-  const row = await selectVisibleMemories(context.database, session.userId)
-    .selectAll("memories")
-    .where("memories.id", "=", memoryId)
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return presentMemory(context, session, row);
-}
-
-export async function findHiddenMemoryIds(
-  database: Database,
-  viewerId: string,
-  memoryIds: string[],
-): Promise<string[]> {
-  if (memoryIds.length === 0) return [];
-  const visibleRows = await selectVisibleMemories(database, viewerId)
-    .select("memories.id")
-    .where("memories.id", "in", memoryIds)
-    .execute();
-  return memoryIds.filter((id) => !visibleRows.some((row) => row.id === id));
 }

@@ -6,6 +6,7 @@ import { selectVisibleAnniversaries } from "../access/anniversaries";
 import { selectVisibleNotifications } from "../access/notifications";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import type { Database } from "../database/schema";
 import { describeNotification } from "./wording";
 
@@ -50,7 +51,7 @@ export async function acknowledgePushes(
   await database
     .deleteFrom("pending_pushes")
     .where("session_id", "=", session.id)
-    .where((builder) => builder("notification_id", "=", builder.fn.any(builder.val(notificationIds))))
+    .where("notification_id", "=", matchAny(notificationIds))
     .execute();
 }
 

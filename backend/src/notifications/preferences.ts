@@ -1,6 +1,7 @@
 import { NOTIFICATION_KINDS, type NotificationKind, type NotificationSettings } from "@moonthread/core";
 
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import type { Database } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 
@@ -24,7 +25,7 @@ export async function filterEnabledUserIds(
     .selectFrom("muted_notification_kinds")
     .select("user_id")
     .where("kind", "=", kind)
-    .where((builder) => builder("user_id", "=", builder.fn.any(builder.val(userIds))))
+    .where("user_id", "=", matchAny(userIds))
     .execute();
   const mutedUserIds = new Set(rows.map((row) => row.user_id));
   return userIds.filter((userId) => !mutedUserIds.has(userId));
