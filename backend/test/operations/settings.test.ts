@@ -1,5 +1,12 @@
-import { expect, test } from "vitest";
+import { execSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 
+import { expect, onTestFinished, test } from "vitest";
+
+import manifest from "../../../package.json";
 import { readSettings } from "../../src/settings/settings";
 import { findFreePort } from "../support/freePort";
 import { startTestServer } from "../support/testServer";
@@ -60,6 +67,16 @@ test.each(["https://store.example/storage/s3", "https://store.example/storage/s3
 
 test("a bucket without an endpoint is refused, and not replaced by the local disk", () => {
   expect(() => readSettings({ ...VALID_ENVIRONMENT, ...BUCKET_ENVIRONMENT })).toThrow("S3_ENDPOINT is missing");
+});
+
+// Node 20's own --env-file silently drops the setting that follows each of these.
+test("npm start reads the settings after a BOM, a line of spaces and an indented comment", async () => {
+  const path = join(tmpdir(), `${randomUUID()}.env`);
+  await writeFile(path, "\uFEFFFIRST=1\r\n  \r\nSECOND=2\r\n  # note\r\nTHIRD=3\r\n");
+  onTestFinished(() => rm(path));
+  const printOption = `--print "process.env.FIRST + process.env.SECOND + process.env.THIRD"`;
+  const command = manifest.scripts.start.replace("backend/dist/main.js", printOption);
+  expect(String(execSync(command, { env: { ...process.env, DOTENV_CONFIG_PATH: path } }))).toBe("123\n");
 });
 
 test("an unreachable database stops the start with what to do", async () => {
