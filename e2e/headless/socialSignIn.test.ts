@@ -1,6 +1,6 @@
 import { generateKeyPairSync, hash, randomUUID } from "node:crypto";
 
-import { startServerForFile } from "@moonthread/backend/test/support/fixtures";
+import { startServerForFile, startServerForTest } from "@moonthread/backend/test/support/fixtures";
 import { findFreePort } from "@moonthread/backend/test/support/freePort";
 import { api, buildRoutePath } from "@moonthread/core";
 import { SignJWT } from "jose";
@@ -35,6 +35,14 @@ describe("an ID token", () => {
   test("signs in once", async () => {
     const body = { idToken: await createIdToken(), nonce: "nonce" };
     expect([(await signIn(body)).status, (await signIn(body)).status]).toEqual([200, 400]);
+  });
+
+  test("signs in when the issuer setting has a trailing slash", async () => {
+    const { anonymousClient } = await startServerForTest({
+      environment: { ...provider.environment, OIDC_TEST_ISSUER: `${provider.issuer}/` },
+    });
+    const body = { idToken: await createIdToken(), nonce: "nonce" };
+    expect((await anonymousClient.request(api.signInSocially, { body })).status).toBe(200);
   });
 
   test.each([

@@ -91,8 +91,9 @@ export class ProviderClient {
     return this.discovery;
   }
 
-  private async createClientSecret(): Promise<string | undefined> {
-    const { clientSecret, clientId, issuer } = this.settings;
+  /** `issuer` is the provider's own spelling, which the setting may differ from by a trailing slash. */
+  private async createClientSecret(issuer: string): Promise<string | undefined> {
+    const { clientSecret, clientId } = this.settings;
     if (typeof clientSecret !== "object") return clientSecret;
     return new SignJWT({ iss: clientSecret.teamId, sub: clientId, aud: issuer })
       .setProtectedHeader({ alg: "ES256", kid: clientSecret.keyId })
@@ -103,7 +104,7 @@ export class ProviderClient {
 
   private async createConfiguration(): Promise<openid.Configuration> {
     const { metadata } = await this.discoverProvider();
-    const secret = await this.createClientSecret();
+    const secret = await this.createClientSecret(metadata.issuer);
     // The library's default is the form field, which Google and Apple accept; the protocol's default is HTTP Basic.
     const supportsFormField = metadata.token_endpoint_auth_methods_supported?.includes("client_secret_post");
     const authentication = secret && !supportsFormField ? openid.ClientSecretBasic(secret) : undefined;

@@ -114,9 +114,9 @@ export class SignInRelay {
     return identity;
   }
 
-  private getProvider(idOrIssuer: string | undefined): ProviderClient {
+  private getProvider(idOrIssuer = ""): ProviderClient {
     const provider = this.providers.find(
-      ({ settings }) => settings.id === idOrIssuer || settings.issuer === idOrIssuer,
+      ({ settings }) => settings.id === idOrIssuer || new URL(settings.issuer).href === URL.parse(idOrIssuer)?.href,
     );
     if (!provider) throw new Error("the provider is not in OIDC_PROVIDERS");
     return provider;
