@@ -1,9 +1,11 @@
-import type { Page } from "@moonthread/core";
+import type { Comment, Page } from "@moonthread/core";
 import { InfiniteQueryObserver } from "@tanstack/react-query";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { updatePagedItems, type PagedData } from "@/api/pagedData";
 import { createQueryClient } from "@/api/queryClient";
+import { cacheComment } from "@/services/square/squareCache";
+import { squareKeys } from "@/services/square/squareKeys";
 
 const QUERY_KEY = ["list"];
 
@@ -54,4 +56,14 @@ test("a fetch that an edit interrupts starts again", async () => {
   void observer.refetch();
   removeHiddenItem();
   await vi.waitFor(() => expect(pendingResponses).toHaveLength(2));
+});
+
+test("a deleted comment that a retry returns is not added to the cached list", () => {
+  const queryClient = createQueryClient();
+  onTestFinished(() => queryClient.clear());
+  const queryKey = squareKeys.comments("memory");
+  queryClient.setQueryData(queryKey, { pages: [{ items: [], nextCursor: null }], pageParams: [undefined] });
+  cacheComment(queryClient, { id: "posted", memoryId: "memory", text: "hey" } as Comment);
+  cacheComment(queryClient, { id: "deleted", memoryId: "memory", text: "" } as Comment);
+  expect(queryClient.getQueryData(queryKey)).toMatchObject({ pages: [{ items: [{ id: "posted" }] }] });
 });
