@@ -12,7 +12,7 @@ export const registerNotifications: Feature = async (registry, context) => {
   registry.addRoute(api.listNotifications, ({ session, query }) => listNotifications(context, session, query.cursor));
   registry.addRoute(api.countUnreadNotifications, ({ session }) => countUnreadNotifications(database, session.userId));
   registry.addRoute(api.markNotificationsRead, ({ session, body }) =>
-    markNotificationsRead(context, session.userId, body.ids),
+    markNotificationsRead(context, session.userId, body),
   );
 
   registry.addRoute(api.listPendingPushes, ({ session }) => listPendingPushes(context, session));

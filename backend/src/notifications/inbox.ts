@@ -1,5 +1,5 @@
 import { MAX_UNREAD_NOTIFICATION_COUNT, truncateText } from "@moonthread/core";
-import type { Notification, Page } from "@moonthread/core";
+import type { api, Notification, NotificationType, Page, RouteBody } from "@moonthread/core";
 import { sql, type SqlBool } from "kysely";
 
 import { selectVisibleNotifications } from "../access/notifications";
@@ -53,13 +53,23 @@ export function countUnreadNotifications(database: Database, userId: string): Pr
 }
 
 /** Without `ids`, marks all of the user's notifications. */
-export async function markNotificationsRead(context: ServerContext, userId: string, ids?: string[]): Promise<void> {
+/** These say something that the screen of their target does not, so opening that screen leaves them unread. */
+const WARNING_TYPES: NotificationType[] = ["albumItemBinned", "albumPublished", "moderation"];
+
+export async function markNotificationsRead(
+  context: ServerContext,
+  userId: string,
+  { ids, targetId }: RouteBody<typeof api.markNotificationsRead>,
+): Promise<void> {
   await context.database
     .updateTable("notifications")
     .set({ is_read: true })
     .where("user_id", "=", userId)
     .where(sql<SqlBool>`NOT is_read`)
     .$if(ids !== undefined, (query) => query.where(sql<SqlBool>`id = ANY(${ids})`))
+    .$if(targetId !== undefined, (query) =>
+      query.where(sql<SqlBool>`target_id = ${targetId}`).where("type", "not in", WARNING_TYPES),
+    )
     .execute();
   context.sockets.sendToUsers([userId], { type: "notifications.changed" });
 }

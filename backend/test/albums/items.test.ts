@@ -193,3 +193,10 @@ test("someone else's binned copy of a file does not replace a new upload of it",
   await owner.call(api.removeAlbumMember, { params: { id: album.id, userId: admin.id } });
   expect(await listItemIds(owner, album)).toEqual([item.id]);
 });
+
+test("opening an album leaves the notification about a binned upload unread", async () => {
+  const { owner, admin, album } = await createSharedAlbum(server);
+  await binItem(admin, await addPhoto(owner, album));
+  await owner.call(api.markNotificationsRead, { body: { targetId: album.id } });
+  expect(await owner.call(api.countUnreadNotifications)).toEqual({ count: 1 });
+});

@@ -179,3 +179,10 @@ test("switching messages off stops their e-mail", async () => {
   await user.call(api.updateNotificationSettings, { body: { messages: false } });
   expect(await sendMessagesMail(user)).toBeUndefined();
 });
+
+test("marking a target read leaves the notifications about other targets unread", async () => {
+  const { author, follower } = await createFollower();
+  const [openedMemory, otherMemory] = [await postMemory(author), await postMemory(author)];
+  await follower.call(api.markNotificationsRead, { body: { targetId: openedMemory.id } });
+  expect((await listNotifications(follower)).filter(({ read }) => !read)).toMatchObject([{ targetId: otherMemory.id }]);
+});

@@ -102,8 +102,8 @@ export const notificationRoutes = {
   markNotificationsRead: defineRoute({
     method: "POST",
     path: "/notifications/read",
-    summary: "Mark the notifications in `ids` as read; without `ids`, all of them.",
-    body: createObjectSchema({ ids: notificationIdsSchema }),
+    summary: "Mark as read the notifications in `ids`, or those that the screen of `targetId` shows; by default, all.",
+    body: createObjectSchema({ ids: notificationIdsSchema, targetId: idSchema.optional() }),
     response: declareResponse(),
   }),
   listPendingPushes: defineRoute({

@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useAnniversary } from "@/hooks/anniversaries/useAnniversary";
+import { useMarkTargetRead } from "@/hooks/notifications/useMarkTargetRead";
 import { useAccount } from "@/hooks/useAccount";
 import { deleteAnniversary } from "@/services/anniversaries/anniversaryActions";
 import type { LocalAnniversary } from "@/services/anniversaries/localAnniversaries";
@@ -19,6 +20,7 @@ import { AnniversaryDetail } from "./AnniversaryDetail";
 export function AnniversaryDetailScreen(): ReactNode {
   const account = useAccount();
   const { id } = useLocalSearchParams<{ id: string }>();
+  useMarkTargetRead(id);
   const { anniversary, query } = useAnniversary(id);
   // Keeps the content in place while the screen closes.
   const [deletedAnniversary, setDeletedAnniversary] = useState<LocalAnniversary>();

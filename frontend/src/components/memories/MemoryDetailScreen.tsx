@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useMemory } from "@/hooks/memories/useMemory";
+import { useMarkTargetRead } from "@/hooks/notifications/useMarkTargetRead";
 import { useAccount } from "@/hooks/useAccount";
 import { hasMemoryMenu, openMemoryMenu } from "@/services/memories/memoryActions";
 import { navigateBack } from "@/utils/navigation";
@@ -18,7 +19,9 @@ import { MemoryDetail } from "./MemoryDetail";
 
 export function MemoryDetailScreen(): ReactNode {
   const account = useAccount();
-  const query = useMemory(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  useMarkTargetRead(id);
+  const query = useMemory(id);
   const { data: memory } = query;
   const header = (
     <ScreenHeader title="Memory" subtitle={memory && formatDate(memory.date, "dddd D MMMM YYYY")}>

@@ -8,6 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useMarkTargetRead } from "@/hooks/notifications/useMarkTargetRead";
 import { useProfile } from "@/hooks/square/useProfile";
 import { useAccount } from "@/hooks/useAccount";
 import { openProfileMenu } from "@/services/square/profileMenu";
@@ -17,6 +18,7 @@ import { ProfileContent } from "./ProfileContent";
 
 export function UserProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  useMarkTargetRead(id);
   const account = useAccount();
   const query = useProfile(id);
   const profile = query.data;
