@@ -3,6 +3,7 @@ import type { Cleanup } from "@/utils/cleanup";
 
 import type { Account } from "./account/Account";
 import { startAccountSync } from "./account/accountSync";
+import { startHourlyRefresh } from "./account/hourlyRefresh";
 import { startTabSync } from "./account/tabSync";
 import { startTimeZoneSync } from "./account/timeZoneSync";
 import { startAlbumSync } from "./albums/albumSync";
@@ -19,6 +20,7 @@ type AccountService = (account: Account, dependencies: AppDependencies) => Clean
 
 export const accountServices: AccountService[] = [
   startAccountSync,
+  startHourlyRefresh,
   startTabSync,
   startTimeZoneSync,
   startAlbumSync,

@@ -1,4 +1,4 @@
-import { api, ApiError, type Comment, type Memory, type Profile } from "@moonthread/core/base";
+import { api, ApiError, MINUTE_MS, type Comment, type Memory, type Profile } from "@moonthread/core/base";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton, pressModalButton } from "../support/actions";
@@ -185,4 +185,19 @@ test("a block made offline says that it is not in effect yet", async () => {
   await pressModalButton("Block");
   expect(screen.getByText(/Your block isn't in effect yet/)).toBeOnTheScreen();
   expect(server.listRequests(api.blockUser)).toEqual([]);
+});
+
+test("the age of a memory advances while the Square stays open", async () => {
+  const server = createServer();
+  await renderApp("/square", { server });
+  jest.setSystemTime(Date.parse(INSTANT));
+  await advanceTime(3.5 * MINUTE_MS);
+  expect(screen.getByText("3 min ago")).toBeOnTheScreen();
+});
+
+test("opening a memory marks its notifications as read", async () => {
+  const server = createServer().setHandler(api.countUnreadNotifications, () => ({ count: 1 }));
+  await renderApp(`/memories/${MEMORY.id}`, { server });
+  await screen.findByText(COMMENT.text);
+  expect(server.listRequests(api.markNotificationsRead).map(({ body }) => body)).toEqual([{ targetId: MEMORY.id }]);
 });

@@ -6,7 +6,7 @@ import { PersonAvatar } from "@/components/square/PersonAvatar";
 import { Typography } from "@/components/ui/Typography";
 import { layout, spacing } from "@/theme/tokens";
 
-export function MemoryByline({ author, caption }: { author: UserSummary; caption: string }): ReactNode {
+export function MemoryByline({ author, caption }: { author: UserSummary; caption: ReactNode }): ReactNode {
   return (
     <View style={styles.byline}>
       <PersonAvatar user={author} size={38} />

@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { AudienceLabel } from "@/components/audience/AudienceLabel";
 import { AUDIENCES } from "@/components/audience/audiences";
 import { Touchable } from "@/components/ui/motion/Touchable";
+import { TimeAgo } from "@/components/ui/TimeAgo";
 import { useAccount } from "@/hooks/useAccount";
 import { useToday } from "@/hooks/useToday";
 import { chooseAudience } from "@/services/memories/audienceActions";
 import { layout } from "@/theme/tokens";
-import { formatTimeAgo } from "@/utils/format";
 
 import { formatMemoryDate } from "./formatMemoryDate";
 import { MemoryByline } from "./MemoryByline";
@@ -27,7 +27,8 @@ export function MemoryHeader({ memory, showsPublishedTime, children }: Props): R
   const account = useAccount();
   const today = useToday();
   const { author, visibility, publishedAt } = memory;
-  const caption = showsPublishedTime && publishedAt ? formatTimeAgo(publishedAt) : formatMemoryDate(memory.date, today);
+  const caption =
+    showsPublishedTime && publishedAt ? <TimeAgo instant={publishedAt} /> : formatMemoryDate(memory.date, today);
 
   return (
     <View style={styles.header}>

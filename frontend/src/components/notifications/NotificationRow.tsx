@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/motion/Touchable";
+import { TimeAgo } from "@/components/ui/TimeAgo";
 import { Typography } from "@/components/ui/Typography";
 import { useToday } from "@/hooks/useToday";
 import { formatActorNames, type NotificationGroup } from "@/services/notifications/notificationGroups";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { formatTimeAgo } from "@/utils/format";
 
 import { NotificationIcon } from "./NotificationIcon";
 
@@ -44,7 +44,7 @@ export function NotificationRow({ group, onPress }: { group: NotificationGroup; 
             </Typography>
           ) : null}
           <Typography variant="caption" color={isUnread ? "accent" : "textQuiet"}>
-            {formatTimeAgo(latest.createdAt)}
+            <TimeAgo instant={latest.createdAt} />
           </Typography>
         </View>
         {isUnread && <View role="img" aria-label="Unread" style={[styles.dot, { backgroundColor: colors.thread }]} />}

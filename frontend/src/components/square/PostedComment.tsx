@@ -1,10 +1,10 @@
 import type { Comment } from "@moonthread/core/base";
 import type { ReactNode } from "react";
 
+import { TimeAgo } from "@/components/ui/TimeAgo";
 import { Typography } from "@/components/ui/Typography";
 import { useAccount } from "@/hooks/useAccount";
 import { openCommentMenu } from "@/services/square/commentMenu";
-import { formatTimeAgo } from "@/utils/format";
 
 import { CommentAction } from "./CommentAction";
 import { CommentBubble } from "./CommentBubble";
@@ -21,7 +21,7 @@ export function PostedComment({ comment, isByMemoryAuthor, onReply }: Props): Re
   return (
     <CommentBubble author={author} text={text} isReply={parentId !== null} isByMemoryAuthor={isByMemoryAuthor}>
       <Typography variant="caption" color="textQuiet">
-        {formatTimeAgo(createdAt)}
+        <TimeAgo instant={createdAt} />
       </Typography>
       <CommentAction
         label="Reply"

@@ -9,6 +9,7 @@ import { refreshQueries } from "@/api/refreshQueries";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/motion/Touchable";
+import { TimeAgo } from "@/components/ui/TimeAgo";
 import { Typography } from "@/components/ui/Typography";
 import { useAccount } from "@/hooks/useAccount";
 import { chooseResolution, type Resolution } from "@/services/square/moderationMenu";
@@ -16,7 +17,7 @@ import { REPORT_REASON_LABELS } from "@/services/square/reporting";
 import { showErrorToast } from "@/services/toasts";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { formatCount, formatTimeAgo } from "@/utils/format";
+import { formatCount } from "@/utils/format";
 
 import { PersonAvatar } from "./PersonAvatar";
 
@@ -48,7 +49,7 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
     <Card>
       <View style={styles.summary}>
         <Typography variant="eyebrow" color="textSecond">
-          {report.targetType} · {formatCount(report.reportCount, "report")} · {formatTimeAgo(report.createdAt)}
+          {report.targetType} · {formatCount(report.reportCount, "report")} · <TimeAgo instant={report.createdAt} />
         </Typography>
         <Typography variant="bodyStrong">
           {report.reasons.map((reason) => REPORT_REASON_LABELS[reason]).join(" · ")}
