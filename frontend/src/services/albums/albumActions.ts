@@ -2,7 +2,7 @@ import { api, RETENTION_DAYS, type Album, type AlbumItem, type DeletedAlbum } fr
 
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";
-import { showErrorToast, showToast } from "@/services/toasts";
+import { showErrorToast, showToast, showToastWhilePending } from "@/services/toasts";
 import { navigateToTab } from "@/utils/navigation";
 
 import { discardCachedAlbum, refreshAlbum, updateCachedAlbum } from "./albumCache";
@@ -43,12 +43,15 @@ export function confirmPublicAlbum(name: string): Promise<boolean> {
 
 export async function makeAlbumPublic({ client, queryClient }: Account, { id, name }: Album): Promise<void> {
   if (!(await confirmPublicAlbum(name))) return;
-  const album = await client.call(api.updateAlbum, { params: { id }, body: { visibility: "public" } });
+  const album = await showToastWhilePending(
+    "Making it public…",
+    client.call(api.updateAlbum, { params: { id }, body: { visibility: "public" } }),
+  );
   updateCachedAlbum(queryClient, id, album);
 }
 
 async function restoreAlbum({ client, queryClient }: Account, id: string): Promise<void> {
-  const { name } = await client.call(api.restoreAlbum, { params: { id } });
+  const { name } = await showToastWhilePending("Restoring…", client.call(api.restoreAlbum, { params: { id } }));
   refreshAlbum(queryClient, id);
   showToast(`“${name}” is back`, { tone: "success" });
 }
@@ -76,7 +79,7 @@ export async function deleteAlbum(account: Account, { id, name, memberCount }: A
     confirmLabel: "Delete album",
   });
   if (!isConfirmed) return;
-  await account.client.call(api.deleteAlbum, { params: { id } });
+  await showToastWhilePending("Deleting…", account.client.call(api.deleteAlbum, { params: { id } }));
   navigateToTab("/albums");
   discardCachedAlbum(account.queryClient, id);
   showToast("Moved to Recently deleted", {
@@ -94,6 +97,6 @@ export async function deleteAlbumForever({ client, queryClient }: Account, { id,
     confirmLabel: "Delete forever",
   });
   if (!isConfirmed) return;
-  await client.call(api.purgeAlbum, { params: { id } });
+  await showToastWhilePending("Deleting…", client.call(api.purgeAlbum, { params: { id } }));
   refreshAlbum(queryClient, id);
 }

@@ -2,7 +2,7 @@ import { api, MAX_ALBUM_BULK_ITEMS, type Album, type AlbumItem } from "@moonthre
 
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";
-import { showToast } from "@/services/toasts";
+import { showToast, showToastWhilePending } from "@/services/toasts";
 import { formatBytes, formatCount } from "@/utils/format";
 
 import { refreshAlbum, removeCachedItems } from "./albumCache";
@@ -34,7 +34,7 @@ export function restoreItem(account: Account, album: Album, item: AlbumItem): vo
 }
 
 export async function restoreAllItems({ client, queryClient }: Account, { id, name }: Album): Promise<void> {
-  await client.call(api.restoreAlbumBin, { params: { id } });
+  await showToastWhilePending("Restoring…", client.call(api.restoreAlbumBin, { params: { id } }));
   refreshAlbum(queryClient, id);
   showToast(`Everything is back in “${name}”`, { tone: "success" });
 }
@@ -49,7 +49,10 @@ export async function deleteItemForever(
     confirmLabel: "Delete forever",
   });
   if (!isConfirmed) return;
-  await client.call(api.purgeAlbumItems, { params: { id: albumId }, body: { itemIds: [id] } });
+  await showToastWhilePending(
+    "Deleting…",
+    client.call(api.purgeAlbumItems, { params: { id: albumId }, body: { itemIds: [id] } }),
+  );
   removeCachedItems(queryClient, albumKeys.bin(albumId), [id]);
   refreshAlbum(queryClient, albumId);
 }
@@ -62,6 +65,6 @@ export async function emptyBin({ client, queryClient }: Account, { id, role, bin
     confirmLabel: "Delete forever",
   });
   if (!isConfirmed) return;
-  await client.call(api.emptyAlbumBin, { params: { id } });
+  await showToastWhilePending("Emptying the bin…", client.call(api.emptyAlbumBin, { params: { id } }));
   refreshAlbum(queryClient, id);
 }

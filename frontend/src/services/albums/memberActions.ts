@@ -2,6 +2,7 @@ import { api, type Album, type AlbumMember, type AlbumMemberRole } from "@moonth
 
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";
+import { showToastWhilePending } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
 import { navigateToTab } from "@/utils/navigation";
 
@@ -29,7 +30,10 @@ export async function removeMember({ client, queryClient }: Account, member: Alb
     confirmLabel: "Remove",
   });
   if (!isConfirmed) return;
-  await client.call(api.removeAlbumMember, { params: { id: albumId, userId } });
+  await showToastWhilePending(
+    `Removing ${user.nickname}…`,
+    client.call(api.removeAlbumMember, { params: { id: albumId, userId } }),
+  );
   refreshAlbum(queryClient, albumId);
 }
 
@@ -44,7 +48,7 @@ export async function leaveAlbum({ client, queryClient, userId }: Account, album
     confirmLabel: "Leave album",
   });
   if (!isConfirmed) return;
-  await client.call(api.removeAlbumMember, { params: { id: album.id, userId } });
+  await showToastWhilePending("Leaving…", client.call(api.removeAlbumMember, { params: { id: album.id, userId } }));
   navigateToTab("/albums");
   discardCachedAlbum(queryClient, album.id);
   refreshAlbum(queryClient, album.id);
@@ -57,5 +61,6 @@ export async function publishOwnUploads({ client, queryClient }: Account, album:
     confirmLabel: "Show to everyone",
   });
   if (!isConfirmed) return;
-  updateCachedAlbum(queryClient, album.id, await client.call(api.publishAlbumUploads, { params: { id: album.id } }));
+  const request = client.call(api.publishAlbumUploads, { params: { id: album.id } });
+  updateCachedAlbum(queryClient, album.id, await showToastWhilePending("Saving…", request));
 }

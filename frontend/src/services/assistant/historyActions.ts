@@ -3,6 +3,7 @@ import { api, type AiConversation } from "@moonthread/core/base";
 import { updatePagedItems } from "@/api/pagedData";
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";
+import { showToastWhilePending } from "@/services/toasts";
 
 import { assistantKeys } from "./assistantKeys";
 import { createConversation, getAssistantState, openConversation } from "./assistantState";
@@ -27,7 +28,7 @@ export async function deleteConversation(account: Account, { id, title }: AiConv
     confirmLabel: "Delete",
   });
   if (!isConfirmed) return;
-  await account.client.call(api.deleteAiConversation, { params: { id } });
+  await showToastWhilePending("Deleting…", account.client.call(api.deleteAiConversation, { params: { id } }));
   removeLocalCopies(account, (conversationId) => conversationId === id);
 }
 
@@ -41,6 +42,6 @@ export async function clearHistory(account: Account): Promise<void> {
     confirmLabel: "Clear history",
   });
   if (!isConfirmed) return;
-  await account.client.call(api.clearAiHistory);
+  await showToastWhilePending("Clearing your history…", account.client.call(api.clearAiHistory));
   removeLocalCopies(account, () => true);
 }

@@ -2,7 +2,7 @@ import { api, REPORT_REASONS, type ReportReason, type ReportTarget } from "@moon
 
 import type { Account } from "@/services/account/Account";
 import { chooseOption } from "@/services/dialogs";
-import { showErrorToast, showToast } from "@/services/toasts";
+import { showErrorToast, showToast, showToastWhilePending } from "@/services/toasts";
 
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   harassment: "Harassment or hate",
@@ -18,7 +18,7 @@ export async function reportContent({ client }: Account, target: ReportTarget): 
   const reason = await chooseOption(`Why are you reporting this ${target.targetType}?`, options);
   if (!reason) return;
   try {
-    await client.call(api.createReport, { body: { ...target, reason } });
+    await showToastWhilePending("Sending your report…", client.call(api.createReport, { body: { ...target, reason } }));
     showToast("Thank you. A moderator will take a look. Your name isn't shown to anyone.");
   } catch (error) {
     showErrorToast(error);

@@ -31,6 +31,7 @@ export function BinGrid({ album }: { album: Album }): ReactNode {
   const rows = useMemo(() => splitIntoChunks(items, columnCount), [items, columnCount]);
   const [openItemId, setOpenItemId] = useState<string>();
   const openItem = items.find((item) => item.id === openItemId);
+  const canEmpty = query.hasNextPage || items.some((item) => item.canDeleteForever);
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -43,7 +44,9 @@ export function BinGrid({ album }: { album: Album }): ReactNode {
           label="Restore all"
           onPress={() => void restoreAllItems(account, album).catch(showErrorToast)}
         />
-        <Chip icon={Trash2} label="Empty bin" onPress={() => void emptyBin(account, album).catch(showErrorToast)} />
+        {canEmpty && (
+          <Chip icon={Trash2} label="Empty bin" onPress={() => void emptyBin(account, album).catch(showErrorToast)} />
+        )}
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import { useAccount } from "@/hooks/useAccount";
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from "@/services/albums/albumLabels";
 import { removeMember, setMemberRole } from "@/services/albums/memberActions";
 import { chooseOption } from "@/services/dialogs";
-import { showErrorToast } from "@/services/toasts";
+import { showErrorToast, showToastWhilePending } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
 
 import { UserCard } from "./UserCard";
@@ -28,7 +28,7 @@ export function MemberRow({ member }: { member: AlbumMember }): ReactNode {
       { value: "remove", title: "Remove from album", icon: UserRoundMinus, destructive: true },
     ]);
     if (choice === "remove") await removeMember(account, member);
-    else if (choice) await setMemberRole(account, albumId, user.id, choice);
+    else if (choice) await showToastWhilePending("Saving…", setMemberRole(account, albumId, user.id, choice));
   }
 
   return (
