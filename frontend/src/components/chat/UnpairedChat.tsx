@@ -4,21 +4,26 @@ import type { ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { useClosedChats } from "@/hooks/chat/useClosedChats";
 
 import { ClosedChatList } from "./closed/ClosedChatList";
 import { UndeliverableMessageList } from "./closed/UndeliverableMessageList";
 
 export function UnpairedChat(): ReactNode {
+  const [closedChat] = useClosedChats();
+  const message = closedChat
+    ? `You and ${closedChat.partner.nickname} are no longer paired. You can read and export your chat until it is deleted.`
+    : "One thread for the two of you, as soon as you're paired.";
   return (
     <ScrollBody>
+      <ClosedChatList />
+      <UndeliverableMessageList />
       <EmptyState
         icon={MessageCircleHeart}
         title="Pair with your partner to chat"
-        message="One thread for the two of you, as soon as one of you enters the other's code."
-        action={{ label: "Pair now", onPress: () => router.push("/pair") }}
+        message={message}
+        action={{ label: "Pair now", variant: closedChat && "outlined", onPress: () => router.push("/pair") }}
       />
-      <UndeliverableMessageList />
-      <ClosedChatList />
     </ScrollBody>
   );
 }

@@ -29,13 +29,16 @@ export function startReply(account: Account, message: Message): void {
   updateChatDraft(account, { replyTo: createQuote(message), edit: undefined });
 }
 
-export async function confirmDeleteEntry(account: Account, clientId: string): Promise<void> {
-  const isConfirmed = await confirmAction({
+export function confirmDeleteUnsent(): Promise<boolean> {
+  return confirmAction({
     title: "Delete this message?",
     message: "It hasn't been sent, and this is its only copy.",
     confirmLabel: "Delete message",
   });
-  if (isConfirmed) account.outbox.removeEntry(clientId);
+}
+
+export async function confirmDeleteEntry(account: Account, clientId: string): Promise<void> {
+  if (await confirmDeleteUnsent()) account.outbox.removeEntry(clientId);
 }
 
 async function confirmUnsend(account: Account, messageId: string): Promise<void> {

@@ -3,7 +3,7 @@ import type { MessageKind, MessageQuote } from "@moonthread/core/base";
 import type { Account, OutboxOperation } from "@/services/account/Account";
 import type { LocalFile } from "@/services/media/LocalFile";
 
-import { summarizeMessage } from "./messageSummary";
+import { getMessageKind, summarizeMessage } from "./messageSummary";
 
 /** This is a stored format. */
 export interface OutgoingMessage {
@@ -35,7 +35,7 @@ export function sendFiles(account: Account, files: LocalFile[], caption = "", re
   const queueKey = `chat:files:${files[0]?.name}`;
   for (const file of files) {
     const message: OutgoingMessage = {
-      kind: file.kind === "audio" ? "voice" : file.kind,
+      kind: getMessageKind(file.kind),
       text: file === files.at(-1) && caption !== "" ? caption : null,
       replyTo: file === files[0] && replyTo ? replyTo : null,
     };
