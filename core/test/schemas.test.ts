@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { getValidationMessage, nicknameSchema, parseInput } from "../src";
+import { getValidationMessage, inviteCodeSchema, nicknameSchema, parseInput, signInCodeSchema } from "../src";
 
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
 
@@ -25,4 +25,11 @@ test.each(["a\0b", "a\ud83d"])("the text %j, which PostgreSQL cannot store, is r
 
 test("a number is not coerced to text", () => {
   expect(getValidationMessage(nicknameSchema, 42)).toContain("must be of type string");
+});
+
+test.each([
+  ["An invite code has six letters and digits.", inviteCodeSchema],
+  ["Enter the six digits from the e-mail.", signInCodeSchema],
+])("a long text pasted as a code is refused with %j", (expectedMessage, schema) => {
+  expect(getValidationMessage(schema, "a".repeat(100))).toBe(expectedMessage);
 });

@@ -10,11 +10,13 @@ export interface SignInResult {
   user: User;
 }
 
-export const signInCodeSchema = createStringSchema(64)
+const INVALID_SIGN_IN_CODE_MESSAGE = "Enter the six digits from the e-mail.";
+
+export const signInCodeSchema = createStringSchema(64, INVALID_SIGN_IN_CODE_MESSAGE)
   .transform(normalizeCode)
   .test(
     "sign-in-code",
-    "Enter the six digits from the e-mail.",
+    INVALID_SIGN_IN_CODE_MESSAGE,
     testIfPresent((value) => /^\d{6}$/.test(normalizeCode(value))),
   );
 

@@ -35,11 +35,13 @@ export interface PairRequest {
   createdAt: Instant;
 }
 
-export const inviteCodeSchema = createStringSchema(64)
+const INVALID_INVITE_CODE_MESSAGE = "An invite code has six letters and digits.";
+
+export const inviteCodeSchema = createStringSchema(64, INVALID_INVITE_CODE_MESSAGE)
   .transform(normalizeCode)
   .test(
     "invite-code",
-    "An invite code has six letters and digits.",
+    INVALID_INVITE_CODE_MESSAGE,
     testIfPresent((value) => normalizeCode(value).length === INVITE_CODE_LENGTH),
   );
 

@@ -29,7 +29,7 @@ export function PairingInvitation(): ReactNode {
       <Typography variant="small" color="textSecond" style={styles.title}>
         Pair up to count your days, chat and share what you choose.
       </Typography>
-      <Button label="Invite your partner" compact onPress={() => router.push("/pair")} style={styles.action} />
+      <Button label="Share or enter a code" compact onPress={() => router.push("/pair")} style={styles.action} />
     </FramedCard>
   );
 }

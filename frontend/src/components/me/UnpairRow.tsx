@@ -7,14 +7,19 @@ import { refreshQueries } from "@/api/refreshQueries";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAccount } from "@/hooks/useAccount";
+import { sendCoupleChange } from "@/services/account/coupleChange";
 import { confirmAction } from "@/services/dialogs";
-import { showErrorToast, showToast } from "@/services/toasts";
+import { showErrorToast, showToast, showToastWhilePending } from "@/services/toasts";
 
 export function UnpairRow({ couple }: { couple: Couple }): ReactNode {
-  const { client, queryClient } = useAccount();
+  const account = useAccount();
+  const { client, queryClient } = account;
   const partnerName = couple.partner.nickname;
   const unpairing = useMutation({
-    mutationFn: () => client.call(api.unpair, { query: { coupleId: couple.id } }),
+    mutationFn() {
+      const request = sendCoupleChange(account, () => client.call(api.unpair, { query: { coupleId: couple.id } }));
+      return showToastWhilePending("Unpairing…", request);
+    },
     onSuccess: () => showToast("You're no longer paired. Your own memories are still here."),
     onError: showErrorToast,
     onSettled: () => refreshQueries(queryClient),

@@ -2,6 +2,7 @@ import { api, ApiError, hasErrorCode, inviteCodeSchema, parseInput, type Calenda
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { queryKeys } from "@/api/queryKeys";
 import { refreshQueries } from "@/api/refreshQueries";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -12,6 +13,11 @@ import { useMe } from "@/hooks/useMe";
 import { useSubmission } from "@/hooks/useSubmission";
 import { useToday } from "@/hooks/useToday";
 import { spacing } from "@/theme/tokens";
+
+/** Returns the code from a pasted invite message or link, and any other `text` unchanged. */
+function extractInviteCode(text: string): string {
+  return /\/invite\/(\w+)/.exec(text)?.[1] ?? text;
+}
 
 export function EnterCodeCard({ initialCode = "" }: { initialCode?: string }): ReactNode {
   const { client, queryClient } = useAccount();
@@ -26,6 +32,8 @@ export function EnterCodeCard({ initialCode = "" }: { initialCode?: string }): R
       if (!hasErrorCode(error, "not_found")) throw error;
       throw new ApiError("not_found", "That code doesn't match anyone. Check it with your partner.");
     }
+    // The form stays in its loading state until the card of the new request replaces it.
+    await queryClient.invalidateQueries({ queryKey: queryKeys.pairRequests });
     setCode("");
     refreshQueries(queryClient);
   });
@@ -37,7 +45,7 @@ export function EnterCodeCard({ initialCode = "" }: { initialCode?: string }): R
         variant="code"
         placeholder="······"
         value={code}
-        onChangeText={setCode}
+        onChangeText={(text) => setCode(extractInviteCode(text))}
         error={request.errorMessage}
         autoCapitalize="characters"
         autoCorrect={false}

@@ -10,12 +10,14 @@ import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { Typography } from "@/components/ui/Typography";
 import { useAccount } from "@/hooks/useAccount";
+import { sendCoupleChange } from "@/services/account/coupleChange";
 import { showErrorToast } from "@/services/toasts";
 import { spacing } from "@/theme/tokens";
 
 /** An incoming request to accept or decline, or an outgoing one to cancel. */
 export function PairRequestCard({ request }: { request: PairRequest }): ReactNode {
-  const { client, queryClient } = useAccount();
+  const account = useAccount();
+  const { client, queryClient } = account;
   const { id, otherUser, previousStartDate } = request;
   const [usesPreviousDate, setUsesPreviousDate] = useState(false);
   const startDate = usesPreviousDate && previousStartDate ? previousStartDate : request.startDate;
@@ -23,7 +25,8 @@ export function PairRequestCard({ request }: { request: PairRequest }): ReactNod
 
   const callbacks = { onError: showErrorToast, onSettled: (): void => refreshQueries(queryClient) };
   const acceptance = useMutation({
-    mutationFn: () => client.call(api.acceptPairRequest, { params: { id }, body: { startDate } }),
+    mutationFn: () =>
+      sendCoupleChange(account, () => client.call(api.acceptPairRequest, { params: { id }, body: { startDate } })),
     ...callbacks,
   });
   const deletion = useMutation({
@@ -61,7 +64,7 @@ export function PairRequestCard({ request }: { request: PairRequest }): ReactNod
           label={isIncoming ? "Decline" : "Cancel request"}
           variant="outlined"
           compact
-          loading={deletion.isPending}
+          loading={deletion.isPending || deletion.isSuccess}
           onPress={deletion.mutate}
           style={styles.action}
         />
@@ -69,7 +72,7 @@ export function PairRequestCard({ request }: { request: PairRequest }): ReactNod
           <Button
             label="Accept"
             compact
-            loading={acceptance.isPending}
+            loading={acceptance.isPending || acceptance.isSuccess}
             onPress={acceptance.mutate}
             style={styles.action}
           />

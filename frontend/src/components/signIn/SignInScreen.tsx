@@ -1,5 +1,5 @@
 import type { SignInResult } from "@moonthread/core/base";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, useSyncExternalStore, type ReactNode } from "react";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { ApiClient } from "@/api/ApiClient";
@@ -11,6 +11,7 @@ import { Typography } from "@/components/ui/Typography";
 import { useAppDependencies } from "@/hooks/useAppDependencies";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useSessionManager } from "@/hooks/useSession";
+import { pendingInviteCode } from "@/services/pendingInvite";
 import { fonts, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
@@ -26,6 +27,7 @@ export function SignInScreen(): ReactNode {
   const [email, setEmail] = useState("");
   const [isCodeSent, setIsCodeSent] = useState(false);
   useHardwareBack(isCodeSent, () => setIsCodeSent(false));
+  const hasInvite = useSyncExternalStore(pendingInviteCode.subscribe, pendingInviteCode.getValue) !== undefined;
   const sessionManager = useSessionManager();
   const startSession = (session: SignInResult): Promise<void> => sessionManager.startSession(session);
 
@@ -40,7 +42,7 @@ export function SignInScreen(): ReactNode {
             Moonthread
           </Text>
           <Typography color="textSecond" centered>
-            One thread for the two of you.
+            {hasInvite ? "Your partner has invited you. Sign in to pair." : "One thread for the two of you."}
           </Typography>
         </Entrance>
         <View style={styles.form}>
