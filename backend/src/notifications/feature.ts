@@ -5,6 +5,7 @@ import { countUnreadNotifications, listNotifications, markNotificationsRead } fr
 import { acknowledgePushes, listPendingPushes, purgeExpiredPushes } from "./pendingPushes";
 import { getNotificationSettings, updateNotificationSettings } from "./preferences";
 import { purgeExpiredThrottles } from "./pushThrottle";
+import { purgeOldNotifications } from "./retention";
 import { mountUnsubscribeRoutes } from "./unsubscribe";
 
 export const registerNotifications: Feature = async (registry, context) => {
@@ -26,6 +27,7 @@ export const registerNotifications: Feature = async (registry, context) => {
   );
   await mountUnsubscribeRoutes(context, registry.app);
 
+  registry.addRecurringJob("purge_notifications", "50 3 * * *", () => purgeOldNotifications(context));
   registry.addRecurringJob("purge_pushes", "47 3 * * *", async () => {
     await purgeExpiredPushes(database, clock.now());
     await purgeExpiredThrottles(database, clock.now());
