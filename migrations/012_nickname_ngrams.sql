@@ -11,11 +11,12 @@ BEGIN
   -- OLD is null for an insert, and NEW for a delete.
   DELETE FROM nickname_ngrams
   WHERE ngram = ANY (OLD.search_ngrams) AND name_length = length(OLD.search_name) AND user_id = OLD.id;
-  INSERT INTO nickname_ngrams SELECT unnest(NEW.search_ngrams), length(NEW.search_name), NEW.id;
+  INSERT INTO nickname_ngrams
+  SELECT unnest(NEW.search_ngrams), length(NEW.search_name), NEW.id WHERE NEW.deleted_at IS NULL;
   RETURN NULL;
 END
 $$;
-CREATE TRIGGER update_nickname_ngrams AFTER INSERT OR DELETE OR UPDATE OF nickname ON users
+CREATE TRIGGER update_nickname_ngrams AFTER INSERT OR DELETE OR UPDATE OF nickname, deleted_at ON users
   FOR EACH ROW EXECUTE FUNCTION update_nickname_ngrams();
 
-INSERT INTO nickname_ngrams SELECT unnest(search_ngrams), length(search_name), id FROM users;
+INSERT INTO nickname_ngrams SELECT unnest(search_ngrams), length(search_name), id FROM users WHERE deleted_at IS NULL;
