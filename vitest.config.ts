@@ -9,6 +9,8 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000, interval: 20 } },
     // Each worker's servers open up to 26 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    // Importing the server takes seconds, and no test mocks a module.
+    isolate: false,
   },
   resolve: { tsconfigPaths: true },
 });
