@@ -4,6 +4,7 @@ import { chromiumLaunchOptions } from "./support/chromium";
 
 export default defineConfig({
   testDir: "browser",
+  globalSetup: "../backend/test/support/globalSetup.ts",
   outputDir: ".output/results",
   timeout: 180_000,
   expect: { timeout: 20_000 },

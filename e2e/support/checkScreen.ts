@@ -58,9 +58,13 @@ async function saveScreenshots(page: Page, name: string, layouts: typeof ALL_LAY
   await setTextScale(page, "");
 }
 
-async function findAccessibilityFaults(page: Page) {
+async function findAccessibilityFaults(page: Page, runOnly?: string[]) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window["axe"].run({ resultTypes: ["violations"], preload: false }));
+  const { violations } = await page.evaluate((options) => window["axe"].run(options), {
+    resultTypes: ["violations"],
+    preload: false,
+    runOnly,
+  });
   return violations
     .filter((violation) => ["serious", "critical"].includes(violation.impact))
     .flatMap((violation) =>
@@ -76,9 +80,13 @@ export async function checkScreen(page: Page, name: string) {
   const mode = process.env.SCREENSHOTS;
   if (mode) await saveScreenshots(page, name, mode === "all" ? ALL_LAYOUTS : [PHONE_LAYOUT]);
   for (const colorScheme of COLOR_SCHEMES) {
+    // The schemes differ in colours only, so the other rules run once.
+    const ruleIds = colorScheme === "dark" ? ["color-contrast", "link-in-text-block"] : undefined;
     await page.emulateMedia({ colorScheme });
     await waitForLayout(page, 2);
     // Polled, because text has too little contrast while a toast is fading in or out.
-    await expect.poll(() => findAccessibilityFaults(page), { message: `axe on ${name}, ${colorScheme}` }).toEqual([]);
+    await expect
+      .poll(() => findAccessibilityFaults(page, ruleIds), { message: `axe on ${name}, ${colorScheme}` })
+      .toEqual([]);
   }
 }
