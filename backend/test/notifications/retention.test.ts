@@ -1,7 +1,6 @@
 import { api, DAY_MS } from "@moonthread/core";
 import { expect, test } from "vitest";
 
-import { purgeOldNotifications } from "../../src/notifications/retention";
 import { startServerForFile } from "../support/fixtures";
 import { listAllItems, postMemory, setMemoryVisibility, withId } from "../support/square";
 
@@ -17,7 +16,7 @@ async function publishToFollower() {
 
 async function purgeNotificationsAfter(dayCount) {
   server.clock.advanceTime(dayCount * DAY_MS);
-  await purgeOldNotifications(server.context);
+  await server.runRecurringJob("purge_notifications");
 }
 
 test("a notification is deleted after 90 days", async () => {
