@@ -2,6 +2,23 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const DISABLED_FEATURES = [
+  // The address bar's hidden pages take a second of CPU time in every new browser context.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This switch replaces Playwright's, so the entries that keep navigation predictable and the browser offline follow.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "ThirdPartyStoragePartitioning",
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(delimiter);
@@ -13,5 +30,11 @@ function findChromium(): string {
 
 export const chromiumLaunchOptions = {
   executablePath: findChromium(),
-  args: ["--disable-gpu", "--disable-quic", "--disable-sync", "--use-fake-device-for-media-stream"],
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-sync",
+    "--use-fake-device-for-media-stream",
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+  ],
 };
