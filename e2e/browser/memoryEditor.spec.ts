@@ -104,6 +104,7 @@ test("an offline edit that has become stale comes back as a draft, and saves aft
   await page.getByRole("button", { name: "Review" }).click();
   await expect(getTextField(page)).toHaveValue("From the phone");
   await expect(getVisibleText(page, "From the tablet")).toBeVisible();
+  await checkScreen(page, "memory-edit-review");
   await page.getByRole("button", { name: "Save just for me" }).click();
   await expect.poll(() => listHomeTexts(user)).toEqual(["From the phone"]);
 });

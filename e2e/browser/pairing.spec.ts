@@ -28,6 +28,8 @@ test("a declined request disappears from the sender's screen", async ({ server, 
   await sender.call(api.createPairRequest, { body: { inviteCode: (await recipient.call(api.getMe)).inviteCode } });
   const [senderPage, recipientPage] = [await openApp(sender, "/pair"), await openApp(recipient)];
   await getVisibleText(senderPage, "Waiting for Jun to accept").waitFor();
+  await recipientPage.getByRole("button", { name: "Decline" }).waitFor();
+  await checkScreen(recipientPage, "home-pair-request");
   await recipientPage.getByRole("button", { name: "Decline" }).click();
   await expect(senderPage.getByRole("button", { name: "Ask to pair" })).toBeVisible();
 });

@@ -39,6 +39,14 @@ test("acceptance 9: C follows A, A posts, and C's notification opens the memory"
   await expect.poll(async () => (await userA.call(api.getProfile, withId(userA))).followerCount).toBe(1);
   await expect(page.getByRole("link", { name: "1 follower" })).toBeVisible();
   await checkScreen(page, "user-profile");
+  await page.getByRole("link", { name: "1 follower" }).click();
+  await page.getByRole("link", { name: /^Cleo/ }).waitFor();
+  await checkScreen(page, "followers");
+  await getButton(page, "Back").click();
+  await page.getByRole("link", { name: "0 following" }).click();
+  await getVisibleText(page, "Not following anyone yet").waitFor();
+  await checkScreen(page, "following-empty");
+  await getButton(page, "Back").click();
 
   await getButton(page, "Back").click();
   await openTab(page, "Home");
@@ -187,6 +195,7 @@ test("a like and a reply made offline show at once and arrive after reconnecting
   await expect(getVisibleText(page, "I was wondering too")).toHaveCount(1);
   await getButton(page, "Who liked").click();
   await expect(page.getByRole("link", { name: /^Cleo.*Joined/ })).toBeVisible();
+  await checkScreen(page, "likes");
 });
 
 test("Enter that accepts an input method's text does not send the comment", async ({ server, openApp }) => {

@@ -76,6 +76,19 @@ test("a message alert opened from a stacked screen returns to the existing tabs"
   expect(countTabBars()).toBe(1);
 });
 
+test.each([
+  { path: "/chat", toastCount: 0 },
+  { path: "/me/devices", toastCount: 1 },
+])("opening $path leaves $toastCount message alerts on screen", async ({ path, toastCount }) => {
+  const { server } = await renderApp("/me", { server: createChatServer() });
+  const message = createMessage(2, { createdAt: new Date().toISOString() });
+  act(() => server.pushFrame({ type: "message.new", message }));
+  await screen.findByRole("button", { name: "View" });
+  act(() => router.navigate(path));
+  await advanceTime(10);
+  expect(screen.queryAllByRole("button", { name: "View" })).toHaveLength(toastCount);
+});
+
 test("a modal that opens by itself waits for the one that is already presented", async () => {
   const server = new InMemoryServer();
   await renderApp("/me", { server, user: UNPAIRED_USER });

@@ -14,17 +14,30 @@ export interface ToastOptions {
   position?: ToastPosition;
   /** A button on the toast, such as Undo. */
   action?: { label: string; onPress(): void };
+  /** The path of the screen that the toast announces. See `hideToastForPath`. */
+  targetPath?: string;
 }
+
+let latestToast: { targetPath?: string; showTimer: ReturnType<typeof setTimeout> } | undefined;
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const isBrief = options.tone === "success" && !options.action;
   const visibilityTime = (isBrief ? 2.5 : 6) * SECOND_MS;
   const position = Keyboard.isVisible() ? "top" : options.position;
-  setTimeout(
+  const showTimer = setTimeout(
     () => Toast.show({ type: "message", text1: message, props: options, position, visibilityTime }),
     SHOW_DELAY_MS,
   );
+  latestToast = { targetPath: options.targetPath, showTimer };
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Hides the toast only if its `targetPath` is `path`, so that an Undo or an error that replaced it stays. */
+export function hideToastForPath(path: string): void {
+  if (latestToast?.targetPath !== path) return;
+  clearTimeout(latestToast.showTimer);
+  latestToast = undefined;
+  Toast.hide();
 }
 
 export function showErrorToast(error: unknown): void {
@@ -36,6 +49,7 @@ export async function showToastWhilePending<Result>(message: string, task: Promi
   let isShown = false;
   const timer = setTimeout(() => {
     isShown = true;
+    latestToast = undefined;
     Toast.show({ type: "message", text1: message, autoHide: false });
     AccessibilityInfo.announceForAccessibility(message);
   }, PENDING_DELAY_MS);

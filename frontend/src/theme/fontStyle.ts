@@ -1,6 +1,8 @@
 import type { TextStyle } from "react-native";
 
-/** The system scales these sizes by the user's text-size setting. */
-export function createFontStyle(font: string, size: number, lineHeight: number): TextStyle {
+import type { FontToken } from "./tokens";
+
+/** The system scales these sizes by the user's text-size setting, up to a text's `maxFontSizeMultiplier`. */
+export function createFontStyle({ font, size, lineHeight }: FontToken): TextStyle {
   return { fontFamily: font, fontSize: size, lineHeight };
 }

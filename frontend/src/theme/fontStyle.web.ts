@@ -1,12 +1,12 @@
 import type { TextStyle } from "react-native";
 
-const DEFAULT_ROOT_FONT_SIZE = 16;
+import { formatScaledLength } from "./formatScaledLength";
+import type { FontToken } from "./tokens";
 
-/** Uses rem, because px ignores the browser's text-size setting. */
-export function createFontStyle(font: string, size: number, lineHeight: number): TextStyle {
+export function createFontStyle({ font, size, lineHeight, maxScale }: FontToken): TextStyle {
   return {
     fontFamily: `${font}, system-ui, sans-serif`,
-    fontSize: `${size / DEFAULT_ROOT_FONT_SIZE}rem`,
-    lineHeight: `${lineHeight / DEFAULT_ROOT_FONT_SIZE}rem`,
+    fontSize: formatScaledLength(size, maxScale),
+    lineHeight: formatScaledLength(lineHeight, maxScale),
   } as unknown as TextStyle;
 }

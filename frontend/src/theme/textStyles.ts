@@ -6,10 +6,7 @@ import { typography } from "./tokens";
 export type TextVariant = keyof typeof typography;
 
 const fontStyles = Object.fromEntries(
-  Object.entries(typography).map(([variant, { font, size, lineHeight }]) => [
-    variant,
-    createFontStyle(font, size, lineHeight),
-  ]),
+  Object.entries(typography).map(([variant, token]) => [variant, createFontStyle(token)]),
 ) as Record<TextVariant, TextStyle>;
 
 export const textStyles: Record<TextVariant, TextStyle> = StyleSheet.create({

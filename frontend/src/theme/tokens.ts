@@ -106,20 +106,30 @@ export const fonts = {
   mono: "DMMono_500Medium",
 } as const;
 
+export const MAX_TEXT_SCALE = 2;
+
+export interface FontToken {
+  font: string;
+  size: number;
+  lineHeight: number;
+  /** The limit on the user's text-size setting. As in the system's own type scale, large text grows less. */
+  maxScale: number;
+}
+
 export const typography = {
-  display: { font: fonts.serif, size: 56, lineHeight: 64 },
-  serifTitle: { font: fonts.serif, size: 28, lineHeight: 34 },
-  title: { font: fonts.bold, size: 28, lineHeight: 34 },
-  heading: { font: fonts.bold, size: 20, lineHeight: 26 },
-  body: { font: fonts.regular, size: 16, lineHeight: 22 },
-  bodyStrong: { font: fonts.bold, size: 16, lineHeight: 22 },
-  small: { font: fonts.regular, size: 14, lineHeight: 19 },
-  smallStrong: { font: fonts.bold, size: 14, lineHeight: 19 },
-  caption: { font: fonts.regular, size: 12, lineHeight: 16 },
-  captionStrong: { font: fonts.bold, size: 12, lineHeight: 16 },
-  eyebrow: { font: fonts.bold, size: 11, lineHeight: 14 },
-  code: { font: fonts.mono, size: 32, lineHeight: 42 },
-  timer: { font: fonts.mono, size: 12, lineHeight: 16 },
+  display: { font: fonts.serif, size: 56, lineHeight: 64, maxScale: 1.3 },
+  serifTitle: { font: fonts.serif, size: 28, lineHeight: 34, maxScale: 1.5 },
+  title: { font: fonts.bold, size: 28, lineHeight: 34, maxScale: 1.5 },
+  heading: { font: fonts.bold, size: 20, lineHeight: 26, maxScale: 1.7 },
+  body: { font: fonts.regular, size: 16, lineHeight: 22, maxScale: MAX_TEXT_SCALE },
+  bodyStrong: { font: fonts.bold, size: 16, lineHeight: 22, maxScale: MAX_TEXT_SCALE },
+  small: { font: fonts.regular, size: 14, lineHeight: 19, maxScale: MAX_TEXT_SCALE },
+  smallStrong: { font: fonts.bold, size: 14, lineHeight: 19, maxScale: MAX_TEXT_SCALE },
+  caption: { font: fonts.regular, size: 12, lineHeight: 16, maxScale: MAX_TEXT_SCALE },
+  captionStrong: { font: fonts.bold, size: 12, lineHeight: 16, maxScale: MAX_TEXT_SCALE },
+  eyebrow: { font: fonts.bold, size: 11, lineHeight: 14, maxScale: MAX_TEXT_SCALE },
+  code: { font: fonts.mono, size: 32, lineHeight: 42, maxScale: 1.5 },
+  timer: { font: fonts.mono, size: 12, lineHeight: 16, maxScale: MAX_TEXT_SCALE },
 } as const;
 
 export const motion = {

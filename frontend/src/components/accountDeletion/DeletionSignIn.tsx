@@ -60,12 +60,12 @@ export function DeletionSignIn({ onClose }: { onClose(): void }): ReactNode {
           <SocialSignIn client={client} onSignedIn={handleSignIn} />
         </>
       )}
-      <Button label="Cancel" variant="plain" onPress={onClose} />
+      <Button label="Cancel" variant="outlined" onPress={onClose} />
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { width: "100%", maxWidth: 440, alignSelf: "center" },
+  content: { width: "100%", maxWidth: 440, alignSelf: "center", gap: spacing.md },
   introduction: { alignItems: "center", gap: spacing.sm },
 });

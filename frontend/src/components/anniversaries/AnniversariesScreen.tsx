@@ -42,6 +42,7 @@ function renderRow(anniversary: LocalAnniversary, index: number): ReactNode {
 
 export function AnniversariesScreen(): ReactNode {
   const { anniversaries, query } = useAnniversaries();
+  const isEmpty = query.data !== undefined && anniversaries.length === 0;
   const header = (
     <ScreenHeader title="Anniversaries">
       <IconButton icon={Trash2} label="Recently deleted" onPress={() => router.push("/anniversaries/deleted")} />
@@ -65,7 +66,7 @@ export function AnniversariesScreen(): ReactNode {
           />
         }
       />
-      <FloatingButton label="New anniversary" onPress={openEditor} />
+      {!isEmpty && <FloatingButton label="New anniversary" onPress={openEditor} />}
     </Screen>
   );
 }

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   field: { flex: 1 },
-  chips: { flexDirection: "row", gap: spacing.xs, paddingHorizontal: spacing.md },
+  chips: { flexDirection: "row", gap: spacing.xs, paddingHorizontal: spacing.page },
 });

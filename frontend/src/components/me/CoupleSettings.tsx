@@ -8,7 +8,6 @@ import { queryKeys } from "@/api/queryKeys";
 import { ThreadKnot } from "@/components/brand/ThreadKnot";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { DateField } from "@/components/ui/DateField";
 import { FramedCard } from "@/components/ui/FramedCard";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -56,12 +55,10 @@ export function CoupleSettings({ couple }: { couple: Couple }): ReactNode {
           {formatCount(countDaysTogether(couple.startDate, today), "day")} together
         </Typography>
       </FramedCard>
-      <Card>
-        <DateField label="Together since" value={startDate} maxDate={today} onChange={setPickedDate} />
-        {startDate !== couple.startDate && (
-          <Button label="Save start date" loading={update.isPending} onPress={() => update.mutate({ startDate })} />
-        )}
-      </Card>
+      <DateField label="Together since" value={startDate} maxDate={today} onChange={setPickedDate} />
+      {startDate !== couple.startDate && (
+        <Button label="Save start date" loading={update.isPending} onPress={() => update.mutate({ startDate })} />
+      )}
       <ListGroup
         title="Time zone"
         footnote="You both see the same day count. Either of you can switch it to where you are."

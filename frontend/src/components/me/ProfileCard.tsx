@@ -45,7 +45,7 @@ export function ProfileCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: spacing.lg, padding: spacing.lg },
   person: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   names: { flex: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 
 import { useAppDependencies } from "@/hooks/useAppDependencies";
 import { inAppAlerts } from "@/services/notifications/inAppAlerts";
-import { showToast } from "@/services/toasts";
+import { hideToastForPath, showToast } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
 import { navigateToTab } from "@/utils/navigation";
 
@@ -31,15 +31,18 @@ export function AlertRouter(): null {
 
   useEffect(() => pushService.onOpen(({ path }) => openAlertTarget(path)), [pushService]);
 
+  useEffect(() => hideToastForPath(pathname), [pathname]);
+
   useEffect(() => {
     const [firstAlert] = alerts;
     if (!firstAlert) return;
     inAppAlerts.setValue([]);
     const summary = { title: `You have ${formatCount(alerts.length, "new notification")}`, path: LIST_PATH };
     const { title, path } = alerts.length === 1 ? firstAlert : summary;
-    const isAlreadyOnScreen = pathname === path.split("?")[0] || (pathname === LIST_PATH && path !== CHAT_PATH);
+    const [targetPath] = path.split("?");
+    const isAlreadyOnScreen = pathname === targetPath || (pathname === LIST_PATH && path !== CHAT_PATH);
     const onPress = (): void => (path === CHAT_PATH ? navigateToTab(path) : router.navigate(path));
-    if (!isAlreadyOnScreen) showToast(title, { position: "top", action: { label: "View", onPress } });
+    if (!isAlreadyOnScreen) showToast(title, { position: "top", targetPath, action: { label: "View", onPress } });
   }, [alerts, pathname]);
 
   return null;

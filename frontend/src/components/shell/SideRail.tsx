@@ -1,5 +1,5 @@
 import { usePathname } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -18,6 +18,10 @@ export function SideRail(): ReactNode {
   const insets = useSafeAreaInsets();
   const tabs = useTabs();
   const sectionHref = `/${usePathname().split("/")[1]}`;
+  // A screen outside every tab, such as a memory, keeps the tab that opened it selected.
+  const [selectedHref, setSelectedHref] = useState("/");
+  if (sectionHref !== selectedHref && tabs.some((tab) => tab.href === sectionHref)) setSelectedHref(sectionHref);
+
   return (
     <Ground style={[styles.rail, { borderRightColor: colors.border, paddingTop: insets.top + spacing.page }]}>
       <View style={styles.brand}>
@@ -32,7 +36,7 @@ export function SideRail(): ReactNode {
             key={tab.routeName}
             tab={tab}
             placement="rail"
-            selected={sectionHref === tab.href}
+            selected={selectedHref === tab.href}
             onPress={() => navigateToTab(tab.href)}
           />
         ))}

@@ -22,8 +22,9 @@ export function TabButton({
   placement,
   onPress,
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const color = selected ? "accent" : "textSecond";
+  const selectedRailStyle = { backgroundColor: isDark ? colors.accentWash : colors.card };
   return (
     <Touchable
       role="tab"
@@ -32,11 +33,11 @@ export function TabButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={placement === "bar" ? styles.barButton : [styles.railButton, selected && { backgroundColor: colors.card }]}
+      style={placement === "bar" ? styles.barButton : [styles.railButton, selected && selectedRailStyle]}
     >
       <View>
         <Icon size={23} strokeWidth={selected ? 2.2 : 1.8} color={colors[color]} />
-        <CountBadge count={badgeCount} style={styles.badge} />
+        {placement === "bar" && <CountBadge count={badgeCount} style={styles.barBadge} />}
       </View>
       {placement === "bar" ? (
         // Five labels cannot grow within a phone's width; as in the system's tab bar, a long press enlarges one.
@@ -44,9 +45,12 @@ export function TabButton({
           {label}
         </Text>
       ) : (
-        <Typography variant="bodyStrong" color={color}>
-          {label}
-        </Typography>
+        <>
+          <Typography variant="bodyStrong" color={color} style={styles.railLabel}>
+            {label}
+          </Typography>
+          <CountBadge count={badgeCount} />
+        </>
       )}
     </Touchable>
   );
@@ -58,10 +62,11 @@ const styles = StyleSheet.create({
   railButton: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.lg,
+    gap: spacing.md,
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,
   },
-  badge: { position: "absolute", top: -6, left: 14 },
+  railLabel: { flexGrow: 1 },
+  barBadge: { position: "absolute", top: -6, left: 14 },
 });

@@ -25,25 +25,24 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
 
   return (
     <FramedCard style={styles.card}>
-      <View>
+      <View style={styles.summary}>
         <Typography variant="eyebrow" color="textSecond">
           Used
         </Typography>
-        <Typography variant="serifTitle" style={styles.total}>
-          {formatBytes(usedBytes)}
-        </Typography>
+        <Typography variant="serifTitle">{formatBytes(usedBytes)}</Typography>
         <Typography color="textSecond">{`of ${formatBytes(quotaBytes)} · ${usedPercentage || "under 1"}% full`}</Typography>
       </View>
-      <View aria-hidden style={styles.bar}>
+      <View aria-hidden style={[styles.bar, { backgroundColor: colors.border }]}>
         {segments.map(
           ({ label, color, sizeBytes }) =>
             sizeBytes > 0 && (
               <View
                 key={label}
-                style={[styles.segment, { flexGrow: (100 * sizeBytes) / usedBytes, backgroundColor: color }]}
+                style={[styles.segment, { flexGrow: (100 * sizeBytes) / quotaBytes, backgroundColor: color }]}
               />
             ),
         )}
+        <View style={{ flexGrow: Math.max(0, 100 - usedPercentage) }} />
       </View>
       {segments.map(({ label, color, sizeBytes }) => (
         <View key={label} accessible style={styles.legendRow}>
@@ -58,7 +57,7 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  total: { fontSize: 40, lineHeight: 52 },
+  summary: { gap: spacing.xs },
   bar: {
     flexDirection: "row",
     gap: 2,

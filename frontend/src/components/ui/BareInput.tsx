@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { textStyles, type TextVariant } from "@/theme/textStyles";
+import { typography } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 export interface BareInputProps extends TextInputProps {
@@ -17,7 +18,7 @@ export function BareInput({ variant = "body", style, ...props }: BareInputProps)
     <TextInput
       placeholderTextColor={colors.textQuiet}
       cursorColor={colors.thread}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={typography[variant].maxScale}
       {...props}
       style={[textStyles[variant], { borderWidth: 1, minWidth: 0 }, colorStyle, style]}
     />

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { ThreadLoader } from "@/components/brand/ThreadLoader";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { playTapHaptic } from "@/utils/haptics";
 
@@ -11,6 +11,8 @@ import { AccentFill } from "./AccentFill";
 import { Touchable } from "./motion/Touchable";
 import { Typography } from "./Typography";
 
+/** A pill for one line of any size. A label that wraps keeps the same corners. */
+const BORDER_RADIUS = 30;
 const LABEL_COLORS = { filled: "onButton", outlined: "textMain", plain: "accent" } as const;
 
 interface Props {
@@ -74,12 +76,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  target: { borderRadius: radius.pill, maxWidth: "100%" },
+  target: { borderRadius: BORDER_RADIUS, maxWidth: "100%" },
   surface: {
     minHeight: 52,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: BORDER_RADIUS,
     alignItems: "center",
     justifyContent: "center",
   },

@@ -6,6 +6,7 @@ import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { AccentFill } from "./AccentFill";
+import { InlineIcon } from "./InlineIcon";
 import { Touchable } from "./motion/Touchable";
 import { Typography } from "./Typography";
 
@@ -36,7 +37,7 @@ export function Chip({ label, onPress, selected, icon: Icon, disabled }: Props):
           !selected && { backgroundColor: colors.card, boxShadow: `inset 0 0 0 1px ${colors.border}` },
         ]}
       >
-        {Icon && <Icon size={15} color={colors[color]} />}
+        {Icon && <InlineIcon icon={Icon} size={15} color={colors[color]} />}
         <Typography variant="smallStrong" color={color} style={styles.label}>
           {label}
         </Typography>
@@ -46,14 +47,20 @@ export function Chip({ label, onPress, selected, icon: Icon, disabled }: Props):
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: layout.minTargetSize, maxWidth: "100%", justifyContent: "center", borderRadius: radius.pill },
+  target: {
+    minHeight: layout.minTargetSize,
+    maxWidth: "100%",
+    paddingVertical: spacing.xs,
+    justifyContent: "center",
+    borderRadius: radius.pill,
+  },
   pill: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
     minWidth: layout.minTargetSize,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.pill,
   },

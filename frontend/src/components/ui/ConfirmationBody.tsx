@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Confirmation } from "@/services/dialogs";
-import { radius, spacing } from "@/theme/tokens";
+import { radius, spacing, typography } from "@/theme/tokens";
+import { useScaledLength } from "@/theme/useScaledLength";
 import { useTheme } from "@/theme/useTheme";
 
 import { Button } from "./Button";
@@ -17,6 +18,7 @@ interface Props {
 export function ConfirmationBody({ confirmation, onAnswer }: Props): ReactNode {
   const { colors } = useTheme();
   const { message, consequences = [], confirmLabel, cancelLabel = "Cancel" } = confirmation;
+  const lineHeight = useScaledLength(typography.body.lineHeight);
   return (
     <>
       {message ? <Typography color="textSecond">{message}</Typography> : null}
@@ -24,7 +26,9 @@ export function ConfirmationBody({ confirmation, onAnswer }: Props): ReactNode {
         <Card>
           {consequences.map((consequence, index) => (
             <View key={index} style={styles.consequence}>
-              <View style={[styles.bullet, { backgroundColor: colors.thread }]} />
+              <View style={{ height: lineHeight }}>
+                <View style={[styles.bullet, { backgroundColor: colors.thread }]} />
+              </View>
               <Typography style={styles.consequenceText}>{consequence}</Typography>
             </View>
           ))}
@@ -40,7 +44,7 @@ export function ConfirmationBody({ confirmation, onAnswer }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   consequence: { flexDirection: "row", gap: spacing.md },
-  bullet: { width: 6, height: 6, marginTop: spacing.sm, borderRadius: radius.pill },
+  bullet: { width: 6, height: 6, marginVertical: "auto", borderRadius: radius.pill },
   consequenceText: { flex: 1 },
   buttons: { gap: spacing.md, marginTop: spacing.xs },
 });

@@ -4,10 +4,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme/tokens";
+import { useScaledLength } from "@/theme/useScaledLength";
 import { useTheme } from "@/theme/useTheme";
 
 import { Touchable } from "./motion/Touchable";
 import { Typography } from "./Typography";
+
+const MIN_CONTENT_WIDTH = 116;
 
 export interface ListRowProps {
   title: string;
@@ -33,6 +36,8 @@ export function ListRow({
   disabled,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  // `trailing` wraps to its own line when large text needs the room.
+  const contentStyle = [styles.content, { flexBasis: useScaledLength(MIN_CONTENT_WIDTH) }];
   const content = (
     <>
       {leading}
@@ -53,11 +58,11 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable feedback="fade" disabled={disabled} onPress={() => onPress()} style={styles.content}>
+        <Touchable feedback="fade" disabled={disabled} onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -65,9 +70,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 14,
@@ -76,5 +82,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  trailing: { paddingRight: spacing.md, maxWidth: "50%" },
+  trailing: { marginLeft: -spacing.xs, paddingRight: spacing.lg, paddingVertical: 6, maxWidth: "100%" },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+import { InlineIcon } from "./InlineIcon";
 import { Typography } from "./Typography";
 
 interface Props {
@@ -20,7 +21,7 @@ export function NoticeBox({ icon: Icon, title, message, children }: Props): Reac
   return (
     <View style={[styles.box, { backgroundColor: colors.accentWash }]}>
       <View role="status" style={styles.row}>
-        <Icon size={18} color={colors.accent} />
+        <InlineIcon icon={Icon} size={18} color={colors.accent} />
         <View style={styles.texts}>
           <Typography variant="smallStrong">{title}</Typography>
           {message ? (

@@ -6,6 +6,7 @@ import { useIsOffline } from "@/hooks/useIsOffline";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+import { InlineIcon } from "./InlineIcon";
 import { Typography } from "./Typography";
 
 export function OfflineBanner(): ReactNode {
@@ -17,10 +18,10 @@ export function OfflineBanner(): ReactNode {
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors.raised, borderColor: colors.border }]}
     >
-      <CloudOff size={16} color={colors.textSecond} />
+      <InlineIcon icon={CloudOff} size={16} color={colors.textSecond} />
       <Typography variant="smallStrong">Offline</Typography>
-      <Typography variant="caption" color="textSecond" numberOfLines={1} style={styles.detail}>
-        {"We'll catch up when you're back."}
+      <Typography variant="caption" color="textSecond" style={styles.detail}>
+        {"We'll catch up later."}
       </Typography>
     </View>
   );
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
     borderWidth: 1,
   },
   detail: { flex: 1 },

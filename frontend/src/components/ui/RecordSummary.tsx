@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+import { InlineIcon } from "./InlineIcon";
 import { Typography } from "./Typography";
 
 interface Props {
@@ -37,7 +38,7 @@ export function RecordSummary({
       <View style={styles.texts}>
         <Typography numberOfLines={2}>{title}</Typography>
         <View style={styles.caption}>
-          {CaptionIcon && <CaptionIcon size={12} color={colors.textSecond} />}
+          {CaptionIcon && <InlineIcon icon={CaptionIcon} size={12} color={colors.textSecond} />}
           <Typography variant="caption" color="textSecond" style={styles.texts}>
             {caption}
           </Typography>

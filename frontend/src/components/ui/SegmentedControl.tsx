@@ -55,10 +55,16 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 76,
     minHeight: layout.minTargetSize,
     padding: 3,
     borderRadius: radius.pill,
   },
-  segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.lg, borderRadius: radius.pill },
+  // The minimum width makes segments equal, unless large text needs more for one of them.
+  segment: {
+    flexGrow: 1,
+    minWidth: 100,
+    justifyContent: "center",
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+  },
 });

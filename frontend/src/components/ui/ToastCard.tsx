@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { ToastConfigParams } from "react-native-toast-message";
 
 import type { ToastOptions } from "@/services/toasts";
+import { useLayout } from "@/hooks/useLayout";
 import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
@@ -26,6 +27,7 @@ export function ToastCard({
   isVisible,
 }: ToastConfigParams<ToastOptions | undefined>): ReactNode {
   const { colors } = useTheme();
+  const { isWide } = useLayout();
   // The library only moves a hidden toast off screen, where its button could still be focused.
   if (!isVisible) return null;
   const { tone = "info", action } = props ?? {};
@@ -42,6 +44,8 @@ export function ToastCard({
       style={[
         styles.card,
         position === "top" && styles.topCard,
+        isWide && styles.wideCard,
+        action && styles.cardWithAction,
         { backgroundColor: colors.raised, borderColor: colors.border, boxShadow: colors.floatingShadow },
       ]}
     >
@@ -58,15 +62,18 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     maxWidth: 440,
     minHeight: 48,
     marginHorizontal: spacing.page,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.card,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radius.medium,
     borderWidth: 1,
   },
   // At the top it covers the title, and leaves Back and the last header action free.
   topCard: { marginHorizontal: layout.minTargetSize + spacing.sm },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  wideCard: { marginLeft: layout.railWidth, marginRight: 0 },
+  cardWithAction: { paddingRight: spacing.xs },
+  message: { flexShrink: 1, paddingVertical: spacing.sm },
 });

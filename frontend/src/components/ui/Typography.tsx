@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 import { textStyles, type TextVariant } from "@/theme/textStyles";
+import { typography } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 export type TextColor = "textMain" | "textSecond" | "textQuiet" | "accent" | "onButton" | "success";
@@ -16,7 +17,7 @@ export function Typography({ variant = "body", color = "textMain", centered, sty
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={typography[variant].maxScale}
       {...props}
       style={[textStyles[variant], { color: colors[color] }, centered && { textAlign: "center" }, style]}
     />
