@@ -11,11 +11,15 @@ const PAGE_STYLE = `
   body { margin: 0; min-height: 100vh; display: grid; place-items: center; text-align: center; color: #F5F0F1;
     background: linear-gradient(#33202D, #151318); font: 1rem/1.5 system-ui, sans-serif }
   main { max-width: 22rem; padding: 20px }
-  img { border-radius: 20px }
+  img { border-radius: 20px; box-shadow: 0 0 0 1px #FFFFFF1F }
   h1 { font: 700 1.75rem/1.2 Georgia, serif }
   p { color: #A89BA0 }
   button { min-height: 52px; margin-top: 12px; padding: 0 32px; border: 0; border-radius: 999px; cursor: pointer;
-    color: #FFFFFF; background: linear-gradient(135deg, #D62F3D, #9B2333); font: 700 1rem system-ui, sans-serif }`;
+    color: #FFFFFF; background: linear-gradient(135deg, #D62F3D, #9B2333); font: 700 1rem system-ui, sans-serif }
+  @media (prefers-color-scheme: light) {
+    body { color: #2A1C23; background: linear-gradient(#F8E3E6, #FBF6F5) }
+    p { color: #66555D }
+  }`;
 
 const CONFIRMATION_HTML = `<h1>Stop these e-mails?</h1>
   <p>We write only when messages are waiting or a reminder is due and your app is closed. You'll still get sign-in codes.</p>

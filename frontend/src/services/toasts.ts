@@ -4,6 +4,8 @@ import Toast, { type ToastPosition } from "react-native-toast-message";
 
 import { getErrorMessage } from "@/api/errors";
 
+import { isChatOnScreen } from "./chat/chatVisibility";
+
 /** Lets a sheet that is closing unmount its toast host first; the toast would disappear with it. */
 const SHOW_DELAY_MS = 80;
 const PENDING_DELAY_MS = 400;
@@ -14,27 +16,32 @@ export interface ToastOptions {
   position?: ToastPosition;
   /** A button on the toast, such as Undo. */
   action?: { label: string; onPress(): void };
-  /** The path of the screen that the toast announces. See `hideToastForPath`. */
-  targetPath?: string;
+  /** The paths of the screens that show what the toast announces. See `hideToastForPath`. */
+  targetPaths?: string[];
 }
 
-let latestToast: { targetPath?: string; showTimer: ReturnType<typeof setTimeout> } | undefined;
+let latestToast: { targetPaths?: string[]; showTimer: ReturnType<typeof setTimeout> } | undefined;
+
+/** At the bottom, a toast would be under the keyboard, or over the chat's newest messages. */
+function choosePosition(preferredPosition?: ToastPosition): ToastPosition | undefined {
+  return Keyboard.isVisible() || isChatOnScreen.getValue() ? "top" : preferredPosition;
+}
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const isBrief = options.tone === "success" && !options.action;
   const visibilityTime = (isBrief ? 2.5 : 6) * SECOND_MS;
-  const position = Keyboard.isVisible() ? "top" : options.position;
+  const position = choosePosition(options.position);
   const showTimer = setTimeout(
     () => Toast.show({ type: "message", text1: message, props: options, position, visibilityTime }),
     SHOW_DELAY_MS,
   );
-  latestToast = { targetPath: options.targetPath, showTimer };
+  latestToast = { targetPaths: options.targetPaths, showTimer };
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Hides the toast only if its `targetPath` is `path`, so that an Undo or an error that replaced it stays. */
+/** Hides the toast only if its `targetPaths` include `path`, so that an Undo or an error that replaced it stays. */
 export function hideToastForPath(path: string): void {
-  if (latestToast?.targetPath !== path) return;
+  if (!latestToast?.targetPaths?.includes(path)) return;
   clearTimeout(latestToast.showTimer);
   latestToast = undefined;
   Toast.hide();
@@ -50,7 +57,7 @@ export async function showToastWhilePending<Result>(message: string, task: Promi
   const timer = setTimeout(() => {
     isShown = true;
     latestToast = undefined;
-    Toast.show({ type: "message", text1: message, autoHide: false });
+    Toast.show({ type: "message", text1: message, position: choosePosition(), autoHide: false });
     AccessibilityInfo.announceForAccessibility(message);
   }, PENDING_DELAY_MS);
   try {

@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { NoticeBox } from "@/components/ui/NoticeBox";
+import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -17,7 +18,6 @@ import { useAnniversaryForm } from "@/hooks/anniversaries/useAnniversaryForm";
 import { convertDate } from "@/services/anniversaries/anniversaryEditing";
 import type { AnniversarySnapshot } from "@/services/anniversaries/AnniversaryWrite";
 import { spacing } from "@/theme/tokens";
-import { useTheme } from "@/theme/useTheme";
 import { navigateBack } from "@/utils/navigation";
 
 import { DatePreview } from "./DatePreview";
@@ -32,7 +32,6 @@ const CALENDAR_OPTIONS = [
 
 /** Edits `original`, or without it creates an anniversary. */
 export function AnniversaryForm({ original }: { original?: AnniversarySnapshot }): ReactNode {
-  const { colors } = useTheme();
   const { values, errors, restoredDraft, changeValues, discardDraft, submit } = useAnniversaryForm(original);
   const titleRef = useRef<TextInput>(null);
 
@@ -56,7 +55,7 @@ export function AnniversaryForm({ original }: { original?: AnniversarySnapshot }
             <Button label="Discard draft" variant="outlined" compact onPress={discardDraft} />
           </NoticeBox>
         )}
-        <View>
+        <View style={styles.titleFields}>
           <TextField
             ref={titleRef}
             label="Title"
@@ -104,17 +103,17 @@ export function AnniversaryForm({ original }: { original?: AnniversarySnapshot }
         />
         <ReminderFields value={values} onChange={changeValues} />
       </ScrollBody>
-      <View style={[styles.footer, { borderColor: colors.border }]}>
+      <ScreenFooter>
         <Button
           label={values.visibility === "partner" ? "Save for the two of us" : "Save just for me"}
           onPress={handleSave}
         />
-      </View>
+      </ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  titleFields: { gap: spacing.sm },
   dateFields: { gap: spacing.md },
-  footer: { paddingHorizontal: spacing.page, paddingVertical: spacing.md, borderTopWidth: 1 },
 });

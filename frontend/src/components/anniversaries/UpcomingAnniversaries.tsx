@@ -35,7 +35,10 @@ export function UpcomingAnniversaries(): ReactNode {
         </ScrollView>
       );
     }
-    if (query.isLoading) return <Skeleton blockCount={1} blockHeight={84} />;
+    if (query.isLoading)
+      return (
+        <Skeleton blockCount={TILE_COUNT} blockHeight={103} style={styles.skeleton} blockStyle={styles.skeletonTile} />
+      );
     return (
       <ListGroup>
         {query.data ? (
@@ -69,5 +72,7 @@ export function UpcomingAnniversaries(): ReactNode {
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.page },
+  skeleton: { flexDirection: "row", gap: spacing.sm },
+  skeletonTile: { flex: 1 },
   tiles: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
 });

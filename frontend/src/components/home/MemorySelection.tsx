@@ -1,17 +1,16 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useMemo, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
+import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { Timeline } from "@/hooks/memories/useTimeline";
 import { useAccount } from "@/hooks/useAccount";
 import { chooseAudience } from "@/services/memories/audienceActions";
 import { buildTimelineRows } from "@/services/memories/timelineRows";
-import { spacing } from "@/theme/tokens";
 
 import { MonthHeading } from "./MonthHeading";
 import { SelectableMemoryRow } from "./SelectableMemoryRow";
@@ -82,11 +81,9 @@ export function MemorySelection({ timeline, onClose }: { timeline: Timeline; onC
           />
         }
       />
-      <Button label="Change who can see" disabled={!hasSelection} onPress={changeAudience} style={styles.action} />
+      <ScreenFooter>
+        <Button label="Change who can see" disabled={!hasSelection} onPress={changeAudience} />
+      </ScreenFooter>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { marginHorizontal: spacing.page, marginVertical: spacing.md },
-});

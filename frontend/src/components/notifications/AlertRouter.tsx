@@ -39,10 +39,10 @@ export function AlertRouter(): null {
     inAppAlerts.setValue([]);
     const summary = { title: `You have ${formatCount(alerts.length, "new notification")}`, path: LIST_PATH };
     const { title, path } = alerts.length === 1 ? firstAlert : summary;
-    const [targetPath] = path.split("?");
-    const isAlreadyOnScreen = pathname === targetPath || (pathname === LIST_PATH && path !== CHAT_PATH);
+    const targetPaths = path === CHAT_PATH ? [path] : [path.replace(/\?.*/, ""), LIST_PATH];
     const onPress = (): void => (path === CHAT_PATH ? navigateToTab(path) : router.navigate(path));
-    if (!isAlreadyOnScreen) showToast(title, { position: "top", targetPath, action: { label: "View", onPress } });
+    if (!targetPaths.includes(pathname))
+      showToast(title, { position: "top", targetPaths, action: { label: "View", onPress } });
   }, [alerts, pathname]);
 
   return null;

@@ -12,6 +12,7 @@ import { navigateToTab } from "@/utils/navigation";
 
 import { EnterCodeCard } from "./EnterCodeCard";
 import { InviteCodeCard } from "./InviteCodeCard";
+import { PairingAvatars } from "./PairingAvatars";
 import { PairRequestCard } from "./PairRequestCard";
 
 export function PairScreen(): ReactNode {
@@ -29,7 +30,12 @@ export function PairScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Pair with your partner" />}>
       <ScrollBody>
-        {requests.length === 0 && <Typography color="textSecond">Send them your code, or enter theirs.</Typography>}
+        <PairingAvatars otherUser={requests[0]?.otherUser} />
+        {requests.length === 0 && (
+          <Typography color="textSecond" centered>
+            Send them your code, or enter theirs.
+          </Typography>
+        )}
         {incomingRequests.map((request) => (
           <PairRequestCard key={request.id} request={request} />
         ))}

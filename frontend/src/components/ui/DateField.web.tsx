@@ -80,7 +80,7 @@ const inputStyle: CSSProperties = {
   boxSizing: "border-box",
   width: "100%",
   minHeight: 52,
-  padding: `0 ${spacing.lg}px`,
+  padding: `${spacing.md}px ${spacing.lg}px`,
   borderRadius: radius.medium,
   font: `1rem ${fonts.regular}, system-ui, sans-serif`,
 };

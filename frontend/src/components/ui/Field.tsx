@@ -7,12 +7,14 @@ import { Typography } from "./Typography";
 
 interface Props {
   label?: string;
+  /** Shown at the trailing edge of the label's line. */
+  labelAccessory?: ReactNode;
   error?: string;
   children: ReactNode;
 }
 
 /** A form control with its label above and its error below. */
-export function Field({ label, error, children }: Props): ReactNode {
+export function Field({ label, labelAccessory, error, children }: Props): ReactNode {
   // Only browsers speak an element with the role "alert" by themselves.
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
@@ -21,9 +23,12 @@ export function Field({ label, error, children }: Props): ReactNode {
   return (
     <View style={styles.field}>
       {label ? (
-        <Typography variant="eyebrow" color="textSecond">
-          {label}
-        </Typography>
+        <View style={styles.labelRow}>
+          <Typography variant="eyebrow" color="textSecond" style={styles.label}>
+            {label}
+          </Typography>
+          {labelAccessory}
+        </View>
       ) : null}
       {children}
       {error ? (
@@ -37,4 +42,6 @@ export function Field({ label, error, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  labelRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  label: { flex: 1 },
 });

@@ -18,6 +18,12 @@ export function SectionHeader({ title, children }: { title: string; children?: R
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", minHeight: layout.minTargetSize, marginRight: -spacing.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    minHeight: layout.minTargetSize,
+    marginRight: -spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,8 @@ import { useTheme } from "@/theme/useTheme";
 import { Touchable } from "./motion/Touchable";
 import { Typography } from "./Typography";
 
+const MIN_TRACK_WIDTH = 200;
+
 interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
@@ -17,6 +19,8 @@ interface Props<Value> {
 
 export function SegmentedControl<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const { colors } = useTheme();
+  // Makes the segments equally wide, unless large text needs more room for one of them.
+  const minWidth = MIN_TRACK_WIDTH / options.length;
   return (
     <View
       role="radiogroup"
@@ -36,6 +40,7 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             <View
               style={[
                 styles.segment,
+                { minWidth },
                 isSelected && { backgroundColor: colors.selection, boxShadow: colors.cardShadow },
               ]}
             >
@@ -59,10 +64,8 @@ const styles = StyleSheet.create({
     padding: 3,
     borderRadius: radius.pill,
   },
-  // The minimum width makes segments equal, unless large text needs more for one of them.
   segment: {
     flexGrow: 1,
-    minWidth: 100,
     justifyContent: "center",
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,

@@ -22,8 +22,17 @@ interface Props extends BareInputProps {
 export function TextField({ label, hidesLabel, error, maxCharacters, style, ...props }: Props): ReactNode {
   const { colors } = useTheme();
   const characterCount = maxCharacters === undefined ? 0 : countCharacters(props.value?.trim() ?? "");
+  const counter = maxCharacters !== undefined && (
+    <Typography
+      variant="caption"
+      color={characterCount > maxCharacters ? "accent" : "textQuiet"}
+      style={styles.counter}
+    >
+      {formatNumber(characterCount)} / {formatNumber(maxCharacters)}
+    </Typography>
+  );
   return (
-    <Field label={hidesLabel ? undefined : label} error={error}>
+    <Field label={hidesLabel ? undefined : label} labelAccessory={counter} error={error}>
       <BareInput
         aria-label={label}
         {...props}
@@ -34,15 +43,7 @@ export function TextField({ label, hidesLabel, error, maxCharacters, style, ...p
           style,
         ]}
       />
-      {maxCharacters !== undefined && (
-        <Typography
-          variant="caption"
-          color={characterCount > maxCharacters ? "accent" : "textQuiet"}
-          style={styles.counter}
-        >
-          {formatNumber(characterCount)} / {formatNumber(maxCharacters)}
-        </Typography>
-      )}
+      {hidesLabel && counter}
     </Field>
   );
 }

@@ -5,13 +5,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ToastConfigParams } from "react-native-toast-message";
 
-import type { ToastOptions } from "@/services/toasts";
 import { useLayout } from "@/hooks/useLayout";
+import type { ToastOptions } from "@/services/toasts";
 import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { Button } from "./Button";
 import { Typography } from "./Typography";
+
+const HEADER_ACTION_WIDTH = layout.minTargetSize + spacing.sm;
 
 const TONES = {
   info: { Icon: Moon, color: "moon" },
@@ -27,11 +29,13 @@ export function ToastCard({
   isVisible,
 }: ToastConfigParams<ToastOptions | undefined>): ReactNode {
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, columnWidth } = useLayout();
   // The library only moves a hidden toast off screen, where its button could still be focused.
   if (!isVisible) return null;
   const { tone = "info", action } = props ?? {};
   const { Icon, color } = TONES[tone];
+  // At the top it covers the whole title, and leaves Back and the last header action free.
+  const topStyle = { width: columnWidth - 2 * HEADER_ACTION_WIDTH, minHeight: 56 };
 
   function handleActionPress(): void {
     hide();
@@ -43,14 +47,14 @@ export function ToastCard({
       role="alert"
       style={[
         styles.card,
-        position === "top" && styles.topCard,
+        position === "top" ? topStyle : styles.bottomCard,
         isWide && styles.wideCard,
         action && styles.cardWithAction,
         { backgroundColor: colors.raised, borderColor: colors.border, boxShadow: colors.floatingShadow },
       ]}
     >
       <Icon size={20} color={colors[color]} />
-      <Typography variant="small" style={styles.message}>
+      <Typography variant="small" maxFontSizeMultiplier={1.5} style={styles.message}>
         {text1}
       </Typography>
       {action && <Button label={action.label} variant="plain" compact onPress={handleActionPress} />}
@@ -63,17 +67,13 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    maxWidth: 440,
-    minHeight: 48,
-    marginHorizontal: spacing.page,
     paddingLeft: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radius.medium,
     borderWidth: 1,
   },
-  // At the top it covers the title, and leaves Back and the last header action free.
-  topCard: { marginHorizontal: layout.minTargetSize + spacing.sm },
+  bottomCard: { maxWidth: 440, minHeight: 48, marginHorizontal: spacing.page },
   wideCard: { marginLeft: layout.railWidth, marginRight: 0 },
   cardWithAction: { paddingRight: spacing.xs },
-  message: { flexShrink: 1, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -18,7 +18,7 @@ export function ToastHost({ defaultPosition }: { defaultPosition: ToastPosition 
       config={toastConfig}
       type="message"
       position={defaultPosition}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + spacing.xs}
       bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
     />
   );

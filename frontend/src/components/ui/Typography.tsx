@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
+import { createFontStyle } from "@/theme/fontStyle";
 import { textStyles, type TextVariant } from "@/theme/textStyles";
 import { typography } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -13,13 +14,31 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Typography({ variant = "body", color = "textMain", centered, style, ...props }: Props): ReactNode {
+export function Typography({
+  variant = "body",
+  color = "textMain",
+  centered,
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: Props): ReactNode {
   const { colors } = useTheme();
+  const token = typography[variant];
+  // A browser ignores the `maxFontSizeMultiplier` prop, so the limit is also part of the font style.
+  const limitedFontStyle = maxFontSizeMultiplier
+    ? createFontStyle({ ...token, maxScale: maxFontSizeMultiplier })
+    : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={typography[variant].maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? token.maxScale}
       {...props}
-      style={[textStyles[variant], { color: colors[color] }, centered && { textAlign: "center" }, style]}
+      style={[
+        textStyles[variant],
+        limitedFontStyle,
+        { color: colors[color] },
+        centered && { textAlign: "center" },
+        style,
+      ]}
     />
   );
 }

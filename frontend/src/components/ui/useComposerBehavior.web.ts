@@ -1,5 +1,5 @@
 import { useLayoutEffect, type RefObject } from "react";
-import type { TextInput, TextInputProps } from "react-native";
+import { useWindowDimensions, type TextInput, type TextInputProps } from "react-native";
 
 /** Safari ends the composition before it fires Enter's keydown, and marks that event with this key code only. */
 const IME_KEY_CODE = 229;
@@ -10,13 +10,15 @@ export function useComposerBehavior(
   value: string,
   onSubmit: () => void,
 ): TextInputProps {
+  const windowWidth = useWindowDimensions().width;
   useLayoutEffect(() => {
     const textarea = inputRef.current as unknown as HTMLTextAreaElement | null;
     if (!textarea) return;
     textarea.style.removeProperty("height");
     const borderHeight = textarea.offsetHeight - textarea.clientHeight;
-    if (value !== "") textarea.style.setProperty("height", `${textarea.scrollHeight + borderHeight}px`);
-  }, [inputRef, value]);
+    const isOverflowing = value !== "" && textarea.scrollHeight > textarea.clientHeight;
+    if (isOverflowing) textarea.style.setProperty("height", `${textarea.scrollHeight + borderHeight}px`);
+  }, [inputRef, value, windowWidth]);
 
   return {
     numberOfLines: 1,

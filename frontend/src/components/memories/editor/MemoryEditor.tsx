@@ -11,6 +11,7 @@ import { DropOverlay } from "@/components/media/DropOverlay";
 import { Button } from "@/components/ui/Button";
 import { NoticeBox } from "@/components/ui/NoticeBox";
 import { Screen } from "@/components/ui/Screen";
+import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TextField } from "@/components/ui/TextField";
@@ -111,13 +112,14 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
           value={content.visibility}
           onChange={(visibility) => changeContent({ visibility })}
         />
+      </ScrollBody>
+      <ScreenFooter>
         <Button
           label={SAVE_LABELS[content.visibility]}
           disabled={!editor.canSave || mediaInput.isImporting}
           onPress={saving.submit}
-          style={styles.save}
         />
-      </ScrollBody>
+      </ScreenFooter>
       <DropOverlay visible={mediaInput.isDragging} />
     </Screen>
   );
@@ -126,5 +128,4 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
 const styles = StyleSheet.create({
   body: { gap: spacing.md, paddingTop: 0 },
   text: { minHeight: 172 },
-  save: { marginTop: "auto" },
 });
