@@ -79,6 +79,7 @@ test("a deleted memory comes back through Undo, and through Recently deleted", a
   await page.getByRole("button", { name: "Memory options" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(getVisibleText(page, "The ferry")).toBeHidden();
+  await expect(getVisibleText(page, "Record your first memory")).toBeInViewport();
   await page.getByRole("button", { name: "Undo" }).click();
   await expect(getVisibleText(page, "The ferry")).toBeVisible();
 

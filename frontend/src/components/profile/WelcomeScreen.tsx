@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { MoonAndStars } from "@/components/brand/MoonAndStars";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -17,6 +18,7 @@ export function WelcomeScreen(): ReactNode {
     <Screen>
       <ScrollBody contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
+          <MoonAndStars size={64} />
           <Typography role="heading" variant="serifTitle" centered>
             Lovely to meet you
           </Typography>
@@ -33,5 +35,5 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { justifyContent: "center", width: "100%", maxWidth: 440, alignSelf: "center" },
-  introduction: { gap: spacing.sm },
+  introduction: { alignItems: "center", gap: spacing.sm },
 });

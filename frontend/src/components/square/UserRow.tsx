@@ -6,8 +6,11 @@ import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import { spacing } from "@/theme/tokens";
+import { useScaledLength } from "@/theme/useScaledLength";
 
 import { PersonAvatar } from "./PersonAvatar";
+
+const MIN_IDENTITY_WIDTH = 150;
 
 interface Props {
   user: UserSummary;
@@ -18,6 +21,7 @@ interface Props {
 }
 
 export function UserRow({ user, detail, onPress, children }: Props): ReactNode {
+  const identityStyle = [styles.identity, { flexBasis: useScaledLength(MIN_IDENTITY_WIDTH) }];
   const identity = (
     <>
       <PersonAvatar user={user} size={44} />
@@ -32,11 +36,11 @@ export function UserRow({ user, detail, onPress, children }: Props): ReactNode {
   return (
     <Card style={styles.card}>
       {onPress ? (
-        <Touchable role="link" feedback="fade" onPress={() => onPress()} style={styles.identity}>
+        <Touchable role="link" feedback="fade" onPress={() => onPress()} style={identityStyle}>
           {identity}
         </Touchable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       )}
       {children}
     </Card>
@@ -54,7 +58,6 @@ const styles = StyleSheet.create({
   },
   identity: {
     flexGrow: 1,
-    flexBasis: 150,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

@@ -20,7 +20,7 @@ export function OfflineBanner(): ReactNode {
     >
       <InlineIcon icon={CloudOff} size={16} color={colors.textSecond} />
       <Typography variant="smallStrong">Offline</Typography>
-      <Typography variant="caption" color="textSecond" style={styles.detail}>
+      <Typography variant="caption" color="textSecond" maxFontSizeMultiplier={1.5} style={styles.detail}>
         {"We'll catch up later."}
       </Typography>
     </View>

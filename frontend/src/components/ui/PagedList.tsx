@@ -65,7 +65,7 @@ export function PagedList<Row>(props: Props<Row>): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    if (rows.length === 0) return query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />;
+    if (rows.length === 0) return null;
     if (query.isFetchingNextPage) return <ThreadLoader style={styles.loader} />;
     return query.hasNextPage && !isOffline && <Button label="Show more" variant="plain" onPress={loadNextPage} />;
   }
@@ -80,6 +80,9 @@ export function PagedList<Row>(props: Props<Row>): ReactNode {
       )}
       recycleItems={false}
       ListHeaderComponent={<View style={[styles.inset, styles.header]}>{header}</View>}
+      ListEmptyComponent={
+        <View style={styles.inset}>{query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</View>
+      }
       ListFooterComponent={<View style={[styles.inset, styles.footer]}>{renderFooter()}</View>}
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1.5}

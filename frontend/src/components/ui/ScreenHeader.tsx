@@ -35,7 +35,7 @@ export function ScreenHeader({
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" color="textSecond" numberOfLines={1}>
+          <Typography variant="caption" color="textSecond" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Typography>
         ) : null}

@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     minHeight: layout.minTargetSize,
     marginRight: -spacing.sm,
   },

@@ -18,10 +18,9 @@ interface Props {
 
 export function AddMediaTile({ isWide, isBusy, onPress }: Props): ReactNode {
   const { colors } = useTheme();
-  const label = isWide ? "Add photos or a video" : "Add photos";
   return (
     <Touchable
-      aria-label={label}
+      aria-label={isWide ? undefined : "Add photos"}
       feedback={isWide ? "fade" : "shrink"}
       onPress={() => onPress()}
       style={[styles.tile, isWide ? styles.wide : styles.square, { borderColor: colors.outline }]}
@@ -29,7 +28,7 @@ export function AddMediaTile({ isWide, isBusy, onPress }: Props): ReactNode {
       {isBusy ? <ThreadLoader width={44} /> : <ImagePlus size={22} color={colors.textSecond} />}
       {isWide && (
         <View style={styles.texts}>
-          <Typography variant="bodyStrong">{label}</Typography>
+          <Typography variant="bodyStrong">Add photos or a video</Typography>
           <Typography variant="caption" color="textSecond">
             Up to {MAX_IMAGES_PER_MEMORY} photos, or one minute of video.
           </Typography>

@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native";
 import { AudienceSelector } from "@/components/audience/AudienceSelector";
 import { DropOverlay } from "@/components/media/DropOverlay";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { NoticeBox } from "@/components/ui/NoticeBox";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
@@ -22,7 +23,7 @@ import { useSubmission } from "@/hooks/useSubmission";
 import { chooseOption } from "@/services/dialogs";
 import { summarizeContent } from "@/services/memories/MemoryDraft";
 import { timelineScrollTarget } from "@/services/memories/timelineRows";
-import { spacing } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { navigateBack, navigateToTab } from "@/utils/navigation";
 
@@ -77,9 +78,11 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
             title="This memory changed while you were editing"
             message="Your draft is below. The saved memory now reads:"
           >
-            <Typography variant="small" selectable>
-              {summarizeContent(memory)}
-            </Typography>
+            <Card style={styles.savedText}>
+              <Typography variant="small" selectable>
+                {summarizeContent(memory)}
+              </Typography>
+            </Card>
           </NoticeBox>
         )}
         {editor.wasMadePrivate && (
@@ -127,5 +130,6 @@ export function MemoryEditor({ draftId, memory }: { draftId: string; memory?: Me
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md, paddingTop: 0 },
+  savedText: { padding: spacing.md, borderRadius: radius.small },
   text: { minHeight: 172 },
 });
