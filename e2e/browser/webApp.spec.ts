@@ -78,3 +78,14 @@ test("offline, a reload shows the saved Home, and screens open for the first tim
   await openTab(page, "Chat");
   await expect(getMessage(page, "On my way")).toBeVisible();
 });
+
+test("a reload opens the saved app when the page request stalls or a proxy answers 502", async ({ openApp }) => {
+  const page = await openApp(null, "/sign-in", { serviceWorkers: "allow" });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  for (const handleRequest of [() => undefined, (route) => route.fulfill({ status: 502, body: "Bad Gateway" })]) {
+    await page.context().route("**/sign-in", handleRequest);
+    await page.reload();
+    await expect(page.getByRole("button", { name: "Send me a code" })).toBeVisible();
+  }
+});

@@ -2,6 +2,8 @@
 // There is no `skipWaiting`: a tab that runs the previous release keeps that release's chunks until it closes.
 /* global CACHE_NAME, FILE_PATHS -- finishExport.mjs prepends both. */
 const PAGE_PATH = "/index.html";
+/** On a stalled connection `fetch` neither resolves nor rejects for minutes. */
+const PAGE_TIMEOUT_MS = 3000;
 const HASHED_PATH_PATTERN = /^\/(_expo|assets)\//;
 
 async function cacheRelease() {
@@ -24,9 +26,13 @@ async function findCachedResponse(path) {
   return undefined;
 }
 
-/** The network comes first, so a reload starts a new release at once. */
-function fetchPage(request) {
-  return fetch(request).catch(async () => (await findCachedResponse(PAGE_PATH)) ?? Response.error());
+/** The network comes first, so a reload starts a new release at once. A proxy answers 5xx while the server is down. */
+async function fetchPage(request) {
+  const cachedPage = await findCachedResponse(PAGE_PATH);
+  if (!cachedPage) return fetch(request);
+  const timeout = new Promise((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS));
+  const response = await Promise.race([fetch(request), timeout]).catch(() => undefined);
+  return response && response.status < 500 ? response : cachedPage;
 }
 
 async function fetchHashedFile(request, path) {
