@@ -1,7 +1,9 @@
 import { api, ApiError, MINUTE_MS, type Comment, type Memory, type Profile } from "@moonthread/core/base";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
 import { pressButton, pressModalButton } from "../support/actions";
+import { createMediaRef } from "../support/fakeMedia/FakeUploadServer";
 import { InMemoryServer } from "../support/InMemoryServer";
 import { createPage, createUuid, PAIRED_USER, PARTNER } from "../support/records";
 import { advanceTime, renderApp } from "../support/renderApp";
@@ -200,4 +202,18 @@ test("opening a memory marks its notifications as read", async () => {
   await renderApp(`/memories/${MEMORY.id}`, { server });
   await screen.findByText(COMMENT.text);
   expect(server.listRequests(api.markNotificationsRead).map(({ body }) => body)).toEqual([{ targetId: MEMORY.id }]);
+});
+
+test("a photo whose link request was dropped loads within a minute", async () => {
+  const renewedLink = { url: "https://moonthread.test/renewed", expiresAt: "2999-06-01T00:00:00.000Z" };
+  const server = createServer()
+    .setHandler(api.listSquare, () => createPage([{ ...MEMORY, media: [createMediaRef()] }]))
+    .setHandler(api.getMediaLink, () => Promise.reject(new Error("connection reset")));
+  await renderApp("/square", { server });
+  await screen.findByText(MEMORY.text);
+  act(() => screen.UNSAFE_getByType(Image).props.onError());
+  await advanceTime(10);
+  server.setHandler(api.getMediaLink, () => renewedLink);
+  await advanceTime(MINUTE_MS);
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(renewedLink.url);
 });

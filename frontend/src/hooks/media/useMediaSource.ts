@@ -4,6 +4,7 @@ import { useAccount } from "@/hooks/useAccount";
 import { getMediaKey, isLocalFile, type DisplayMedia, type LocalFile } from "@/services/media/LocalFile";
 import { getCacheKey, getStableUrl, renewLink, type DisplayVariant } from "@/services/media/mediaLinks";
 import { getRecyclingKey } from "@/services/media/upload/uploadedFiles";
+import { subscribeToClock } from "@/utils/clock";
 
 import { useLocalFileUri } from "./useLocalFileUri";
 
@@ -51,10 +52,14 @@ export function useMediaSource(media: DisplayMedia, variant: DisplayVariant): Me
   }
 
   const failure = status === "unreachable" || status === "undecodable" ? status : undefined;
-  const handleReconnection = useEffectEvent(retryLoad);
+  const retryAutomatically = useEffectEvent(retryLoad);
   useEffect(() => {
-    if (failure) return account.socket.onFrame("ready", () => handleReconnection());
+    if (failure) return account.socket.onFrame("ready", () => retryAutomatically());
   }, [account, failure]);
+  // A request can be dropped while the socket stays connected.
+  useEffect(() => {
+    if (failure === "unreachable") return subscribeToClock(() => retryAutomatically());
+  }, [failure]);
 
   const uri = isLocalFile(media) ? localUri : getStableUrl(media, variant);
   return {
