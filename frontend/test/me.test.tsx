@@ -2,6 +2,7 @@ import { api } from "@moonthread/core/base";
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as WebBrowser from "expo-web-browser";
 
+import { pressButton, pressModalButton } from "./support/actions";
 import { InMemoryServer } from "./support/InMemoryServer";
 import { createPage, createUuid, PAIRED_USER } from "./support/records";
 import { advanceTime, renderApp } from "./support/renderApp";
@@ -54,4 +55,11 @@ test("social sign-in opens the relay in the system browser and redeems its code 
   expect(relayUrl.searchParams.get("code_challenge")).toBe(
     jest.requireActual("node:crypto").hash("sha256", codeVerifier, "base64url"),
   );
+});
+
+test("Recently deleted leads to deleted albums too", async () => {
+  const { getPathname } = await renderApp("/me");
+  await pressButton("Recently deleted");
+  await pressModalButton("Albums");
+  expect(getPathname()).toBe("/albums/deleted");
 });

@@ -2,10 +2,13 @@ import { formatDate } from "@moonthread/core/base";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import Bell from "lucide-react-native/icons/bell";
+import BookHeart from "lucide-react-native/icons/book-heart";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Cloud from "lucide-react-native/icons/cloud";
 import Download from "lucide-react-native/icons/download";
 import Eye from "lucide-react-native/icons/eye";
 import Heart from "lucide-react-native/icons/heart";
+import Images from "lucide-react-native/icons/images";
 import LogOut from "lucide-react-native/icons/log-out";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -23,10 +26,20 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useCouple } from "@/hooks/useCouple";
 import { useMe } from "@/hooks/useMe";
 import { useSignOut } from "@/hooks/useSignOut";
+import { chooseOption } from "@/services/dialogs";
 import { formatBytes } from "@/utils/format";
 
 import { PresenceSwitch } from "./PresenceSwitch";
 import { ProfileCard } from "./ProfileCard";
+
+async function openRecentlyDeleted(): Promise<void> {
+  const path = await chooseOption("Recently deleted", [
+    { value: "/memories/deleted", title: "Memories", icon: BookHeart },
+    { value: "/anniversaries/deleted", title: "Anniversaries", icon: CalendarHeart },
+    { value: "/albums/deleted", title: "Albums", icon: Images },
+  ]);
+  if (path) router.push(path);
+}
 
 export function MeScreen(): ReactNode {
   const me = useMe();
@@ -72,7 +85,7 @@ export function MeScreen(): ReactNode {
         </ListGroup>
         <ListGroup title="What's yours">
           <ListRow icon={Cloud} title="Storage" detail={storageDetail} onPress={() => router.push("/me/storage")} />
-          <ListRow icon={Trash} title="Recently deleted" onPress={() => router.push("/memories/deleted")} />
+          <ListRow icon={Trash} title="Recently deleted" onPress={openRecentlyDeleted} />
           <ListRow icon={Download} title="Export everything" onPress={() => router.push("/me/export")} />
         </ListGroup>
         <ListGroup title="Account">
