@@ -35,7 +35,8 @@ test("the badge counts live, likes share a row, and a tap marks it read and open
 
   await likesRow.click();
   await expect(page).toHaveURL(`/memories/${memory.id}`);
-  await expect.poll(() => userA.call(api.countUnreadNotifications)).toEqual({ count: 4 });
+  // The comment is on the opened screen, so its notification is read too.
+  await expect.poll(() => userA.call(api.countUnreadNotifications)).toEqual({ count: 3 });
   await page.goBack();
   await userA.call(api.deleteMemory, { params });
   await expect(likesRow).toHaveCount(0);
