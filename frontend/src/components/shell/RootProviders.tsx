@@ -2,13 +2,13 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { KeyboardProvider } from "@/components/ui/keyboard";
-import { ToastHost } from "@/components/ui/ToastHost";
 import { useAppDependencies } from "@/hooks/useAppDependencies";
 import { SessionManagerContext } from "@/hooks/useSession";
 import { SessionManager } from "@/services/session/SessionManager";
 import { SystemThemeProvider } from "@/theme/SystemThemeProvider";
 
 import { GestureRoot } from "./GestureRoot";
+import { RootToastHost } from "./RootToastHost";
 
 export function RootProviders({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useAppDependencies();
@@ -22,8 +22,10 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
     <GestureRoot style={styles.root}>
       <KeyboardProvider>
         <SystemThemeProvider>
-          <SessionManagerContext value={sessionManager}>{children}</SessionManagerContext>
-          <ToastHost defaultPosition="bottom" />
+          <SessionManagerContext value={sessionManager}>
+            {children}
+            <RootToastHost />
+          </SessionManagerContext>
         </SystemThemeProvider>
       </KeyboardProvider>
     </GestureRoot>

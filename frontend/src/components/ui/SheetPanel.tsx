@@ -4,7 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/hooks/useLayout";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { IconButton } from "./IconButton";
@@ -18,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrim and panel of a sheet: at the bottom on a phone, centred over the column in a wide window. */
+/** The scrim and panel of a sheet: at the bottom on a phone, centred in a wide window. */
 export function SheetPanel({ title, onClose, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { isWide } = useLayout();
@@ -60,7 +60,7 @@ export function SheetPanel({ title, onClose, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  wideContainer: { justifyContent: "center", paddingLeft: layout.railWidth, paddingBottom: spacing.xl },
+  wideContainer: { justifyContent: "center", paddingBottom: spacing.xl },
   panel: {
     zIndex: 1,
     flexShrink: 1,

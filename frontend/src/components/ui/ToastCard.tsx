@@ -21,13 +21,12 @@ const TONES = {
   error: { Icon: CircleAlert, color: "accent" },
 } as const;
 
-export function ToastCard({
-  text1,
-  props,
-  position,
-  hide,
-  isVisible,
-}: ToastConfigParams<ToastOptions | undefined>): ReactNode {
+interface Props extends ToastConfigParams<ToastOptions | undefined> {
+  /** In a wide window, centres the card over the column beside the rail. */
+  avoidsRail: boolean;
+}
+
+export function ToastCard({ text1, props, position, hide, isVisible, avoidsRail }: Props): ReactNode {
   const { colors } = useTheme();
   const { isWide, columnWidth } = useLayout();
   // The library only moves a hidden toast off screen, where its button could still be focused.
@@ -48,7 +47,7 @@ export function ToastCard({
       style={[
         styles.card,
         position === "top" ? topStyle : styles.bottomCard,
-        isWide && styles.wideCard,
+        isWide && avoidsRail && styles.cardBesideRail,
         action && styles.cardWithAction,
         { backgroundColor: colors.raised, borderColor: colors.border, boxShadow: colors.floatingShadow },
       ]}
@@ -73,7 +72,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   bottomCard: { maxWidth: 440, minHeight: 48, marginHorizontal: spacing.page },
-  wideCard: { marginLeft: layout.railWidth, marginRight: 0 },
+  cardBesideRail: { marginLeft: layout.railWidth, marginRight: 0 },
   cardWithAction: { paddingRight: spacing.xs },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });
