@@ -1,6 +1,8 @@
 import { api, API_PREFIX, ERROR_STATUS_CODES, type RouteDefinition } from "@moonthread/core";
 import { convertSchema } from "@sodaru/yup-to-json-schema";
 
+import manifest from "../../package.json" with { type: "json" };
+
 const ERROR_SCHEMA = {
   type: "object",
   properties: {
@@ -47,7 +49,7 @@ export function buildOpenApiDocument(publicUrl: string): object {
   }
   return {
     openapi: "3.1.0",
-    info: { title: "Moonthread", version: "1.0.0" },
+    info: { title: "Moonthread", version: manifest.version },
     servers: [{ url: publicUrl + API_PREFIX }],
     security: [{ session: [] }],
     paths,
