@@ -4,12 +4,9 @@ import "@expo/metro-runtime";
 import { startApp } from "@/startApp";
 
 import { localPushService } from "./device/localPushService";
-import { serverUrl } from "./device/serverUrl";
+import { network } from "./device/network";
 
 // Expo's dev server ignores `asyncRoutes` for a single-page app, so here every route is in the one bundle.
 const routeContext = require.context("../frontend/src/app", true, /\.tsx$/);
 
-startApp(routeContext, {
-  network: { serverUrl, createWebSocket: (url) => new WebSocket(url) },
-  pushService: localPushService,
-});
+startApp(routeContext, { network, pushService: localPushService });

@@ -1,20 +1,35 @@
-import { api, buildRoutePath } from "@moonthread/core/base";
-import { addEventListener as addNetworkListener, configure } from "@react-native-community/netinfo";
+import { addEventListener as addNetworkListener, configure, refresh } from "@react-native-community/netinfo";
+import type { NetInfoStateType } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
-/** Feeds connectivity and foreground state into react-query's managers, which the rest of the app reads. */
-export function connectDeviceState(serverUrl: string): void {
-  // Without this, NetInfo polls a Google address on iOS.
-  configure({
-    reachabilityUrl: serverUrl + buildRoutePath(api.getHealth),
-    reachabilityTest: (response) => Promise.resolve(response.status === 200),
-  });
+import type { Cleanup } from "@/utils/cleanup";
+
+function subscribeToConnectivity(setOnline: (isOnline: boolean) => void): Cleanup {
+  let previousType: NetInfoStateType | undefined;
   // `isInternetReachable` is ignored: Android reports its own probe, which fails where that host is blocked.
-  onlineManager.setEventListener((setOnline) => addNetworkListener((state) => setOnline(state.isConnected !== false)));
-  focusManager.setEventListener((setFocused) => {
-    setFocused(AppState.currentState !== "background");
-    const subscription = AppState.addEventListener("change", (state) => setFocused(state === "active"));
-    return () => subscription.remove();
+  return addNetworkListener(({ type, isConnected }) => {
+    // A switch between Wi-Fi and cellular breaks the socket without closing it. Going offline first replaces it.
+    if (previousType !== undefined && type !== previousType) setOnline(false);
+    previousType = type;
+    setOnline(isConnected !== false);
   });
+}
+
+function subscribeToAppState(setFocused: (isFocused: boolean) => void): Cleanup {
+  setFocused(AppState.currentState !== "background");
+  const subscription = AppState.addEventListener("change", (state) => {
+    // iOS sends no connectivity events to a suspended app.
+    if (state === "active") void refresh();
+    setFocused(state === "active");
+  });
+  return () => subscription.remove();
+}
+
+/** Feeds connectivity and foreground state into react-query's managers, which the rest of the app reads. */
+export function connectDeviceState(): void {
+  // Without this, NetInfo polls a Google address on iOS.
+  configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener(subscribeToConnectivity);
+  focusManager.setEventListener(subscribeToAppState);
 }

@@ -6,7 +6,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { MediaTile } from "@/components/media/MediaTile";
 import { MediaViewer } from "@/components/media/MediaViewer";
@@ -17,9 +17,11 @@ import { VoiceRecordingBar } from "@/components/voice/VoiceRecordingBar";
 import { useVoiceRecorder } from "@/hooks/media/useVoiceRecorder";
 import type { LocalFile } from "@/services/media/LocalFile";
 import { reportSentBytes } from "@/services/media/upload/uploadProgress";
+import { preparePlayback } from "@/services/voice/audioSession";
 import { ObservableValue } from "@/utils/ObservableValue";
 
 import * as fakeAudio from "../support/fakeMedia/fakeAudio";
+import { wakeLockTags } from "../support/fakeMedia/fakeKeepAwake";
 import { createMediaRef, FakeUploadServer } from "../support/fakeMedia/FakeUploadServer";
 import { videoPlayers } from "../support/fakeMedia/fakeVideo";
 import { createImageAsset, selectAssets } from "../support/fakeMedia/pickedAssets";
@@ -198,6 +200,27 @@ describe("recording a voice message", () => {
     });
   });
 
+  test("only iOS deactivates the audio session afterwards, which resumes other apps' audio", async () => {
+    await holdButton(SECOND_MS);
+    await releaseButton();
+    expect(fakeAudio.setIsAudioActiveAsync.mock.calls).toEqual(Platform.OS === "ios" ? [[false]] : []);
+  });
+
+  test("the audio session stays active for a playback that interrupts it", async () => {
+    await holdButton(SECOND_MS);
+    await act(preparePlayback);
+    await advanceTime(100);
+    expect(screen.getByRole("button", { name: "Send voice message" })).toBeOnTheScreen();
+    expect(fakeAudio.setIsAudioActiveAsync).not.toHaveBeenCalled();
+  });
+
+  test("the screen timeout is disabled until it ends", async () => {
+    await holdButton(SECOND_MS);
+    expect(wakeLockTags.size).toBe(1);
+    await releaseButton();
+    expect(wakeLockTags.size).toBe(0);
+  });
+
   test("under half a second is dropped with a hint", async () => {
     await holdButton(400);
     await releaseButton();
@@ -288,6 +311,12 @@ describe("playing voice messages", () => {
     await advanceTime(10);
   }
 
+  async function startPlayback() {
+    await pressButton("Play voice message");
+    await emitStatus({ isLoaded: true });
+    await emitStatus({ isLoaded: true, playing: true, currentTime: 1 });
+  }
+
   beforeEach(() =>
     renderContent(voices.map((voice) => <VoicePlayer key={voice.objectKey} media={voice} isOwn={false} />)),
   );
@@ -304,6 +333,18 @@ describe("playing voice messages", () => {
       { uri: voices[0].url, isReleased: true },
       { uri: voices[1].url, isReleased: false, paused: false },
     ]);
+  });
+
+  test("Pause pauses the player before releasing it, which resumes other apps' audio", async () => {
+    await startPlayback();
+    await pressButton("Pause voice message");
+    expect(fakeAudio.audioPlayers).toMatchObject([{ paused: true, isReleased: true }]);
+  });
+
+  test("a player that another replaces is released without `pause`, which would deactivate their session", async () => {
+    await startPlayback();
+    await pressButton("Play voice message");
+    expect(fakeAudio.audioPlayers[0]).toMatchObject({ paused: false, isReleased: true });
   });
 
   test("playback starts from a position chosen beforehand", async () => {

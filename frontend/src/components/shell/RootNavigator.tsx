@@ -5,8 +5,6 @@ import { useEffect, type ReactNode } from "react";
 import { useSessionState } from "@/hooks/useSession";
 import { useAppFonts } from "@/theme/useAppFonts";
 
-void SplashScreen.preventAutoHideAsync();
-
 export function RootNavigator(): ReactNode {
   const { status } = useSessionState();
   const isReady = useAppFonts() && status !== "loading";

@@ -18,7 +18,9 @@ export interface ModalLayerProps {
 
 /** A full-screen layer above the app. Features use `Overlay` or `Sheet`, which add dialogs and toasts to it. */
 export function ModalLayer({ visible, label, onClose, onDismissed, children }: ModalLayerProps): ReactNode {
-  const isPresented = useModalQueue(visible);
+  // iOS refuses the next modal until this one has finished fading out, so it stays in the queue until then.
+  const [awaitsDismissal, setAwaitsDismissal] = useState(false);
+  const isPresented = useModalQueue(visible || awaitsDismissal) && visible;
   const [childQueue] = useState(() => new ObservableValue<string[]>([]));
   const wasVisible = useRef(false);
   const reportDismissal = useEffectEvent(() => onDismissed?.());
@@ -27,6 +29,11 @@ export function ModalLayer({ visible, label, onClose, onDismissed, children }: M
     if (Platform.OS === "android" && wasVisible.current && !visible) reportDismissal();
     wasVisible.current = visible;
   }, [visible]);
+
+  function handleDismiss(): void {
+    setAwaitsDismissal(false);
+    onDismissed?.();
+  }
 
   return (
     <Modal
@@ -38,7 +45,8 @@ export function ModalLayer({ visible, label, onClose, onDismissed, children }: M
       // A browser opens a file chooser or pop-up only shortly after the click, so the web layer closes at once.
       animationType={Platform.OS === "web" ? "none" : "fade"}
       onRequestClose={onClose}
-      onDismiss={onDismissed}
+      onShow={() => setAwaitsDismissal(Platform.OS === "ios")}
+      onDismiss={handleDismiss}
     >
       <ModalQueueContext value={childQueue}>{children}</ModalQueueContext>
     </Modal>

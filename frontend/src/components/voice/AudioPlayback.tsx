@@ -1,6 +1,6 @@
 import { useEventListener } from "expo";
 import { useAudioPlayer } from "expo-audio";
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type Ref } from "react";
 
 import { acquireAudioFocus } from "@/services/media/audioFocus";
 
@@ -30,11 +30,24 @@ export function AudioPlayback({ ref, uri, initialPositionSec, rate, onPosition, 
     player.setPlaybackRate(rate, "high");
   }, [player, rate]);
 
-  const handleFocusLoss = useEffectEvent(() => onStop("interrupted"));
+  const hasLostFocus = useRef(false);
+  const handleFocusLoss = useEffectEvent(() => {
+    hasLostFocus.current = true;
+    onStop("interrupted");
+  });
   useEffect(() => {
     player.play();
     return acquireAudioFocus(() => handleFocusLoss());
   }, [player]);
+
+  // `pause` lets other apps' audio resume, and the release in the passive cleanup does not. On iOS it deactivates the
+  // audio session, which would stop a sound or recording that has taken the focus.
+  useLayoutEffect(
+    () => () => {
+      if (phase.current === "playing" && !hasLostFocus.current) player.pause();
+    },
+    [player],
+  );
 
   useEventListener(player, "playbackStatusUpdate", (status) => {
     if (status.error) return onError();

@@ -1,18 +1,17 @@
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
-import Video from "lucide-react-native/icons/video";
+import { Platform } from "react-native";
 
 import { useDroppedMedia } from "@/hooks/media/useDroppedMedia";
 import { useRecoveredMedia } from "@/hooks/media/useRecoveredMedia";
 import { useAccount } from "@/hooks/useAccount";
 import { readChatDraft, updateChatDraft } from "@/services/chat/draft";
-import { chooseOption } from "@/services/dialogs";
+import { chooseMediaSource } from "@/services/media/chooseMediaSource";
 import type { LocalFile } from "@/services/media/LocalFile";
+import type { ImportRequest } from "@/services/media/picking/PickedAsset";
 import { pickMedia } from "@/services/media/pickMedia";
 
-type PickOptions = Parameters<typeof pickMedia>[1];
-
-const PICK_OPTIONS: PickOptions = { source: "library", purpose: "chat", kinds: ["image", "video"], maxCount: 20 };
+const IMPORT_REQUEST: ImportRequest = { purpose: "chat", kinds: ["image", "video"], maxCount: 20 };
+/** expo-image-picker resolves as the iOS picker starts to close, and reports nothing when it has closed. */
+const IOS_PICKER_DISMISSAL_MS = 400;
 
 export interface AttachmentPicker {
   isDragging: boolean;
@@ -28,14 +27,14 @@ export function useAttachmentPicker(): AttachmentPicker {
   }
 
   async function pickAttachments(): Promise<void> {
-    const choice = await chooseOption<Partial<PickOptions>>("Send a photo or video", [
-      { value: { source: "library" }, title: "Choose from library", icon: Images },
-      { value: { source: "camera", kinds: ["image"] }, title: "Take a photo", icon: Camera },
-      { value: { source: "camera", kinds: ["video"] }, title: "Record a video", icon: Video },
-    ]);
-    if (choice) addFiles(await pickMedia(account, { ...PICK_OPTIONS, ...choice }));
+    const request = await chooseMediaSource("Send a photo or video", IMPORT_REQUEST);
+    if (!request) return;
+    const files = await pickMedia(account, request);
+    // The files open a sheet, which iOS can refuse to present while the picker is on screen.
+    if (Platform.OS === "ios") await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
+    addFiles(files);
   }
 
-  useRecoveredMedia(PICK_OPTIONS, addFiles);
-  return { isDragging: useDroppedMedia(PICK_OPTIONS, addFiles), pickAttachments };
+  useRecoveredMedia(IMPORT_REQUEST, addFiles);
+  return { isDragging: useDroppedMedia(IMPORT_REQUEST, addFiles), pickAttachments };
 }

@@ -1,14 +1,12 @@
 import { MAX_IMAGES_PER_MEMORY } from "@moonthread/core/base";
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
-import Video from "lucide-react-native/icons/video";
 
 import { useDroppedMedia } from "@/hooks/media/useDroppedMedia";
 import { useRecoveredMedia } from "@/hooks/media/useRecoveredMedia";
 import { useAccount } from "@/hooks/useAccount";
 import { useSubmission } from "@/hooks/useSubmission";
-import { chooseOption } from "@/services/dialogs";
+import { chooseMediaSource } from "@/services/media/chooseMediaSource";
 import type { DisplayMedia, LocalFile } from "@/services/media/LocalFile";
+import type { PickRequest } from "@/services/media/picking/PickedAsset";
 import { pickMedia } from "@/services/media/pickMedia";
 
 export interface MemoryMediaInput {
@@ -31,21 +29,14 @@ export function useMemoryMediaInput(
   const isDragging = useDroppedMedia({ ...request, enabled: maxCount > 0 }, appendFiles);
   useRecoveredMedia(request, appendFiles);
 
-  const picking = useSubmission(async (choice: "library" | "image" | "video") => {
-    const files = await pickMedia(
-      account,
-      choice === "library" ? { ...request, source: "library" } : { ...request, source: "camera", kinds: [choice] },
-    );
+  const picking = useSubmission(async (pickRequest: PickRequest) => {
+    const files = await pickMedia(account, pickRequest);
     if (files.length > 0) appendFiles(files);
   });
 
   async function addMedia(): Promise<void> {
-    const choice = await chooseOption("Add to this memory", [
-      { value: "library", title: "Choose from library", icon: Images },
-      { value: "image", title: "Take a photo", icon: Camera },
-      kinds.includes("video") && { value: "video", title: "Record a video", icon: Video },
-    ]);
-    if (choice) picking.submit(choice);
+    const pickRequest = await chooseMediaSource("Add to this memory", request);
+    if (pickRequest) picking.submit(pickRequest);
   }
 
   return { addMedia: maxCount > 0 ? addMedia : undefined, isImporting: picking.isPending, isDragging };

@@ -11,3 +11,7 @@ export function acquireAudioFocus(onLost: () => void): Cleanup {
     if (stopCurrentHolder === onLost) stopCurrentHolder = undefined;
   };
 }
+
+export function isAudioFocusHeld(): boolean {
+  return stopCurrentHolder !== undefined;
+}

@@ -1,6 +1,7 @@
 import createLimiter from "p-limit";
 
 import type { FileTransfer } from "@/services/account/Account";
+import { acquireWakeLock } from "@/utils/wakeLock";
 
 import type { LocalFile } from "./LocalFile";
 import { deleteLocalFile, listLocalFileNames } from "./localFileStore";
@@ -20,7 +21,10 @@ function getQueueName(file: LocalFile): keyof typeof uploadQueues {
 }
 
 export const fileTransfer: FileTransfer = {
-  uploadFile: (account, file, options) => uploadQueues[getQueueName(file)](() => uploadFile(account, file, options)),
+  uploadFile(account, file, options) {
+    const releaseWakeLock = acquireWakeLock();
+    return uploadQueues[getQueueName(file)](() => uploadFile(account, file, options)).finally(releaseWakeLock);
+  },
 
   async releaseFile(account, file, outcome) {
     clearSentBytes(file);

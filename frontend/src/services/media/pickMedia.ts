@@ -1,5 +1,5 @@
 import type { Account } from "@/services/account/Account";
-import { showToast } from "@/services/toasts";
+import { showToast, showToastWhilePending } from "@/services/toasts";
 
 import type { LocalFile } from "./LocalFile";
 import { importAssets } from "./picking/importAssets";
@@ -13,6 +13,8 @@ export async function pickMedia(account: Account, request: PickRequest): Promise
     showToast(`${subject} couldn't be opened. Please try again.`, { tone: "error" });
     return [];
   });
-  const files = await importAssets(account, assets, request);
+  const pendingFiles = importAssets(account, assets, request);
+  // A caller that passes `onFileReady` shows the progress itself.
+  const files = await (request.onFileReady ? pendingFiles : showToastWhilePending("Getting it ready…", pendingFiles));
   return request.source === "camera" ? files.map((file) => ({ ...file, isFromCamera: true })) : files;
 }

@@ -10,6 +10,7 @@ import { showToast } from "@/services/toasts";
 import { combineCleanups, type Cleanup } from "@/utils/cleanup";
 import { playTapHaptic } from "@/utils/haptics";
 import { ObservableValue } from "@/utils/ObservableValue";
+import { acquireWakeLock } from "@/utils/wakeLock";
 
 import { requestMicrophone, startRecorder, stopRecorder } from "./audioSession";
 import { convertDecibelsToLevel, createWaveform } from "./waveform";
@@ -88,7 +89,10 @@ export class VoiceRecorder {
     const unsubscribeFocus = focusManager.subscribe((isInForeground) => {
       if (!isInForeground) this.keepRecording();
     });
-    this.stopMonitoring = combineCleanups(releaseAudioFocus, unsubscribeFocus, () => clearInterval(pollTimer));
+    const releaseWakeLock = acquireWakeLock();
+    this.stopMonitoring = combineCleanups(releaseAudioFocus, releaseWakeLock, unsubscribeFocus, () =>
+      clearInterval(pollTimer),
+    );
     return true;
   }
 

@@ -4,12 +4,13 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   type AudioRecorder,
   type RecordingOptions,
 } from "expo-audio";
 import { Platform } from "react-native";
 
-import { acquireAudioFocus } from "@/services/media/audioFocus";
+import { acquireAudioFocus, isAudioFocusHeld } from "@/services/media/audioFocus";
 import { explainDeniedPermission } from "@/services/media/permissions";
 import { showToast } from "@/services/toasts";
 
@@ -25,7 +26,7 @@ export const RECORDING_OPTIONS: RecordingOptions = {
 };
 
 /** Each call resets the fields that it omits, and without `playsInSilentMode` iOS mutes playback and refuses to record. */
-export function setAudioMode(mode: "playback" | "recording"): Promise<void> {
+function setAudioMode(mode: "playback" | "recording"): Promise<void> {
   return setAudioModeAsync({
     playsInSilentMode: true,
     allowsRecording: mode === "recording",
@@ -52,6 +53,14 @@ export async function startRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.record();
 }
 
+async function endRecordingSession(): Promise<void> {
+  await setAudioMode("playback");
+  // iOS resumes other apps' audio only once this session is inactive. Elsewhere the call would disable all playback.
+  if (Platform.OS !== "ios" || isAudioFocusHeld()) return;
+  // It rejects during a phone call, which must not fail the recording.
+  await setIsAudioActiveAsync(false).catch(() => undefined);
+}
+
 /** Resolves to the recording's URI, or to null when it failed. */
 export async function stopRecorder(recorder: AudioRecorder): Promise<string | null> {
   // On Android a failed `stop()` still resolves; only the status event tells.
@@ -59,7 +68,7 @@ export async function stopRecorder(recorder: AudioRecorder): Promise<string | nu
   const subscription = recorder.addListener("recordingStatusUpdate", (status) => (hasError ||= status.hasError));
   const timeout = new Promise<"timeout">((resolve) => setTimeout(() => resolve("timeout"), STOP_TIMEOUT_MS));
   try {
-    const outcome = await Promise.race([recorder.stop(), timeout]).finally(() => setAudioMode("playback"));
+    const outcome = await Promise.race([recorder.stop(), timeout]).finally(endRecordingSession);
     return hasError || outcome === "timeout" ? null : recorder.uri;
   } finally {
     subscription.remove();

@@ -8,6 +8,7 @@ export const RecordingPresets = { HIGH_QUALITY: { extension: ".m4a" } };
 export const getRecordingPermissionsAsync = jest.fn(async () => ({ granted: true }));
 export const requestRecordingPermissionsAsync = jest.fn(async () => ({ granted: true }));
 export const setAudioModeAsync = jest.fn(async (_mode) => undefined);
+export const setIsAudioActiveAsync = jest.fn(async (_isActive) => undefined);
 
 class FakeAudioPlayer extends FakeSharedObject {
   paused = true;
@@ -21,6 +22,11 @@ class FakeAudioPlayer extends FakeSharedObject {
 
   play() {
     this.paused = false;
+  }
+
+  pause() {
+    if (this.isReleased) throw new Error("the player has been released");
+    this.paused = true;
   }
 }
 

@@ -1,6 +1,7 @@
 // These libraries ship no mocks. expo-file-system does: an in-memory file system that jest-expo loads.
 jest.mock("expo-audio", () => jest.requireActual("../fakeMedia/fakeAudio"));
 jest.mock("expo-video", () => jest.requireActual("../fakeMedia/fakeVideo"));
+jest.mock("expo-keep-awake", () => jest.requireActual("../fakeMedia/fakeKeepAwake"));
 jest.mock("expo-image-manipulator", () => jest.requireActual("../fakeMedia/fakeImageManipulator"));
 
 jest.mock("expo-image-picker", () => ({
@@ -15,3 +16,6 @@ jest.mock("expo-media-library", () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   Asset: { create: jest.fn(async () => ({})) },
 }));
+
+// jest-expo's mock of the native module lacks the Android function.
+jest.mock("expo-haptics");

@@ -15,6 +15,7 @@ export interface ImportRequest {
 }
 
 export interface PickRequest extends ImportRequest {
+  /** With "camera", `kinds` has one element: Android's camera intent takes either a photo or a video. */
   source: "library" | "camera";
 }
 

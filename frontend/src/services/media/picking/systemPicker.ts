@@ -2,17 +2,15 @@ import { SECOND_MS } from "@moonthread/core/base";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
-import { Platform } from "react-native";
 
-import { chooseOption } from "@/services/dialogs";
-import { showToast } from "@/services/toasts";
+import { showToast, showToastWhilePending } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
 
 import { inferContentType } from "../localFileNames";
 import { explainDeniedPermission } from "../permissions";
 import { findDateTaken } from "./exifDates";
 import { getMaxVideoDurationSec } from "./limits";
-import type { ImportRequest, PickedAsset, PickRequest, VisualKind } from "./PickedAsset";
+import type { ImportRequest, PickedAsset, PickRequest } from "./PickedAsset";
 
 /** Holds the target of the open picker, in case Android destroys the app before the picker returns. */
 const PENDING_TARGET_KEY = "moonthread:pendingPickTarget";
@@ -28,6 +26,8 @@ function createPickerOptions({ purpose, kinds, maxCount }: ImportRequest): Image
   return {
     mediaTypes: kinds.map((kind) => `${kind}s` as const),
     allowsMultipleSelection: maxCount > 1,
+    // Numbers the selection, and returns it in that order. An album sorts by date instead.
+    orderedSelection: purpose !== "album",
     // 0 is the system's maximum. Android's picker throws when asked for more than that.
     selectionLimit: keepsOriginal ? 0 : maxCount,
     // Any lower quality makes the picker re-encode the photo.
@@ -63,14 +63,10 @@ function convertAssets(assets: ImagePicker.ImagePickerAsset[]): PickedAsset[] {
   return copiedAssets.map(convertAsset);
 }
 
-/** Android's camera intent takes either a photo or a video; the iOS camera has a switch. */
-async function chooseCameraKinds(kinds: readonly VisualKind[]): Promise<readonly VisualKind[]> {
-  if (Platform.OS !== "android" || kinds.length === 1) return kinds;
-  const kind = await chooseOption("Camera", [
-    { value: "image", title: "Take a photo" },
-    { value: "video", title: "Record a video" },
-  ]);
-  return kind ? [kind] : [];
+/** The result comes long after the picker has closed when the system downloads originals or transcodes a video. */
+function openLibrary(request: ImportRequest): Promise<ImagePicker.ImagePickerResult> {
+  const selection = ImagePicker.launchImageLibraryAsync(createPickerOptions(request));
+  return showToastWhilePending("Loading from your library…", selection);
 }
 
 async function openCamera(request: ImportRequest): Promise<ImagePicker.ImagePickerResult | undefined> {
@@ -79,18 +75,13 @@ async function openCamera(request: ImportRequest): Promise<ImagePicker.ImagePick
     await explainDeniedPermission("Camera");
     return undefined;
   }
-  const kinds = await chooseCameraKinds(request.kinds);
-  if (kinds.length === 0) return undefined;
-  return ImagePicker.launchCameraAsync(createPickerOptions({ ...request, kinds, maxCount: 1 }));
+  return ImagePicker.launchCameraAsync(createPickerOptions({ ...request, maxCount: 1 }));
 }
 
 export async function openSystemPicker(userId: string, request: PickRequest): Promise<PickedAsset[]> {
   await AsyncStorage.setItem(PENDING_TARGET_KEY, formatTarget(userId, request));
   try {
-    const result =
-      request.source === "camera"
-        ? await openCamera(request)
-        : await ImagePicker.launchImageLibraryAsync(createPickerOptions(request));
+    const result = request.source === "camera" ? await openCamera(request) : await openLibrary(request);
     return convertAssets(result?.assets ?? []);
   } finally {
     await AsyncStorage.removeItem(PENDING_TARGET_KEY);
