@@ -1,10 +1,10 @@
 import { getReminderTime, SECOND_MS, type CalendarDate, type PushPayload } from "@moonthread/core/base";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { AlertListeners } from "@/services/notifications/AlertListeners";
 import { inAppAlerts } from "@/services/notifications/inAppAlerts";
 import { getInstallationId } from "@/services/notifications/installationId";
 import type { PushService } from "@/services/notifications/PushService";
+import { Emitter } from "@/utils/Emitter";
 
 const STORAGE_KEY = "moonthread.dev.localPush";
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -14,7 +14,7 @@ interface LocalState {
   reminders: Record<string, { date: CalendarDate; payload: PushPayload }>;
 }
 
-const receiveListeners = new AlertListeners();
+const receiveListeners = new Emitter<PushPayload>();
 const loadedState: Promise<LocalState> = AsyncStorage.getItem(STORAGE_KEY).then((json) =>
   json ? JSON.parse(json) : { pushToken: null, reminders: {} },
 );

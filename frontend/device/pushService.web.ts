@@ -1,11 +1,11 @@
 import type { PushPayload } from "@moonthread/core/base";
 
-import { AlertListeners } from "@/services/notifications/AlertListeners";
 import { getInstallationId } from "@/services/notifications/installationId";
 import type { AlertPermission, PushService } from "@/services/notifications/PushService";
+import { Emitter } from "@/utils/Emitter";
 
-const receiveListeners = new AlertListeners();
-const openListeners = new AlertListeners();
+const receiveListeners = new Emitter<PushPayload>();
+const openListeners = new Emitter<PushPayload>();
 const shownNotifications = new Map<string, Notification>();
 
 function readPermission(): AlertPermission {

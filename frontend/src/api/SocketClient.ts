@@ -2,6 +2,7 @@ import { ApiError, SECOND_MS, SOCKET_CLOSE_UNAUTHENTICATED, SOCKET_PATH } from "
 import type { ClientFrame, ServerFrame, ServerFrameOf } from "@moonthread/core/base";
 
 import { combineCleanups, type Cleanup } from "@/utils/cleanup";
+import { Emitter } from "@/utils/Emitter";
 import { ObservableValue } from "@/utils/ObservableValue";
 
 import type { Credentials } from "./ApiClient";
@@ -28,7 +29,7 @@ const DEFAULT_TIMEOUTS: SocketTimeouts = {
 /** Keeps one authenticated socket open, reconnecting with jittered exponential backoff. */
 export class SocketClient {
   readonly status = new ObservableValue<SocketStatus>("connecting");
-  private readonly frameListeners = new Set<(frame: ServerFrame) => void>();
+  private readonly frames = new Emitter<ServerFrame>();
   private socket: WebSocket | undefined;
   /** The handshake deadline, the next ping or the next reconnect; only one applies at a time. */
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -105,11 +106,9 @@ export class SocketClient {
   }
 
   onFrame<Type extends ServerFrame["type"]>(type: Type, handler: (frame: ServerFrameOf<Type>) => void): Cleanup {
-    const listener = (frame: ServerFrame): void => {
+    return this.frames.subscribe((frame) => {
       if (frame.type === type) handler(frame as ServerFrameOf<Type>);
-    };
-    this.frameListeners.add(listener);
-    return () => void this.frameListeners.delete(listener);
+    });
   }
 
   /** Pings the server, and replaces the socket when no pong arrives. Resolves to whether the connection is live. */
@@ -131,7 +130,7 @@ export class SocketClient {
       this.failureCount = 0;
       this.status.setValue("ready");
     }
-    for (const listener of [...this.frameListeners]) listener(frame);
+    this.frames.emit(frame);
   }
 
   private scheduleReconnect(failedSocket: WebSocket): void {

@@ -1,19 +1,18 @@
+import { Emitter } from "./Emitter";
+
 /** A value outside React with change listeners; its methods fit `useSyncExternalStore`. */
 export class ObservableValue<Value> {
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
 
   constructor(private value: Value) {}
 
   readonly getValue = (): Value => this.value;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly subscribe: Emitter["subscribe"] = this.changes.subscribe;
 
   setValue(value: Value): void {
     if (Object.is(value, this.value)) return;
     this.value = value;
-    for (const listener of [...this.listeners]) listener();
+    this.changes.emit();
   }
 }

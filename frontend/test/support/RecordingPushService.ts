@@ -1,15 +1,15 @@
 import type { PushPayload } from "@moonthread/core/base";
 
-import { AlertListeners } from "@/services/notifications/AlertListeners";
 import type { AlertPermission, PushService } from "@/services/notifications/PushService";
+import { Emitter } from "@/utils/Emitter";
 
 /** Records what the app asks the system to show and schedule. It grants permission when asked. */
 export class RecordingPushService implements PushService {
   readonly shownAlerts: PushPayload[] = [];
   readonly scheduledAlerts = new Map<string, PushPayload & { date: string }>();
-  private readonly receiveListeners = new AlertListeners();
+  private readonly receiveListeners = new Emitter<PushPayload>();
   readonly onReceive = this.receiveListeners.subscribe;
-  readonly onOpen = new AlertListeners().subscribe;
+  readonly onOpen = new Emitter<PushPayload>().subscribe;
 
   constructor(public permission: AlertPermission = "undetermined") {}
 

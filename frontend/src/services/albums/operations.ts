@@ -1,8 +1,8 @@
 import { api, type AlbumVisibility, type ErrorDetail, type RouteBody } from "@moonthread/core/base";
 
 import type { Account, OutboxOperation } from "@/services/account/Account";
+import { selectOperationEntries } from "@/services/account/outboxEntries";
 import type { OutboxEntry } from "@/store/outboxSlice";
-import { selectOutboxEntries } from "@/store/store";
 import { formatCount } from "@/utils/format";
 
 import { insertCachedItem, refreshAlbum, removeCachedItems, updateCachedAlbum } from "./albumCache";
@@ -29,8 +29,7 @@ export function describeUploadFailure({ error, payload }: AlbumUpload): string {
 }
 
 export function countUploads({ store }: Account, status: AlbumUpload["status"]): number {
-  const entries = selectOutboxEntries(store.getState());
-  return entries.filter((entry) => entry.operationName === uploadOperation.name && entry.status === status).length;
+  return selectOperationEntries(store.getState(), uploadOperation).filter((entry) => entry.status === status).length;
 }
 
 /** For a write that holds no content: the screen goes back to the server's state. */

@@ -4,8 +4,8 @@ import { queryKeys } from "@/api/queryKeys";
 import { refreshQueries } from "@/api/refreshQueries";
 import type { Account, OutboxOperation } from "@/services/account/Account";
 import { readDraft, writeDraft } from "@/services/account/drafts";
+import { selectOperationEntries } from "@/services/account/outboxEntries";
 import { outboxSlice, type OutboxEntry } from "@/store/outboxSlice";
-import { selectOutboxEntries } from "@/store/store";
 
 import { cacheAnniversary, removeCachedAnniversaries } from "./anniversaryCache";
 import type { AnniversaryDraft } from "./anniversaryDrafts";
@@ -22,8 +22,7 @@ const ACTION_LABELS: Record<AnniversaryWrite["action"], string> = {
 };
 
 export function listAnniversaryEntries({ store }: Account): AnniversaryEntry[] {
-  const entries = selectOutboxEntries(store.getState());
-  return entries.filter((entry) => entry.operationName === writeAnniversaryOperation.name) as AnniversaryEntry[];
+  return selectOperationEntries(store.getState(), writeAnniversaryOperation);
 }
 
 async function callRoute({ client }: Account, entry: AnniversaryEntry): Promise<Anniversary | undefined> {

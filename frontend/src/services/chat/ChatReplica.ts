@@ -3,6 +3,7 @@ import { api, hasErrorCode, SECOND_MS, type Chat, type Message } from "@moonthre
 import type { Account } from "@/services/account/Account";
 import { scopeToAccount } from "@/services/account/accountScope";
 import type { Cleanup } from "@/utils/cleanup";
+import { Emitter } from "@/utils/Emitter";
 import { ObservableValue } from "@/utils/ObservableValue";
 
 import { createChatState, hasGap, reduceChatState, type ChatEvent, type ChatState } from "./chatState";
@@ -20,7 +21,7 @@ export class ChatReplica {
   readonly generation = new ObservableValue(0);
   /** The failure of the latest catch-up. */
   readonly error = new ObservableValue<Error | null>(null);
-  private readonly messageListeners = new Set<(messages: Message[]) => void>();
+  private readonly changedMessages = new Emitter<Message[]>();
   private catchUpController: AbortController | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -28,13 +29,12 @@ export class ChatReplica {
 
   /** Reports every new or changed message, including those that are too old for `state`. */
   onMessages(listener: (messages: Message[]) => void): Cleanup {
-    this.messageListeners.add(listener);
-    return () => void this.messageListeners.delete(listener);
+    return this.changedMessages.subscribe(listener);
   }
 
   applyMessage(message: Message): void {
     const state = this.applyEvent(message.chatId, { type: "message", message });
-    if (state) this.reportMessages([message]);
+    if (state) this.changedMessages.emit([message]);
     // A catch-up in progress continues until it has closed every gap.
     if ((!state || hasGap(state)) && !this.catchUpController) void this.catchUp();
   }
@@ -95,7 +95,7 @@ export class ChatReplica {
       return this.fetchChanges(signal);
     }
     this.applyEvent(changes.chat.id, { type: "changes", changes });
-    this.reportMessages(changes.items);
+    this.changedMessages.emit(changes.items);
   }
 
   private async reloadState(signal: AbortSignal): Promise<void> {
@@ -117,10 +117,6 @@ export class ChatReplica {
     const nextState = reduceChatState(state, event);
     this.state.setValue(nextState);
     return nextState;
-  }
-
-  private reportMessages(messages: Message[]): void {
-    for (const listener of this.messageListeners) listener(messages);
   }
 }
 

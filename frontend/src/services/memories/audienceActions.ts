@@ -1,9 +1,8 @@
-import { VISIBILITIES, type Couple, type Memory } from "@moonthread/core/base";
+import { VISIBILITIES, type Memory } from "@moonthread/core/base";
 
-import { queryKeys } from "@/api/queryKeys";
 import { AUDIENCES, describeAudience } from "@/components/audience/audiences";
 import type { Account } from "@/services/account/Account";
-import { getCachedUser } from "@/services/account/currentUser";
+import { getCachedCouple, getCachedUser } from "@/services/account/currentUser";
 import { chooseOption, confirmAction } from "@/services/dialogs";
 
 import { enqueueVisibilityChange } from "./pendingWrites";
@@ -24,8 +23,7 @@ export function confirmPublishing(memoryCount = 1): Promise<boolean> {
 /** Asks for the audience of `memories` and queues the change. Resolves to false when the user cancels. */
 export async function chooseAudience(account: Account, memories: Memory[]): Promise<boolean> {
   const { coupleId } = getCachedUser(account);
-  const couple = account.queryClient.getQueryData<Couple | null>(queryKeys.couple);
-  const partnerName = couple?.id === coupleId ? couple.partner.nickname : undefined;
+  const partnerName = getCachedCouple(account)?.partner.nickname;
   const visibility = await chooseOption(
     memories.length === 1 ? "Who can see this" : `Who can see these ${memories.length}`,
     VISIBILITIES.map((value) => ({

@@ -2,18 +2,16 @@ import { isNarrowerVisibility, MAX_MEMORIES_PER_REQUEST } from "@moonthread/core
 import type { Memory, Visibility } from "@moonthread/core/base";
 
 import type { Account } from "@/services/account/Account";
+import { selectOperationEntries } from "@/services/account/outboxEntries";
 import { isLocalFile } from "@/services/media/LocalFile";
 import { draftsSlice } from "@/store/draftsSlice";
 import { outboxSlice, type OutboxEntry } from "@/store/outboxSlice";
-import { selectOutboxEntries } from "@/store/store";
 
 import { getDraftKey, getEditorPath, type MemoryContent, type MemoryDraft, type MemoryVersion } from "./MemoryDraft";
 import { changeVisibilityOperation, MEMORY_QUEUE_KEY, saveMemoryOperation } from "./operations";
 
 export function findPendingEdit(account: Account, memoryId: string): OutboxEntry<MemoryDraft> | undefined {
-  const entries = selectOutboxEntries(account.store.getState()).filter(
-    (entry) => entry.operationName === saveMemoryOperation.name,
-  ) as OutboxEntry<MemoryDraft>[];
+  const entries = selectOperationEntries(account.store.getState(), saveMemoryOperation);
   return entries.find((entry) => entry.payload.base?.id === memoryId);
 }
 

@@ -1,8 +1,9 @@
-import { api, type Couple, type Message, type MessageKind, type NotificationSettings } from "@moonthread/core/base";
+import { api, type Message, type MessageKind, type NotificationSettings } from "@moonthread/core/base";
 import { focusManager } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/queryKeys";
 import type { Account } from "@/services/account/Account";
+import { getCachedCouple } from "@/services/account/currentUser";
 import { getChatReplica } from "@/services/chat/ChatReplica";
 import { isUnread } from "@/services/chat/chatState";
 import { isChatOnScreen } from "@/services/chat/chatVisibility";
@@ -52,8 +53,7 @@ export function startMessageAlerts(account: Account, context: AlertContext): Cle
   function alertForMessage(message: Message): void {
     const isMuted = queryClient.getQueryData<NotificationSettings>(queryKeys.notificationSettings)?.messages === false;
     if (isMuted || message.senderId === context.userId || isChatOnScreen.getValue()) return;
-    const couple = queryClient.getQueryData<Couple | null>(queryKeys.couple);
-    void showMessageAlert(context, message, couple?.partner.nickname);
+    void showMessageAlert(context, message, getCachedCouple(account)?.partner.nickname);
   }
 
   // A reconnect in the background marks missed messages as delivered, so no later check or e-mail would report them.

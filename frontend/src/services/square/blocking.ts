@@ -1,8 +1,7 @@
-import type { Couple, UserSummary } from "@moonthread/core/base";
+import type { UserSummary } from "@moonthread/core/base";
 
-import { queryKeys } from "@/api/queryKeys";
 import type { Account } from "@/services/account/Account";
-import { getCachedUser } from "@/services/account/currentUser";
+import { getCachedCouple, getCachedUser } from "@/services/account/currentUser";
 import { confirmAction } from "@/services/dialogs";
 
 import { blockOperation } from "./operations";
@@ -21,7 +20,7 @@ function setBlocked(account: Account, user: UserSummary, isBlocked: boolean): vo
 
 /** Asks first, and resolves to whether the block was queued. */
 export async function confirmBlock(account: Account, user: UserSummary): Promise<boolean> {
-  const couple = account.queryClient.getQueryData<Couple | null>(queryKeys.couple);
+  const couple = getCachedCouple(account);
   if (!couple && getCachedUser(account).coupleId) {
     // Without the couple, the confirmation could not say whether this block unpairs.
     account.showNotice("Moonthread is still loading. Try again in a moment.");
