@@ -20,12 +20,19 @@ export interface MediaSettings {
   thumbnailCacheBytes: number;
 }
 
+/** Some stores show the bucket's own URL as the endpoint. A second `bucket` in the path would hide every stored file. */
+function buildBucketUrl(serverUrl: string, bucket: string): string {
+  const { href, pathname } = new URL(serverUrl);
+  if (pathname.endsWith(`/${bucket}`)) return href;
+  return new URL(bucket, href.endsWith("/") ? href : `${href}/`).href;
+}
+
 function readS3Settings(environment: Environment): S3Settings {
   const serverUrl = readUrl(environment, "S3_ENDPOINT", ["http:", "https:"], "https://s3.example");
   const bucket = readRequired(environment, "S3_BUCKET", "the name of an existing bucket");
   return {
     type: "s3",
-    endpoint: new URL(bucket, serverUrl.endsWith("/") ? serverUrl : `${serverUrl}/`).href,
+    endpoint: buildBucketUrl(serverUrl, bucket),
     region: readOptional(environment, "S3_REGION") ?? "us-east-1",
     accessKeyId: readRequired(environment, "S3_ACCESS_KEY_ID", "the store's access key id"),
     secretAccessKey: readRequired(environment, "S3_SECRET_ACCESS_KEY", "the store's secret access key"),

@@ -65,6 +65,12 @@ test.each(["https://store.example/storage/s3", "https://store.example/storage/s3
   },
 );
 
+test("an S3_ENDPOINT that ends in the bucket names the same objects as in release 1.0.0", () => {
+  const endpoint = "https://store.example/media";
+  const { store } = readSettings({ ...VALID_ENVIRONMENT, ...BUCKET_ENVIRONMENT, S3_ENDPOINT: endpoint }).media;
+  expect(store).toMatchObject({ endpoint });
+});
+
 test("a bucket without an endpoint is refused, and not replaced by the local disk", () => {
   expect(() => readSettings({ ...VALID_ENVIRONMENT, ...BUCKET_ENVIRONMENT })).toThrow("S3_ENDPOINT is missing");
 });
