@@ -31,6 +31,14 @@ test.each([
   await expect(sendRequest()).rejects.toThrow(`the limit of 1 ${limitName}`);
 });
 
+test("a wrong invite code counts against the limit of invite codes", async () => {
+  // `createCouple` has used up both the user's and the client address's limit.
+  await server.context.pool.query("DELETE FROM rate_limit_windows");
+  const enterWrongCode = () => client.call(api.createPairRequest, { body: { inviteCode: "000000" } });
+  await expect(enterWrongCode()).rejects.toMatchObject({ code: "not_found" });
+  await expect(enterWrongCode()).rejects.toThrow("the limit of 1 invite codes");
+});
+
 /** Returns two private memories of a new user, and a function that publishes some of them on the limited server. */
 async function createUnpublishedMemories() {
   const author = await server.createUser();
