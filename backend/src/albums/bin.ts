@@ -5,9 +5,9 @@ import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
+import { notifyItemsBinned } from "./binNotifications";
 import { announcePublicNarrowing, sendToMembers } from "./frames";
 import { selectBinnedItems } from "./itemLists";
-import { notifyAboutAlbum } from "./notifications";
 import { lockPermittedAlbum, runAlbumWrite } from "./permissions";
 import { purgeItems } from "./purge";
 
@@ -44,13 +44,8 @@ export function binItems(
       .returning("uploader_id")
       .execute();
 
-    const userIds = binnedItems.map((item) => item.uploader_id);
-    await notifyAboutAlbum(context, transaction, {
-      type: "albumItemBinned",
-      albumId,
-      actorId: session.userId,
-      userIds,
-    });
+    const uploaderIds = binnedItems.map((item) => item.uploader_id);
+    await notifyItemsBinned(context, transaction, { albumId, actorId: session.userId, uploaderIds });
     await sendToMembers(context, transaction, album, { type: "albumItems.binned", albumId, itemIds });
     await announcePublicNarrowing(context, transaction, album);
   });

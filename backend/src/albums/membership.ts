@@ -4,6 +4,7 @@ import { selectUnfilteredAlbumItems, selectUnfilteredAlbumMembers, selectUnfilte
 import type { ServerContext } from "../context";
 import type { Row, Transaction } from "../database/schema";
 import { runAfterCommit } from "../database/transaction";
+import { retargetBinNotifications } from "./binNotifications";
 import { announcePublicNarrowing, sendToMembers } from "./frames";
 
 function buildMovedAlbumName(sourceName: string): string {
@@ -43,6 +44,11 @@ async function moveUploadsToOwnAlbum(
     .where("album_id", "=", album.id)
     .where("uploader_id", "=", userId)
     .execute();
+  await retargetBinNotifications(context, transaction, {
+    uploaderId: userId,
+    sourceAlbumId: album.id,
+    targetAlbumId: ownAlbum.id,
+  });
   return true;
 }
 

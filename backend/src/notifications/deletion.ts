@@ -1,7 +1,9 @@
+import { anonymizeBinNotifications } from "../albums/binNotifications";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 
 export async function deleteUserData(_context: ServerContext, transaction: Transaction, userId: string): Promise<void> {
+  await anonymizeBinNotifications(transaction, userId);
   await transaction
     .deleteFrom("notifications")
     .where((builder) => builder("user_id", "=", userId).or("actor_id", "=", userId))

@@ -2,8 +2,16 @@ import type { NotificationType } from "@moonthread/core";
 
 import type { Row } from "../database/schema";
 
-/** What each type says after its actor's name, and the screen that it opens. `:id` stands for the target's id. */
-const WORDING: Record<NotificationType, { message: string; path: string }> = {
+interface Wording {
+  /** Follows the actor's name. */
+  message: string;
+  /** Replaces `message` once the actor has been removed. */
+  anonymousMessage?: string;
+  /** The screen that the notification opens. `:id` stands for the target's id. */
+  path: string;
+}
+
+const WORDING: Record<NotificationType, Wording> = {
   follow: { message: "started following you", path: "/users/:id" },
   newPost: { message: "posted a new memory", path: "/memories/:id" },
   like: { message: "liked your memory", path: "/memories/:id" },
@@ -12,7 +20,11 @@ const WORDING: Record<NotificationType, { message: string; path: string }> = {
   sharedMemory: { message: "shared a memory with you", path: "/memories/:id" },
   sharedAnniversary: { message: "shared a date with you", path: "/anniversaries/:id" },
   albumInvite: { message: "added you to an album", path: "/albums/:id" },
-  albumItemBinned: { message: "moved something you uploaded to the recycle bin", path: "/albums/:id" },
+  albumItemBinned: {
+    message: "moved something you uploaded to the recycle bin",
+    anonymousMessage: "Something you uploaded was moved to the recycle bin",
+    path: "/albums/:id",
+  },
   albumPublished: {
     message: "made an album public. Your uploads stay with members until you agree",
     path: "/albums/:id",
@@ -25,7 +37,7 @@ const WORDING: Record<NotificationType, { message: string; path: string }> = {
 };
 
 export function describeNotification(row: Row<"notifications">): { message: string; path: string } {
-  const { message, path } = WORDING[row.type];
+  const { message, anonymousMessage = message, path } = WORDING[row.type];
   const queryString = row.comment_id ? `?commentId=${row.comment_id}` : "";
-  return { message, path: path.replace(":id", row.target_id) + queryString };
+  return { message: row.actor_id ? message : anonymousMessage, path: path.replace(":id", row.target_id) + queryString };
 }

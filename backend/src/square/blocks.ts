@@ -2,6 +2,7 @@ import { ApiError, createNotFoundError, HOUR_MS, type BlockedUser, type Page } f
 
 import { findActiveCouple } from "../access/couples";
 import { lockUsers } from "../access/users";
+import { anonymizeBinNotifications } from "../albums/binNotifications";
 import { endMutualMemberships } from "../albums/membership";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
@@ -30,6 +31,8 @@ async function endRelations(
   const couple = await findActiveCouple(transaction, blockerId);
   if (couple?.partnerId === blockedId) await endCouple(context, transaction, blockerId, couple.id);
   await endMutualMemberships(context, transaction, blockerId, blockedId);
+  await anonymizeBinNotifications(transaction, blockerId, blockedId);
+  await anonymizeBinNotifications(transaction, blockedId, blockerId);
 
   const requestDeletion = await transaction
     .deleteFrom("pair_requests")

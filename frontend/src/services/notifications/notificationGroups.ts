@@ -9,7 +9,9 @@ export interface NotificationGroup {
   unreadIds: string[];
 }
 
-function getGroupKey({ id, type, targetId, createdAt }: Notification): string {
+function getGroupKey({ id, type, actor, targetId, createdAt }: Notification): string {
+  // Its message is a whole sentence, which cannot follow the names of a group.
+  if (!actor) return id;
   const day = formatInstant(createdAt, "YYYY-MM-DD");
   if (type === "follow") return `${type} ${day}`;
   return type === "like" || type === "comment" || type === "albumItemBinned" ? `${type} ${day} ${targetId}` : id;
