@@ -34,6 +34,7 @@ async function storeUpload(
   const itemId = randomUUID();
   const [file] = await attachMedia(transaction, uploaderId, { type: "album_item", id: itemId }, [objectKey]);
   if (!file) throw new Error(`attachMedia returned no file for objectKey ${objectKey}`);
+  const isMembersOnly = album.role !== "owner" && (album.visibility === "private" || seenVisibility === "private");
 
   const existingItem = await selectVisibleAlbumItems(transaction, uploaderId)
     .select(["id", "deleted_at"])
@@ -44,8 +45,13 @@ async function storeUpload(
     .executeTakeFirst();
   if (existingItem) {
     await releaseMedia(transaction, "album_item", [itemId]);
-    await transaction.updateTable("album_items").set({ deleted_at: null }).where("id", "=", existingItem.id).execute();
-    return { item_id: existingItem.id, is_duplicate: existingItem.deleted_at === null };
+    if (existingItem.deleted_at === null) return { item_id: existingItem.id, is_duplicate: true };
+    await transaction
+      .updateTable("album_items")
+      .set({ deleted_at: null, is_members_only: isMembersOnly })
+      .where("id", "=", existingItem.id)
+      .execute();
+    return { item_id: existingItem.id, is_duplicate: false };
   }
 
   const now = context.clock.now();
@@ -56,7 +62,7 @@ async function storeUpload(
       album_id: album.id,
       uploader_id: uploaderId,
       content_hash: file.content_hash,
-      is_members_only: album.role !== "owner" && (album.visibility === "private" || seenVisibility === "private"),
+      is_members_only: isMembersOnly,
       taken_at: file.taken_at ?? now,
       created_at: now,
     })
