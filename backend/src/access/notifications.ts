@@ -33,9 +33,14 @@ function listTargetQueries(database: Database, viewerId: string): [NotificationT
     [["like"], like],
     [["comment", "reply"], comment],
     [["anniversary", "sharedAnniversary"], anniversary],
-    [["albumInvite", "albumItemBinned", "albumPublished"], album],
+    [["albumInvite", "albumItemBinned"], album],
+    [["albumPublished"], album.where("albums.visibility", "=", "public")],
     [["pairRequest"], sql`(SELECT '' FROM pair_requests WHERE pair_requests.id = ${targetId})`],
-    [["chatExpiring"], sql`(SELECT '' FROM chats WHERE chats.id = ${targetId} AND chats.closed_at IS NOT NULL)`],
+    // A chat that reopened and closed again has a new retention period, to which an earlier warning does not apply.
+    [
+      ["chatExpiring"],
+      sql`(SELECT '' FROM chats WHERE chats.id = ${targetId} AND chats.closed_at < notifications.created_at)`,
+    ],
     [["follow", "unpaired", "moderation"], sql`''`],
   ];
 }

@@ -52,10 +52,10 @@ export function countUnreadNotifications(database: Database, userId: string): Pr
     .executeTakeFirstOrThrow();
 }
 
-/** Without `ids`, marks all of the user's notifications. */
 /** These say something that the screen of their target does not, so opening that screen leaves them unread. */
 const WARNING_TYPES: NotificationType[] = ["albumItemBinned", "albumPublished", "moderation"];
 
+/** Without `ids` and `targetId`, marks all of the user's notifications. */
 export async function markNotificationsRead(
   context: ServerContext,
   userId: string,

@@ -16,6 +16,7 @@ import {
   uploadPhoto,
 } from "../support/albums";
 import { startServerForFile } from "../support/fixtures";
+import { createTestImage } from "../support/media";
 
 const server = await startServerForFile();
 const stranger = await server.createUser();
@@ -124,6 +125,16 @@ test("an upload chosen while the album was private stays for members when it arr
   expect(await listItemIds(stranger, album)).toEqual([]);
 });
 
+test("a binned public photo that is uploaded again while the album is private stays for members", async () => {
+  const { owner, admin, album } = await createSharedAlbum(server, "public");
+  const bytes = await createTestImage();
+  await binItem(admin, await addPhoto(admin, album, bytes));
+  await setVisibility(owner, album, "private");
+  await addPhoto(admin, album, bytes);
+  await setVisibility(owner, album, "public");
+  expect(await listItemIds(stranger, album)).toEqual([]);
+});
+
 test("members are notified when the album becomes public", async () => {
   const { owner, admin, album } = await createSharedAlbum(server);
   await setVisibility(owner, album, "public");
@@ -131,6 +142,13 @@ test("members are notified when the album becomes public", async () => {
     type: "albumPublished",
     targetId: album.id,
   });
+});
+
+test("the notification that an album is public is withdrawn when it is private again", async () => {
+  const { owner, admin, album } = await createSharedAlbum(server);
+  await setVisibility(owner, album, "public");
+  await setVisibility(owner, album, "private");
+  expect((await admin.call(api.listNotifications)).items).toMatchObject([{ type: "albumInvite" }]);
 });
 
 test("making an album private ends the links that were handed out, and tells open screens", async () => {

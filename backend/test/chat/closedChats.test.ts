@@ -102,6 +102,15 @@ test("the warning of a purge is withdrawn when the chat comes back", async () =>
   expect(await listTypes()).not.toContain("chatExpiring");
 });
 
+test("an earlier warning of a purge does not return when the chat closes again", async () => {
+  const { userA, userB } = await createClosedChat();
+  server.clock.advanceTime(28 * DAY_MS);
+  await server.runRecurringJob("warn_of_expiring_chats");
+  await server.pairUsers(userA, userB);
+  await userB.call(api.unpair);
+  expect((await userB.call(api.listNotifications)).items).toEqual([]);
+});
+
 test("a closed chat names no avatar of a partner who has blocked the viewer", async () => {
   const { userA, userB, query } = await createClosedChat();
   const { objectKey } = await uploadMedia(userA, await createTestImage());

@@ -66,6 +66,20 @@ test("pairing replaces the invite code", async () => {
   expect((await userB.call(api.getMe)).inviteCode).not.toBe(inviteCode);
 });
 
+test("an invite code that its owner replaced no longer works", async () => {
+  const [userA, userB] = await createUsers(2);
+  const { inviteCode } = await userB.call(api.getMe);
+  await userB.call(api.rotateInviteCode);
+  expect((await userA.request(api.createPairRequest, { body: { inviteCode } })).status).toBe(404);
+});
+
+test("a device that missed an unpairing gets no push about it once the user is paired again", async () => {
+  const { userA, userB } = await server.createCouple();
+  await userA.call(api.unpair);
+  await server.pairUsers(userA, userB);
+  expect((await userB.call(api.listPendingPushes)).items).toEqual([]);
+});
+
 test("a start date in the future is refused and not stored", async () => {
   const { userA } = await server.createCouple("2024-05-20");
   await expect(userA.call(api.updateCouple, { body: { startDate: "2099-01-01" } })).rejects.toThrow("future");
