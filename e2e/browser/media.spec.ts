@@ -175,6 +175,27 @@ test("the viewer moves by button, key and swipe, zooms, and saves to the device"
   await expect(viewer).toBeHidden();
 });
 
+test("the keyboard zooms a photo, and the arrow keys pan it until the zoom is reset", async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const photos = [await uploadMedia(user, await createTestImage()), await uploadMedia(user, await createTestImage())];
+  const page = await openApp(user, await createMemoryPath(user, photos));
+  const zoomedPhoto = page.getByRole("region", { name: "Zoomed photo" });
+  const { width } = page.viewportSize();
+  await page.getByRole("button", { name: "Open photo 1 of 2" }).click();
+  await page.getByRole("button", { name: "Next" }).click({ trial: true });
+
+  await page.keyboard.press("+");
+  await expect(zoomedPhoto).toHaveJSProperty("scrollWidth", 2 * width);
+  await expect(zoomedPhoto).toHaveJSProperty("scrollLeft", width / 2);
+  await page.keyboard.press("ArrowRight");
+  await expect.poll(() => zoomedPhoto.evaluate((element) => element.scrollLeft)).toBeGreaterThan(width / 2);
+
+  await page.keyboard.press("0");
+  await expect(zoomedPhoto).toBeHidden();
+  await page.keyboard.press("ArrowRight");
+  await expect(page.getByRole("dialog").getByText("2 of 2")).toBeVisible();
+});
+
 test("a rotated video gets an upright poster, plays upright and seeks", async ({ server, openApp }) => {
   const user = await server.createUser();
   const page = await openApp(user, "/memories/new");

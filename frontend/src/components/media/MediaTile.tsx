@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useMediaSource } from "@/hooks/media/useMediaSource";
 import { isLocalFile, type DisplayMedia } from "@/services/media/LocalFile";
-import { radius } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { formatDuration } from "@/utils/format";
 
@@ -32,7 +32,11 @@ export function MediaTile({ media, style, compact, showsVideoBadge = true }: Pro
 
   return (
     <View style={[styles.tile, { backgroundColor: colors.input }, style]}>
-      {source.failure && !thumbhash && <ImageIcon size={28} color={colors.textQuiet} />}
+      {source.failure && !thumbhash && (
+        <View style={isLocalFile(media) && styles.corner}>
+          <ImageIcon size={20} color={colors.textQuiet} />
+        </View>
+      )}
       <MediaImage source={source} thumbhash={thumbhash} />
       {hasPlayMark && (
         <View style={[styles.playMark, { backgroundColor: colors.scrim }]}>
@@ -52,5 +56,6 @@ export function MediaTile({ media, style, compact, showsVideoBadge = true }: Pro
 
 const styles = StyleSheet.create({
   tile: { overflow: "hidden", alignItems: "center", justifyContent: "center" },
+  corner: { position: "absolute", top: spacing.sm, left: spacing.sm },
   playMark: { width: 52, height: 52, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
 });

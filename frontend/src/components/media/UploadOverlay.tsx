@@ -53,7 +53,7 @@ export function UploadOverlay({ files, onCancel, compact }: Props): ReactNode {
           <X size={20} color={colors.onButton} />
         </Touchable>
       </View>
-      {!compact && <MediaBadge edge="top" text={`${percent}%`} />}
+      {!compact && percent > 0 && <MediaBadge edge="top" text={`${percent}%`} />}
     </View>
   );
 }

@@ -57,7 +57,7 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
           </View>
         )}
       />
-      <Typography variant="timer" color="onButton">
+      <Typography variant="timer" color="onButton" maxFontSizeMultiplier={1.4}>
         {`${formatDuration(positionSec)} / ${formatDuration(durationSec)}`}
       </Typography>
     </View>

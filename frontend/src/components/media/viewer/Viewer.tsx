@@ -2,6 +2,9 @@ import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { getMediaKey } from "@/services/media/LocalFile";
+
+import { KeyboardZoom } from "./KeyboardZoom";
 import { useActiveIndex } from "./useActiveIndex";
 import { useWindowKeys } from "./useWindowKeys";
 import { ViewerGallery } from "./ViewerGallery";
@@ -36,6 +39,7 @@ export function Viewer({ items, initialIndex, onClose, ...props }: ViewerProps &
       >
         <StatusBar style="light" hidden={!showsControls} />
         <ViewerGallery items={items} index={index} onIndexChange={setIndex} onTap={toggleControls} onClose={onClose} />
+        {media.kind === "image" && <KeyboardZoom key={getMediaKey(media)} media={media} />}
       </ViewerPage>
     </GestureHandlerRootView>
   );

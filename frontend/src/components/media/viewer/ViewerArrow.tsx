@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
-import { spacing } from "@/theme/tokens";
+import { layout, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 const ARROWS = {
@@ -20,12 +20,18 @@ export function ViewerArrow({ direction, onPress }: { direction: keyof typeof AR
       {...ARROWS[direction]}
       color="onButton"
       onPress={onPress}
-      style={[styles[direction], { backgroundColor: colors.scrim }]}
+      style={[
+        styles.arrow,
+        styles[direction],
+        { backgroundColor: colors.scrim, boxShadow: `inset 0 0 0 1px ${colors.fieldBorder}` },
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  previous: { position: "absolute", left: spacing.sm },
-  next: { position: "absolute", right: spacing.sm },
+  // Centred on the window, so that a caption does not move the button from under the pointer.
+  arrow: { position: "absolute", top: "50%", marginTop: -layout.minTargetSize / 2 },
+  previous: { left: spacing.sm },
+  next: { right: spacing.sm },
 });

@@ -1,13 +1,11 @@
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
-import { fitContainer, Gallery, type GalleryRefType, type SwipeDirection } from "react-native-zoom-toolkit";
+import { Gallery, type GalleryRefType, type SwipeDirection } from "react-native-zoom-toolkit";
 
-import { getAspectRatio, getMediaKey, type DisplayMedia } from "@/services/media/LocalFile";
-import { layout, spacing } from "@/theme/tokens";
+import { getMediaKey, type DisplayMedia } from "@/services/media/LocalFile";
+import { spacing } from "@/theme/tokens";
 
+import { useSlideLayout } from "./useSlideLayout";
 import { ViewerSlide } from "./ViewerSlide";
-
-const DEFAULT_MAX_SCALE = 4;
 
 interface Props {
   items: DisplayMedia[];
@@ -29,7 +27,7 @@ export const ViewerGallery = memo(function ViewerGallery({
   onTap,
   onClose,
 }: Props): ReactNode {
-  const windowSize = useWindowDimensions();
+  const { maxScale } = useSlideLayout(items[index]);
   const galleryRef = useRef<GalleryRefType>(null);
   const [initialIndex] = useState(index);
   useEffect(() => galleryRef.current?.setIndex(index), [index]);
@@ -41,11 +39,6 @@ export const ViewerGallery = memo(function ViewerGallery({
     [onClose],
   );
 
-  // A long screenshot zooms until its text is as wide as a page.
-  const activeItem = items[index];
-  const fittedWidth = fitContainer(activeItem ? getAspectRatio(activeItem) : 1, windowSize).width;
-  const readableScale = Math.min(windowSize.width, layout.maxColumnWidth) / fittedWidth;
-
   return (
     <Gallery
       ref={galleryRef}
@@ -55,7 +48,7 @@ export const ViewerGallery = memo(function ViewerGallery({
       initialIndex={initialIndex}
       windowSize={3}
       gap={spacing.lg}
-      maxScale={Math.max(DEFAULT_MAX_SCALE, readableScale)}
+      maxScale={maxScale}
       tapOnEdgeToItem={false}
       onIndexChange={onIndexChange}
       onTap={onTap}

@@ -8,8 +8,11 @@ import { Typography } from "@/components/ui/Typography";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/format";
 
+import { VIEWER_BAR_COLOR } from "./viewerBarColor";
 import type { ViewerCaption } from "./ViewerProps";
-import { ViewerScrim } from "./ViewerScrim";
+
+/** Larger text would cover the picture and truncate the date. */
+const MAX_LABEL_SCALE = 1.4;
 
 /** A phone's screen reader takes the swipes, so the counter offers the same moves. */
 const COUNTER_ACTIONS = [
@@ -30,16 +33,15 @@ export function ViewerHeader({ caption, index, itemCount, onIndexChange, onClose
   const position = caption.position ?? { index, itemCount };
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <ViewerScrim edge="top" />
       <IconButton icon={X} label="Close" color="onButton" onPress={onClose} />
       <View style={styles.titles}>
         {caption.title ? (
-          <Typography variant="bodyStrong" color="onButton" numberOfLines={1}>
+          <Typography variant="bodyStrong" color="onButton" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {caption.title}
           </Typography>
         ) : null}
         {caption.subtitle ? (
-          <Typography variant="caption" numberOfLines={1}>
+          <Typography variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {caption.subtitle}
           </Typography>
         ) : null}
@@ -48,6 +50,7 @@ export function ViewerHeader({ caption, index, itemCount, onIndexChange, onClose
         <Typography
           variant="smallStrong"
           color="onButton"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           aria-live="polite"
           accessibilityActions={COUNTER_ACTIONS}
           onAccessibilityAction={(event) =>
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
     paddingRight: spacing.page,
+    backgroundColor: VIEWER_BAR_COLOR,
   },
   titles: { flex: 1 },
 });

@@ -8,20 +8,21 @@ import { isLocalFile, type DisplayMedia } from "@/services/media/LocalFile";
 import { saveToDevice } from "@/services/media/saveToDevice";
 import { layout, spacing } from "@/theme/tokens";
 
+import type { MediaAction } from "../MediaActionBar";
 import { useViewerPlayback, ViewerPlaybackContext } from "./useViewerPlayback";
 import { VideoControls } from "./VideoControls";
 import { ViewerArrow } from "./ViewerArrow";
 import { ViewerFailure } from "./ViewerFailure";
 import { ViewerFooter } from "./ViewerFooter";
 import { ViewerHeader } from "./ViewerHeader";
-import type { ViewerAction, ViewerCaption } from "./ViewerProps";
+import type { ViewerCaption } from "./ViewerProps";
 
 interface Props {
   media: DisplayMedia;
   index: number;
   itemCount: number;
   caption: ViewerCaption;
-  actions: ViewerAction[];
+  actions: MediaAction[];
   showsControls: boolean;
   onIndexChange(index: number): void;
   onClose(): void;
@@ -52,15 +53,15 @@ export function ViewerPage({ media, index, itemCount, caption, actions, showsCon
           />
         )}
         <View style={[styles.center, styles.controls]}>
-          {showsArrows && index > 0 && (
-            <ViewerArrow direction="previous" onPress={() => props.onIndexChange(index - 1)} />
-          )}
           {source.failure && <ViewerFailure kind={media.kind} source={source} onSave={saveMedia} />}
           {media.kind === "video" && !hasStarted && !source.failure && <ThreadLoader />}
-          {showsArrows && index < itemCount - 1 && (
-            <ViewerArrow direction="next" onPress={() => props.onIndexChange(index + 1)} />
-          )}
         </View>
+        {showsArrows && index > 0 && (
+          <ViewerArrow direction="previous" onPress={() => props.onIndexChange(index - 1)} />
+        )}
+        {showsArrows && index < itemCount - 1 && (
+          <ViewerArrow direction="next" onPress={() => props.onIndexChange(index + 1)} />
+        )}
         {/* Hidden instead of unmounted, so that the video's controls keep following the player. */}
         <View style={!showsControls && styles.hidden}>
           <ViewerFooter text={caption.text} actions={[...saveActions, ...actions]}>

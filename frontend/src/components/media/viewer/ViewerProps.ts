@@ -1,13 +1,6 @@
-import type { LucideIcon } from "lucide-react-native";
-
 import type { DisplayMedia } from "@/services/media/LocalFile";
 
-export interface ViewerAction {
-  label: string;
-  icon: LucideIcon;
-  destructive?: boolean;
-  onPress(): void;
-}
+import type { MediaAction } from "../MediaActionBar";
 
 export interface ViewerCaption {
   title?: string;
@@ -21,7 +14,7 @@ export interface ViewerProps {
   items: DisplayMedia[];
   onClose(): void;
   /** Shown after the built-in "Save to device". */
-  actions?(index: number): ViewerAction[];
+  actions?(index: number): MediaAction[];
   getCaption?(index: number): ViewerCaption;
   onIndexChange?(index: number): void;
 }

@@ -1,27 +1,28 @@
 import { VideoView } from "expo-video";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { fitContainer } from "react-native-zoom-toolkit";
+import { StyleSheet, View } from "react-native";
 
 import { useMediaSource } from "@/hooks/media/useMediaSource";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
-import { getAspectRatio, getMediaKey, isLocalFile, type DisplayMedia } from "@/services/media/LocalFile";
+import { getMediaKey, isLocalFile, type DisplayMedia } from "@/services/media/LocalFile";
 import { getCacheKey } from "@/services/media/mediaLinks";
 
 import { MediaImage } from "../MediaImage";
+import { useSlideLayout } from "./useSlideLayout";
 import { ViewerPlaybackContext } from "./useViewerPlayback";
 
 /** Android refuses to draw a bitmap over 100 MB, at four bytes a pixel. */
 const MAX_DECODED_PIXELS = 25_000_000;
 
 /** Shows the thumbnail, which is usually cached. Only the slide on screen loads its full-size photo or video. */
-export function ViewerSlide({ media }: { media: DisplayMedia }): ReactNode {
+export function ViewerSlide({ media, scale = 1 }: { media: DisplayMedia; scale?: number }): ReactNode {
   const { source, player, hasStarted, videoViewRef } = useRequiredContext(
     ViewerPlaybackContext,
     "ViewerPlaybackContext",
   );
   const thumbnailSource = useMediaSource(media, "thumbnail");
-  const size = fitContainer(getAspectRatio(media), useWindowDimensions());
+  const { width, height } = useSlideLayout(media);
+  const size = { width: width * scale, height: height * scale };
   const isActive = source.cacheKey === getCacheKey(getMediaKey(media), "view");
   const pixelCount = (media.width ?? Infinity) * (media.height ?? Infinity);
 
