@@ -1,11 +1,11 @@
 import { readFile } from "node:fs/promises";
 
 import { addPhoto, binItem, createSharedAlbum } from "@moonthread/backend/test/support/albums";
+import { drawLandscape, SCENES } from "@moonthread/backend/test/support/landscapes";
 import { createTestImage } from "@moonthread/backend/test/support/media";
 import { api, MEBIBYTE } from "@moonthread/core";
 import type { Page } from "@playwright/test";
 
-import { drawLandscape, SCENES } from "../../dev/server/demo/landscapes";
 import { getVisibleText, openTab } from "../support/actions";
 import { getButton, getTiles, uploadFiles } from "../support/albums";
 import { checkScreen } from "../support/checkScreen";
@@ -107,6 +107,7 @@ test("a photo dropped on the album is uploaded", async ({ server, openApp }) => 
   const { owner, album } = await createSharedAlbum(server);
   const page = await openApp(owner, `/albums/${album.id}`);
   await getButton(page, "Choose photos").waitFor();
+  await checkScreen(page, "album-empty");
   const dataTransfer = await page.evaluateHandle(
     (bytes) => {
       const transfer = new DataTransfer();

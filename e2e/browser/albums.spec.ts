@@ -7,10 +7,10 @@ import {
   setMember,
   setVisibility,
 } from "@moonthread/backend/test/support/albums";
+import { drawLandscape, SCENES } from "@moonthread/backend/test/support/landscapes";
 import type { TestUser } from "@moonthread/backend/test/support/testServer";
 import { api, type Album } from "@moonthread/core";
 
-import { drawLandscape, SCENES } from "../../dev/server/demo/landscapes";
 import { getVisibleText } from "../support/actions";
 import { getButton, getTiles, uploadFiles } from "../support/albums";
 import { checkScreen } from "../support/checkScreen";
@@ -56,7 +56,7 @@ test("acceptance 8: a guest has no upload or delete controls, and can upload onc
   const album = await createAlbum(owner);
   await addLandscapes(owner, album, 1);
   const [ownerPage, guestPage] = [await openApp(owner, `/albums/${album.id}/members`), await openApp(guest, "/albums")];
-  await getButton(ownerPage, "Add a member").click();
+  await getButton(ownerPage, "Invite someone").click();
   await ownerPage.getByLabel("Search by nickname").fill("月亮");
   await getButton(ownerPage, "Add 小月亮呀").waitFor();
   await checkScreen(ownerPage, "album-add-member");
@@ -86,7 +86,7 @@ test("a new album is shared with the partner in one tap, renamed, deleted and re
   const page = await openApp(userA, "/albums");
   await getButton(page, "Start an album").waitFor();
   await checkScreen(page, "albums-empty");
-  await getButton(page, "New album").click();
+  await getButton(page, "Start an album").click();
   await page.getByLabel("Album name").fill("Us");
   await page.getByRole("switch", { name: "Share with my partner" }).click();
   await checkScreen(page, "album-new");
@@ -128,6 +128,7 @@ test("the grid shows own and shared albums, and a cover is chosen in the viewer"
   await getButton(page, "Us, 2 items · with Jun").click();
   await getTiles(page).first().click();
   await getButton(page, "Next").click();
+  await checkScreen(page, "album-viewer");
   await getButton(page, "Set as cover").click();
   await expect
     .poll(async () => (await userA.call(api.getAlbum, { params: { id: album.id } })).coverKey)

@@ -1,8 +1,7 @@
 import { join } from "node:path";
 
+import { drawLandscape, SCENES, type Scene } from "@moonthread/backend/test/support/landscapes";
 import sharp from "sharp";
-
-import { drawLandscape, SCENES, type Scene } from "./landscapes";
 
 /** The names of the files in `illustrations/`. */
 type Illustration =

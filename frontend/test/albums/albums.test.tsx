@@ -126,6 +126,17 @@ test("an upload over the quota stays in view with a way to free space", async ()
   expect(screen.getByRole("button", { name: "Free up space" })).toBeOnTheScreen();
 });
 
+test("an unsupported file states the reason and offers no Retry", async () => {
+  const server = createServer([]).setHandler(api.createUpload, () => {
+    throw new ApiError("unsupported_media", "That kind of file isn't supported.");
+  });
+  await renderApp(ALBUM_PATH, { server });
+  selectAssets([createImageAsset()]);
+  await pressButton("Upload photos and videos");
+  expect(screen.getByRole("button", { name: "Upload failed: That kind of file isn't supported." })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
 test("a refused delete brings the photo back", async () => {
   let refuseRequest: (error: Error) => void;
   const server = createServer().setHandler(

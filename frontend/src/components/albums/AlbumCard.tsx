@@ -1,10 +1,11 @@
 import type { Album } from "@moonthread/core/base";
 import { router } from "expo-router";
 import Images from "lucide-react-native/icons/images";
-import { createElement, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { MediaTile } from "@/components/media/MediaTile";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import { describeAlbum, getAlbumIcon } from "@/services/albums/albumLabels";
@@ -27,7 +28,7 @@ export function AlbumCard({ album, style }: { album: Album; style?: StyleProp<Vi
         {album.name}
       </Typography>
       <View style={styles.detail}>
-        {createElement(getAlbumIcon(album), { size: 13, color: colors.textSecond })}
+        <InlineIcon icon={getAlbumIcon(album)} size={13} color={colors.textSecond} />
         <Typography variant="caption" color="textSecond" numberOfLines={2} style={styles.detailText}>
           {detail}
         </Typography>

@@ -64,7 +64,7 @@ export function AlbumsScreen(): ReactNode {
           />
         }
       />
-      <FloatingButton label="New album" onPress={() => setIsCreating(true)} />
+      {albums.length > 0 && <FloatingButton label="New album" onPress={() => setIsCreating(true)} />}
       <NewAlbumSheet visible={isCreating} onClose={() => setIsCreating(false)} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { InlineIcon } from "@/components/ui/InlineIcon";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Typography } from "@/components/ui/Typography";
@@ -32,7 +33,7 @@ export function StorageMeter({ onPress }: { onPress?(): void }): ReactNode {
       <View style={styles.labels}>
         <Typography variant="bodyStrong">{usage}</Typography>
         <View style={styles.note}>
-          <Icon size={14} color={colors[color]} />
+          <InlineIcon icon={Icon} size={14} color={colors[color]} />
           <Typography variant="caption" color={color}>
             {note}
           </Typography>

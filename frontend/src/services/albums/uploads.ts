@@ -49,6 +49,11 @@ export function uploadPickedFiles(account: Account, album: Album, files: LocalFi
   account.showNotice(`${limit} Add the last ${formatCount(refusedFiles.length, "file")} when these have finished.`);
 }
 
+/** False when the server refused the file itself, so that the same bytes would fail again. */
+export function canRetryUpload({ error }: AlbumUpload): boolean {
+  return error?.code !== "unsupported_media" && error?.code !== "too_large";
+}
+
 export function retryUploads({ outbox }: Account, uploads: AlbumUpload[]): void {
   for (const { clientId } of uploads) outbox.retryEntry(clientId);
 }

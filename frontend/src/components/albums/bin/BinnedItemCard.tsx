@@ -33,7 +33,7 @@ export function BinnedItemCard({ album, item, onOpen }: Props): ReactNode {
       <Touchable aria-label={`${describeItem(item)}, ${describeDaysLeft(daysLeft)}`} feedback="fade" onPress={onOpen}>
         <MediaTile compact media={item.media} style={styles.media} />
         <View style={[styles.badge, { backgroundColor: badgeColor }]}>
-          <Typography variant="captionStrong" color="onButton">
+          <Typography variant="captionStrong" color="onButton" maxFontSizeMultiplier={1.4}>
             {describeDaysLeft(daysLeft)}
           </Typography>
         </View>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { spacing } from "@/theme/tokens";
 
 interface Props {
   /** Names the deleted record for screen readers. */
@@ -27,7 +26,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    paddingLeft: spacing.sm,
+    paddingLeft: 2,
     paddingVertical: 2,
   },
 });

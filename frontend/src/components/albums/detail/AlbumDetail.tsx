@@ -6,6 +6,7 @@ import { useState, type ReactNode } from "react";
 import { DropOverlay } from "@/components/media/DropOverlay";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAlbumItems } from "@/hooks/albums/useAlbumQueries";
 import { useItemSelection } from "@/hooks/albums/useItemSelection";
 import { useDroppedMedia } from "@/hooks/media/useDroppedMedia";
@@ -14,12 +15,12 @@ import { useAccount } from "@/hooks/useAccount";
 import { ALBUM_PICK_REQUEST, uploadPickedFiles } from "@/services/albums/uploads";
 import type { LocalFile } from "@/services/media/LocalFile";
 import { pickMedia } from "@/services/media/pickMedia";
+import { formatNumber } from "@/utils/format";
 
 import { AlbumHeader } from "./AlbumHeader";
 import { AlbumViewer } from "./AlbumViewer";
 import { ItemGrid } from "./ItemGrid";
 import { SelectionBar } from "./SelectionBar";
-import { SelectionHeader } from "./SelectionHeader";
 
 export function AlbumDetail({ album }: { album: Album }): ReactNode {
   const account = useAccount();
@@ -39,7 +40,12 @@ export function AlbumDetail({ album }: { album: Album }): ReactNode {
   }
 
   const header = selectedItems ? (
-    <SelectionHeader album={album} items={selectedItems} onDone={endSelection} />
+    <ScreenHeader
+      title={selectedItems.length > 0 ? `${formatNumber(selectedItems.length)} selected` : "Select items"}
+      subtitle={album.name}
+      leading="close"
+      onLeadingPress={endSelection}
+    />
   ) : (
     <AlbumHeader album={album} onSelect={pagedItems.items.length > 0 ? () => selection.toggleItems([]) : undefined} />
   );

@@ -73,7 +73,9 @@ export function MemberList({ album }: { album: Album }): ReactNode {
       />
       {album.assignableRoles.length > 0 && (
         <>
-          <FloatingButton icon={UserRoundPlus} label="Add a member" onPress={() => setIsAdding(true)} />
+          {members.length > 0 && (
+            <FloatingButton icon={UserRoundPlus} label="Add a member" onPress={() => setIsAdding(true)} />
+          )}
           <Sheet title="Add a member" visible={isAdding} onClose={() => setIsAdding(false)}>
             <AddMemberForm album={album} members={members} />
           </Sheet>

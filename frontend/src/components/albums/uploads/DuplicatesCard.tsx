@@ -2,7 +2,7 @@ import type { AddedAlbumItem } from "@moonthread/core/base";
 import CopyCheck from "lucide-react-native/icons/copy-check";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MediaTile } from "@/components/media/MediaTile";
 import { IconButton } from "@/components/ui/IconButton";
@@ -11,10 +11,9 @@ import { removeUploadResults } from "@/services/albums/uploadResults";
 import { radius, spacing } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
 
-import { TileRow } from "../TileRow";
 import { StatusCard } from "./StatusCard";
 
-const PREVIEW_COUNT = 6;
+const PREVIEW_COUNT = 5;
 
 export function DuplicatesCard({ items }: { items: AddedAlbumItem[] }): ReactNode {
   const account = useAccount();
@@ -31,15 +30,16 @@ export function DuplicatesCard({ items }: { items: AddedAlbumItem[] }): ReactNod
         />
       }
     >
-      <TileRow columnCount={PREVIEW_COUNT} gap={spacing.xs}>
+      <View style={styles.previews}>
         {items.slice(0, PREVIEW_COUNT).map((item, index) => (
           <MediaTile key={index} compact media={item.media} showsVideoBadge={false} style={styles.preview} />
         ))}
-      </TileRow>
+      </View>
     </StatusCard>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { aspectRatio: 1, borderRadius: radius.small },
+  previews: { flexDirection: "row", gap: spacing.xs },
+  preview: { width: 44, height: 44, borderRadius: radius.small },
 });

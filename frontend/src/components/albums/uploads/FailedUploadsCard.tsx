@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAccount } from "@/hooks/useAccount";
 import { describeUploadFailure, hasLostAccess, type AlbumUpload } from "@/services/albums/operations";
-import { cancelUploads, redirectUploads, retryUploads } from "@/services/albums/uploads";
+import { cancelUploads, canRetryUpload, redirectUploads, retryUploads } from "@/services/albums/uploads";
 import { showErrorToast } from "@/services/toasts";
 import { spacing } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
@@ -19,6 +19,7 @@ export function FailedUploadsCard({ uploads }: { uploads: AlbumUpload[] }): Reac
   const account = useAccount();
   const isStorageFull = uploads.some((upload) => upload.error?.code === "storage_full");
   const refusedUploads = uploads.filter(hasLostAccess);
+  const retryableUploads = uploads.filter(canRetryUpload);
   const summary = `${formatCount(uploads.length, "file wasn't", "files weren't")} added`;
   const reasons = [...new Set(uploads.map(describeUploadFailure))].join(" ");
 
@@ -31,22 +32,24 @@ export function FailedUploadsCard({ uploads }: { uploads: AlbumUpload[] }): Reac
         <IconButton icon={X} label="Remove failed uploads" onPress={() => void cancelUploads(account, uploads)} />
       }
     >
-      <View style={styles.actions}>
-        {isStorageFull && <Button compact label="Free up space" onPress={() => router.push("/me/storage")} />}
-        {refusedUploads.length > 0 && (
+      {retryableUploads.length > 0 && (
+        <View style={styles.actions}>
+          {isStorageFull && <Button compact label="Free up space" onPress={() => router.push("/me/storage")} />}
+          {refusedUploads.length > 0 && (
+            <Button
+              compact
+              label="Add to another album"
+              onPress={() => void redirectUploads(account, refusedUploads).catch(showErrorToast)}
+            />
+          )}
           <Button
             compact
-            label="Add to another album"
-            onPress={() => void redirectUploads(account, refusedUploads).catch(showErrorToast)}
+            variant="outlined"
+            label={retryableUploads.length > 1 ? "Retry all" : "Retry"}
+            onPress={() => retryUploads(account, retryableUploads)}
           />
-        )}
-        <Button
-          compact
-          variant="outlined"
-          label={uploads.length > 1 ? "Retry all" : "Retry"}
-          onPress={() => retryUploads(account, uploads)}
-        />
-      </View>
+        </View>
+      )}
     </StatusCard>
   );
 }

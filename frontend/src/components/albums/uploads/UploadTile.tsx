@@ -1,3 +1,4 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { memo, type ReactNode } from "react";
@@ -9,6 +10,7 @@ import { AccentFill } from "@/components/ui/AccentFill";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { useAccount } from "@/hooks/useAccount";
 import { describeUploadFailure, type AlbumUpload } from "@/services/albums/operations";
+import { canRetryUpload } from "@/services/albums/uploads";
 import { chooseOption } from "@/services/dialogs";
 import { radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -18,10 +20,12 @@ export const UploadTile = memo(function UploadTile({ upload }: { upload: AlbumUp
   const { outbox } = useAccount();
   const { clientId, files, status } = upload;
   const reason = describeUploadFailure(upload);
+  const canRetry = canRetryUpload(upload);
+  const FailureIcon = canRetry ? RotateCw : CircleAlert;
 
   async function openFailureMenu(): Promise<void> {
     const choice = await chooseOption(reason, [
-      { value: "retry", title: "Retry", icon: RotateCw },
+      canRetry && { value: "retry", title: "Retry", icon: RotateCw },
       { value: "delete", title: "Delete", icon: Trash2, destructive: true },
     ]);
     if (choice === "retry") outbox.retryEntry(clientId);
@@ -40,8 +44,8 @@ export const UploadTile = memo(function UploadTile({ upload }: { upload: AlbumUp
           onPress={() => void openFailureMenu()}
           style={[styles.failure, { borderColor: colors.thread }]}
         >
-          <AccentFill style={styles.retryMark}>
-            <RotateCw size={20} color={colors.onButton} />
+          <AccentFill style={styles.failureMark}>
+            <FailureIcon size={20} color={colors.onButton} />
           </AccentFill>
         </Touchable>
       )}
@@ -51,7 +55,7 @@ export const UploadTile = memo(function UploadTile({ upload }: { upload: AlbumUp
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1, borderRadius: radius.small, overflow: "hidden" },
-  retryMark: { padding: spacing.md, borderRadius: radius.pill },
+  failureMark: { padding: spacing.md, borderRadius: radius.pill },
   failure: {
     position: "absolute",
     inset: 0,
