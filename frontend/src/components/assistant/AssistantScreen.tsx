@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import { useLayoutEffect, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { KeyboardAvoidingView } from "@/components/ui/keyboard";
@@ -14,6 +14,7 @@ import { useConversation } from "@/hooks/assistant/useConversation";
 import { useQuestionForm } from "@/hooks/assistant/useQuestionForm";
 import { useAccount } from "@/hooks/useAccount";
 import { createConversation, openConversation } from "@/services/assistant/assistantState";
+import { spacing } from "@/theme/tokens";
 
 import { AttachedAnniversary } from "./AttachedAnniversary";
 import { ConversationIntro } from "./ConversationIntro";
@@ -54,13 +55,13 @@ export function AssistantScreen(): ReactNode {
 
   return (
     <Screen header={header}>
-      {!isNew && <ModeChips mode={conversation.mode} onChange={startConversation} />}
       {conversation.anniversaryId && (
         <AttachedAnniversary
           anniversaryId={conversation.anniversaryId}
           onRemove={isNew ? () => startConversation("advice") : undefined}
         />
       )}
+      {!isNew && <ModeChips mode={conversation.mode} onChange={startConversation} />}
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
         {isNew ? (
           <ConversationIntro
@@ -72,7 +73,11 @@ export function AssistantScreen(): ReactNode {
         ) : (
           <ConversationThread key={conversation.id} view={view} onRetry={form.retryLastQuestion} />
         )}
-        <ReplyFailure view={view} onRetry={form.retryLastQuestion} />
+        {isNew && view.errorMessage && (
+          <View style={styles.failure}>
+            <ReplyFailure view={view} onRetry={form.retryLastQuestion} />
+          </View>
+        )}
         <StatusLine status={status} />
         <QuestionComposer phase={view.phase} onSubmit={form.submitQuestion} onStop={form.stopReply} />
       </KeyboardAvoidingView>
@@ -82,4 +87,5 @@ export function AssistantScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  failure: { paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +11,6 @@ import { CHECK_IN_STEPS, formatCheckIn } from "@/services/assistant/checkIn";
 import { spacing } from "@/theme/tokens";
 
 import { QuestionBubble } from "./QuestionBubble";
-import { SuggestionButton } from "./SuggestionButton";
 
 /** Opens the guided check-in, and passes its summary to `onSubmit`. */
 export function CheckInCard({ onSubmit }: { onSubmit(text: string): void }): ReactNode {
@@ -48,16 +46,11 @@ export function CheckInCard({ onSubmit }: { onSubmit(text: string): void }): Rea
           <Typography variant="serifTitle">{step?.question ?? "Does this sound right?"}</Typography>
         </View>
         {step ? (
-          <View style={styles.group}>
+          <ListGroup>
             {step.answers.map((answer) => (
-              <SuggestionButton
-                key={answer}
-                text={answer}
-                icon={ChevronRight}
-                onPress={() => setAnswers([...answers, answer])}
-              />
+              <ListRow key={answer} title={answer} onPress={() => setAnswers([...answers, answer])} />
             ))}
-          </View>
+          </ListGroup>
         ) : (
           <>
             <QuestionBubble text={formatCheckIn(answers)} />

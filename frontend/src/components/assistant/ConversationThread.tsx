@@ -13,13 +13,15 @@ import { spacing } from "@/theme/tokens";
 import { HelpNoticeCard } from "./HelpNoticeCard";
 import { QuestionBubble } from "./QuestionBubble";
 import { ReplyCard } from "./ReplyCard";
+import { ReplyFailure } from "./ReplyFailure";
 
 interface Props {
   view: ConversationView;
   onRetry(): void;
 }
 
-export function ConversationThread({ view: { messages, phase, query }, onRetry }: Props): ReactNode {
+export function ConversationThread({ view, onRetry }: Props): ReactNode {
+  const { messages, phase, query } = view;
   const scrollProps = useAutoScroll(phase === "sending");
   const lastMessage = messages.at(-1);
   const isBusy = phase !== "idle";
@@ -63,11 +65,12 @@ export function ConversationThread({ view: { messages, phase, query }, onRetry }
           <ThreadLoader width={64} />
         </Card>
       )}
+      <ReplyFailure view={view} onRetry={onRetry} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
   pendingReply: { flexDirection: "row", alignItems: "center", alignSelf: "flex-start", paddingVertical: spacing.md },
 });

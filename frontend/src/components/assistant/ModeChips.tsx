@@ -3,11 +3,13 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
+import { useLayout } from "@/hooks/useLayout";
 import { MODE_LABELS } from "@/services/assistant/modes";
 import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 /** Leaves part of the previous chip visible, which shows that the row scrolls. */
-const SELECTED_CHIP_INSET = 110;
+const SELECTED_CHIP_INSET_FRACTION = 0.2;
 
 interface Props {
   mode: AssistantMode;
@@ -17,13 +19,15 @@ interface Props {
 }
 
 export function ModeChips({ mode, wraps, onChange }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { columnWidth } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Partial<Record<AssistantMode, number>>>({});
   const selectedOffset = chipOffsets[mode] ?? 0;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
-  }, [selectedOffset]);
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - columnWidth * SELECTED_CHIP_INSET_FRACTION) });
+  }, [selectedOffset, columnWidth]);
 
   const chips = (
     <View role="radiogroup" aria-label="Mode" style={[styles.row, wraps ? styles.wrappedRow : styles.scrolledRow]}>
@@ -48,7 +52,7 @@ export function ModeChips({ mode, wraps, onChange }: Props): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, { borderBottomColor: colors.border }]}
     >
       {chips}
     </ScrollView>
@@ -56,7 +60,7 @@ export function ModeChips({ mode, wraps, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1 },
   row: { flexDirection: "row", columnGap: spacing.sm },
   wrappedRow: { flexWrap: "wrap", justifyContent: "center" },
   scrolledRow: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },

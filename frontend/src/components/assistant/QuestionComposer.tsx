@@ -52,6 +52,6 @@ export function QuestionComposer({ phase, onSubmit, onStop }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  composer: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
 });

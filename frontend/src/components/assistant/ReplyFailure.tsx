@@ -1,12 +1,10 @@
 import CloudMoon from "lucide-react-native/icons/cloud-moon";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { NoticeBox } from "@/components/ui/NoticeBox";
 import type { ConversationView } from "@/hooks/assistant/useConversation";
-import { spacing } from "@/theme/tokens";
 
 interface Props {
   view: ConversationView;
@@ -18,14 +16,8 @@ export function ReplyFailure({ view: { messages, phase, errorMessage }, onRetry 
   const isUnanswered = messages.at(-1)?.role === "user";
   if (phase !== "idle" || (!isUnanswered && !errorMessage)) return null;
   return (
-    <View style={styles.container}>
-      <NoticeBox icon={CloudMoon} title={errorMessage ?? "Your last message has no reply yet."}>
-        {isUnanswered && <Button label="Try again" icon={RotateCcw} variant="outlined" compact onPress={onRetry} />}
-      </NoticeBox>
-    </View>
+    <NoticeBox icon={CloudMoon} title={errorMessage ?? "Your last message has no reply yet."}>
+      {isUnanswered && <Button label="Try again" icon={RotateCcw} variant="outlined" compact onPress={onRetry} />}
+    </NoticeBox>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
-});

@@ -20,7 +20,7 @@ export function RoleField({ conversation, error }: Props): ReactNode {
     <View style={styles.field}>
       <TextField
         label="Role name"
-        placeholder="Anyone you can imagine"
+        placeholder="Anyone you like"
         value={conversation.roleName ?? ""}
         onChangeText={setRoleName}
         error={error}

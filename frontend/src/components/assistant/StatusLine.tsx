@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Typography } from "@/components/ui/Typography";
 import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 import { HelpDetails } from "./HelpDetails";
 
@@ -22,10 +23,11 @@ function describeStatus({ isConfigured, remainingCount }: AssistantStatus): stri
 
 /** The messages left today, and Get help, which also works offline. */
 export function StatusLine({ status }: { status: AssistantStatus | undefined }): ReactNode {
+  const { colors } = useTheme();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   return (
-    <View style={styles.line}>
-      <Typography variant="caption" color="textSecond" style={styles.text}>
+    <View style={[styles.line, { borderTopColor: colors.border }]}>
+      <Typography variant="caption" color="textSecond" maxFontSizeMultiplier={1.4} style={styles.text}>
         {status && describeStatus(status)}
       </Typography>
       <Button label="Get help" variant="plain" compact onPress={() => setIsHelpVisible(true)} />
@@ -37,6 +39,12 @@ export function StatusLine({ status }: { status: AssistantStatus | undefined }):
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xl, paddingRight: spacing.md },
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.page,
+    paddingRight: spacing.md,
+    borderTopWidth: 1,
+  },
   text: { flex: 1 },
 });
