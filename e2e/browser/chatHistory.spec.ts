@@ -87,6 +87,7 @@ test("the chat returns at the first unread message, and reads only as far as the
   await expect(getMessage(page, "message 41")).toBeInViewport();
   await expect.poll(getReadSeq).toBeGreaterThan(40);
   expect(await getReadSeq()).toBeLessThan(80);
+  await checkScreen(page, "chat-unread");
 });
 
 test("a quote, a search inside Chinese text and a date each lead to an old message", async ({ server, openApp }) => {

@@ -63,12 +63,14 @@ test("photos, a rotated video and a voice message reach the partner, who plays t
   await pageB.getByRole("button", { name: "Play voice message" }).click();
   await expect.poll(() => pageB.evaluate(() => window["hasPlayedToEnd"])).toBe(true);
   await expect(pageA.getByRole("img", { name: "Not played yet" })).toHaveCount(0);
+  await checkScreen(pageA, "chat-thread");
 
   await pageB.getByRole("button", { name: "Photos and videos" }).click();
   await pageB.getByRole("button", { name: "Open video, 0:03, sent" }).waitFor();
   await checkScreen(pageB, "chat-media");
   await pageB.getByRole("button", { name: "Open photo, sent" }).first().click();
   await expect(pageB.getByRole("dialog")).toContainText("From the ferry");
+  await checkScreen(pageB, "chat-viewer");
 });
 
 test("an interrupted recording waits for Send or Discard, and the next one works", async ({ server, openApp }) => {

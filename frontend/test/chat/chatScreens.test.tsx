@@ -3,6 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchCameraAsync } from "expo-image-picker";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+import Toast from "react-native-toast-message";
+
+import { showToast } from "@/services/toasts";
 
 import { pressButton, pressModalButton } from "../support/actions";
 import { CHAT, createMessage } from "../support/chatRecords";
@@ -63,6 +66,14 @@ test("a long press opens the reactions, and a refused reaction is rolled back wi
   await advanceTime(200);
   expect(screen.getByText(/Your reaction wasn't saved/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("You reacted 😂")).toBeNull();
+});
+
+test("a toast shows at the top of the chat, clear of the newest messages", async () => {
+  await renderApp("/chat", { server: createChatServer() });
+  const showSpy = jest.spyOn(Toast, "show");
+  showToast("Copied");
+  await advanceTime(200);
+  expect(showSpy).toHaveBeenLastCalledWith(expect.objectContaining({ text1: "Copied", position: "top" }));
 });
 
 test("a screen reader can open a photo's menu, which offers an album and a memory but no unsend", async () => {

@@ -39,7 +39,7 @@ export function ChatHeader({ partner }: { partner: UserSummary }): ReactNode {
           {partner.nickname}
         </Typography>
         {presenceText !== "" && (
-          <Typography variant="caption" color="textSecond" numberOfLines={2}>
+          <Typography variant="caption" color="textSecond" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {presenceText}
           </Typography>
         )}

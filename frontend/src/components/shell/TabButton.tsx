@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 
 import { CountBadge } from "@/components/ui/CountBadge";
 import { Touchable } from "@/components/ui/motion/Touchable";
@@ -35,23 +35,18 @@ export function TabButton({
       onPress={onPress}
       style={placement === "bar" ? styles.barButton : [styles.railButton, selected && selectedRailStyle]}
     >
-      <View>
-        <Icon size={23} strokeWidth={selected ? 2.2 : 1.8} color={colors[color]} />
-        {placement === "bar" && <CountBadge count={badgeCount} style={styles.barBadge} />}
-      </View>
+      <Icon size={23} strokeWidth={selected ? 2.2 : 1.8} color={colors[color]} />
       {placement === "bar" ? (
         // Five labels cannot grow within a phone's width; as in the system's tab bar, a long press enlarges one.
         <Text allowFontScaling={false} style={[styles.barLabel, { color: colors[color] }]}>
           {label}
         </Text>
       ) : (
-        <>
-          <Typography variant="bodyStrong" color={color} style={styles.railLabel}>
-            {label}
-          </Typography>
-          <CountBadge count={badgeCount} />
-        </>
+        <Typography variant="bodyStrong" color={color} style={styles.railLabel}>
+          {label}
+        </Typography>
       )}
+      <CountBadge count={badgeCount} style={placement === "bar" && styles.barBadge} />
     </Touchable>
   );
 }
@@ -68,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   railLabel: { flexGrow: 1 },
-  barBadge: { position: "absolute", top: -6, left: 14 },
+  barBadge: { position: "absolute", top: spacing.xs, left: "50%", marginLeft: 3 },
 });

@@ -20,6 +20,8 @@ import { AudioPlayback, type AudioPlaybackHandle } from "./AudioPlayback";
 import { Waveform } from "./Waveform";
 
 const NEXT_RATES = { 1: 1.5, 1.5: 2, 2: 1 } as const;
+/** Larger text would leave no room for the waveform. */
+const MAX_LABEL_SCALE = 1.4;
 
 /** The chosen speed applies to every voice message. */
 const playbackRate = new ObservableValue<keyof typeof NEXT_RATES>(1);
@@ -94,7 +96,7 @@ export function VoicePlayer({ media, isOwn, isUnplayed, onPlay, style }: Props):
           />
         )}
       />
-      <Typography variant="timer" color={color} style={styles.time}>
+      <Typography variant="timer" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.time}>
         {formatDuration(positionSec || durationSec)}
       </Typography>
       {isStarted || !isUnplayed ? (
@@ -103,7 +105,11 @@ export function VoicePlayer({ media, isOwn, isUnplayed, onPlay, style }: Props):
           onPress={() => playbackRate.setValue(NEXT_RATES[rate])}
           style={styles.button}
         >
-          <Typography variant="captionStrong" color={color}>{`${rate}×`}</Typography>
+          <Typography
+            variant="captionStrong"
+            color={color}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >{`${rate}×`}</Typography>
         </Touchable>
       ) : (
         <View style={styles.dotSlot}>

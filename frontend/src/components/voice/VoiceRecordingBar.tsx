@@ -1,5 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import Trash from "lucide-react-native/icons/trash";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -16,10 +16,11 @@ import { VoicePlayer } from "./VoicePlayer";
 export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControls }): ReactNode {
   const { colors } = useTheme();
   const { mode, keptFile, meter, discardRecording } = recorder;
+  const colorStyle = { backgroundColor: colors.raised, boxShadow: `inset 0 0 0 1px ${colors.fieldBorder}` };
   return (
     <View style={[styles.bar, mode === "held" && styles.heldBar]}>
-      {mode !== "held" && <IconButton icon={Trash} label="Discard recording" onPress={discardRecording} />}
-      <View style={[styles.pill, !keptFile && styles.meterPill, { backgroundColor: colors.raised }]}>
+      {mode !== "held" && <IconButton icon={Trash2} label="Discard recording" onPress={discardRecording} />}
+      <View style={[styles.pill, !keptFile && styles.meterPill, colorStyle]}>
         {keptFile ? (
           <VoicePlayer media={keptFile} isOwn={false} style={styles.player} />
         ) : (
@@ -28,7 +29,13 @@ export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControl
         {mode === "held" && (
           <View style={styles.hint}>
             <ChevronLeft size={16} color={colors.textSecond} />
-            <Typography variant="small" color="textSecond" numberOfLines={1} style={styles.hintText}>
+            <Typography
+              variant="small"
+              color="textSecond"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.hintText}
+            >
               Slide to cancel
             </Typography>
           </View>
@@ -39,7 +46,7 @@ export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControl
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs, userSelect: "none" },
+  bar: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6, userSelect: "none" },
   heldBar: { marginHorizontal: spacing.sm },
   pill: {
     flex: 1,

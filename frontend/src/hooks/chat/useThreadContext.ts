@@ -1,5 +1,6 @@
 import type { UserSummary } from "@moonthread/core/base";
 import { createContext } from "react";
+import type { View } from "react-native";
 
 import { useRequiredContext } from "@/hooks/useRequiredContext";
 
@@ -7,7 +8,8 @@ import { useRequiredContext } from "@/hooks/useRequiredContext";
 export interface ThreadContextValue {
   partner: UserSummary;
   isReadOnly: boolean;
-  openMenu(messageKey: string): void;
+  /** The menu opens over `rowView`. */
+  openMenu(messageKey: string, rowView: View | null): void;
   openViewer(messageKey: string): void;
   showMessage(messageId: string): void;
 }

@@ -2,8 +2,6 @@ import { formatInstant } from "@moonthread/core/base";
 
 import type { ThreadMessage } from "./threadMessages";
 
-export const MEDIA_COLUMN_COUNT = 3;
-
 export interface MediaRow {
   key: string;
   month: string;
@@ -12,12 +10,12 @@ export interface MediaRow {
 }
 
 /** Splits `messages` into grid rows. Each month starts a new row. */
-export function buildMediaRows(messages: ThreadMessage[]): MediaRow[] {
+export function buildMediaRows(messages: ThreadMessage[], columnCount: number): MediaRow[] {
   const rows: MediaRow[] = [];
   for (const message of messages) {
     const month = formatInstant(message.createdAt, "MMMM YYYY");
     const lastRow = rows.at(-1);
-    if (lastRow?.month === month && lastRow.messages.length < MEDIA_COLUMN_COUNT) lastRow.messages.push(message);
+    if (lastRow?.month === month && lastRow.messages.length < columnCount) lastRow.messages.push(message);
     else rows.push({ key: message.key, month, startsMonth: lastRow?.month !== month, messages: [message] });
   }
   return rows;

@@ -22,7 +22,7 @@ export function MessageMeta({ message, color }: { message: ThreadMessage; color:
   const readColor = color === "onButton" ? darkColors.moon : colors.accent;
   return (
     <View style={styles.meta}>
-      <Typography variant="caption" color={color} style={styles.time}>
+      <Typography variant="caption" color={color} maxFontSizeMultiplier={1.5} style={styles.time}>
         {isEdited && "edited · "}
         {formatMessageTime(createdAt)}
       </Typography>

@@ -1,7 +1,10 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Typography } from "@/components/ui/Typography";
 import { useAccount } from "@/hooks/useAccount";
 import { confirmDeleteEntry } from "@/services/chat/messageActions";
@@ -12,12 +15,18 @@ export function SendFailure({ message: { clientId, failureReason } }: { message:
   const account = useAccount();
   return (
     <View style={styles.container}>
-      <Typography role="alert" variant="caption" color="textSecond" style={styles.reason}>
+      <Typography role="alert" variant="captionStrong" color="accent" style={styles.reason}>
         Failed to send. {failureReason}
       </Typography>
       <View style={styles.actions}>
-        <Button label="Delete" variant="plain" compact onPress={() => void confirmDeleteEntry(account, clientId)} />
-        <Button label="Retry" variant="outlined" compact onPress={() => account.outbox.retryEntry(clientId)} />
+        <IconButton icon={Trash2} label="Delete" onPress={() => void confirmDeleteEntry(account, clientId)} />
+        <Button
+          label="Retry"
+          icon={RotateCw}
+          variant="outlined"
+          compact
+          onPress={() => account.outbox.retryEntry(clientId)}
+        />
       </View>
     </View>
   );
@@ -26,5 +35,5 @@ export function SendFailure({ message: { clientId, failureReason } }: { message:
 const styles = StyleSheet.create({
   container: { alignItems: "flex-end", gap: spacing.xs, paddingVertical: spacing.xs },
   reason: { maxWidth: "82%", textAlign: "right" },
-  actions: { flexDirection: "row", gap: spacing.sm },
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

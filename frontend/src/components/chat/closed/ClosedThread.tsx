@@ -46,6 +46,6 @@ export function ClosedThread({ chat, latestPage }: { chat: Chat; latestPage: Mes
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", margin: spacing.md, padding: spacing.lg },
+  notice: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", margin: spacing.lg, padding: spacing.lg },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

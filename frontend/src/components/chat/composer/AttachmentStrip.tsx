@@ -10,7 +10,7 @@ import { useTheme } from "@/theme/useTheme";
 
 const MIN_SINGLE_ASPECT_RATIO = 0.9;
 
-/** One file fills the width; several scroll sideways, each with a button that removes it. */
+/** One file fills the width; several share it or scroll sideways, each with a button that removes it. */
 export function AttachmentStrip({
   files,
   onRemove,
@@ -33,7 +33,7 @@ export function AttachmentStrip({
       contentContainerStyle={styles.tiles}
     >
       {files.map((file, index) => (
-        <View key={file.name}>
+        <View key={file.name} style={styles.cell}>
           <MediaTile media={file} style={styles.tile} />
           <Touchable aria-label={`Remove item ${index + 1}`} onPress={() => onRemove(file)} style={styles.remove}>
             <View style={[styles.removeDisc, { backgroundColor: colors.scrim }]}>
@@ -49,8 +49,9 @@ export function AttachmentStrip({
 const styles = StyleSheet.create({
   single: { alignSelf: "center", borderRadius: radius.medium },
   strip: { marginHorizontal: -spacing.page },
-  tiles: { gap: spacing.sm, paddingHorizontal: spacing.page },
-  tile: { width: 156, height: 208, borderRadius: radius.medium },
+  tiles: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
+  cell: { flexGrow: 1, width: 132 },
+  tile: { height: 208, borderRadius: radius.medium },
   remove: {
     position: "absolute",
     top: 0,

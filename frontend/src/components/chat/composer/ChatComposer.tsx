@@ -14,6 +14,7 @@ import { useChatDraft } from "@/hooks/chat/useChatDraft";
 import { useComposerText } from "@/hooks/chat/useComposerText";
 import { useVoiceRecorder } from "@/hooks/media/useVoiceRecorder";
 import { useAccount } from "@/hooks/useAccount";
+import { useLayout } from "@/hooks/useLayout";
 import { readChatDraft, updateChatDraft } from "@/services/chat/draft";
 import { sendFiles } from "@/services/chat/sendMessage";
 import type { LocalFile } from "@/services/media/LocalFile";
@@ -32,16 +33,22 @@ interface Props {
 
 export function ChatComposer({ partner, onAttach, onSent }: Props): ReactNode {
   const account = useAccount();
+  const { isWide } = useLayout();
   const draft = useChatDraft();
   const { text, isBlank, errorMessage, changeText, submitText } = useComposerText(draft, onSent);
   const inputRef = useRef<TextInput>(null);
 
   function submitFiles(files: LocalFile[], caption?: string): void {
     sendFiles(account, files, caption, readChatDraft(account).replyTo);
-    updateChatDraft(account, { files: undefined, caption: undefined, replyTo: undefined });
+    updateChatDraft(account, { replyTo: undefined });
     onSent();
   }
   const recorder = useVoiceRecorder((file) => submitFiles([file]));
+
+  function submitAttachments(files: LocalFile[], caption: string): void {
+    submitFiles(files, caption);
+    updateChatDraft(account, { files: undefined, caption: undefined });
+  }
 
   const targetMessageId = draft.edit?.messageId ?? draft.replyTo?.id;
   useEffect(() => {
@@ -58,7 +65,7 @@ export function ChatComposer({ partner, onAttach, onSent }: Props): ReactNode {
   }
 
   return (
-    <View style={styles.composer}>
+    <View style={[styles.composer, isWide && styles.withoutTabBar]}>
       <DraftContextBar draft={draft} partner={partner} />
       {errorMessage && (
         <Typography role="alert" variant="small" color="accent" centered>
@@ -98,12 +105,13 @@ export function ChatComposer({ partner, onAttach, onSent }: Props): ReactNode {
           />
         )}
       </View>
-      <AttachmentSheet draft={draft} partner={partner} onSubmit={submitFiles} />
+      <AttachmentSheet draft={draft} partner={partner} onSubmit={submitAttachments} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.sm, paddingLeft: 6, paddingRight: spacing.md, paddingVertical: spacing.sm },
+  withoutTabBar: { paddingBottom: spacing.lg },
   row: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
 });

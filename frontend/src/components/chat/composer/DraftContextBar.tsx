@@ -7,7 +7,6 @@ import { QuoteCard } from "@/components/chat/bubble/QuoteCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAccount } from "@/hooks/useAccount";
 import { updateChatDraft, type ChatDraft } from "@/services/chat/draft";
-import { spacing } from "@/theme/tokens";
 
 /** Shows the message that the composer is editing or replying to. */
 export function DraftContextBar({ draft, partner }: { draft: ChatDraft; partner: UserSummary }): ReactNode {
@@ -31,6 +30,6 @@ export function DraftContextBar({ draft, partner }: { draft: ChatDraft; partner:
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: 10 },
+  bar: { flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: 10 },
   quote: { flex: 1 },
 });

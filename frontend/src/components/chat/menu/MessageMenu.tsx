@@ -1,5 +1,5 @@
 import { BlurView } from "expo-blur";
-import { useState, type ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,26 +9,44 @@ import { ModalLayer } from "@/components/ui/ModalLayer";
 import { Entrance } from "@/components/ui/motion/Entrance";
 import { useThreadContext } from "@/hooks/chat/useThreadContext";
 import { useAccount } from "@/hooks/useAccount";
+import { useLayout } from "@/hooks/useLayout";
 import { changeMessage } from "@/services/chat/changeMessage";
 import { listMessageActions, type MessageAction } from "@/services/chat/messageActions";
 import type { ThreadMessage } from "@/services/chat/threadMessages";
-import { spacing } from "@/theme/tokens";
+import { layout, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { playTapHaptic } from "@/utils/haptics";
 
 import { MessagePreview } from "./MessagePreview";
-import { ReactionBar } from "./ReactionBar";
+import { REACTION_BAR_HEIGHT, ReactionBar } from "./ReactionBar";
+
+const MENU_GAP = 10;
+
+interface Props {
+  message: ThreadMessage;
+  /** The message's row in the thread. The lifted copy keeps its position when the menu fits there. */
+  rowView: View | null | undefined;
+  onDismissed(): void;
+}
 
 /** Lifts one message above the blurred thread, with its reactions above and its actions below. */
-export function MessageMenu({ message, onDismissed }: { message: ThreadMessage; onDismissed(): void }): ReactNode {
+export function MessageMenu({ message, rowView, onDismissed }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
   const account = useAccount();
   const { isReadOnly } = useThreadContext();
   const [isVisible, setIsVisible] = useState(true);
   const [chosenAction, setChosenAction] = useState<MessageAction>();
   const { stored } = message;
   const actions = listMessageActions(account, message, isReadOnly);
+  const canReact = stored && !isReadOnly;
+
+  const [rowTop, setRowTop] = useState(0);
+  useLayoutEffect(() => {
+    rowView?.measureInWindow((_x, y) => setRowTop(y));
+  }, [rowView]);
+  const previewOffset = insets.top + spacing.lg + (canReact ? REACTION_BAR_HEIGHT + MENU_GAP : 0);
 
   function closeMenu(action?: MessageAction): void {
     setChosenAction(action);
@@ -53,10 +71,15 @@ export function MessageMenu({ message, onDismissed }: { message: ThreadMessage; 
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: colors.scrim }}
-        contentContainerStyle={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        contentContainerStyle={[
+          styles.container,
+          isWide && styles.besideRail,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
       >
+        <View style={[styles.spacer, { maxHeight: Math.max(0, rowTop - previewOffset) }]} />
         <Entrance style={[styles.menu, message.isOwn && styles.ownMenu]}>
-          {stored && !isReadOnly && (
+          {canReact && (
             <ReactionBar selectedEmoji={message.ownReaction} onSelect={(emoji) => setReaction(stored.id, emoji)} />
           )}
           <MessagePreview message={message} />
@@ -84,13 +107,15 @@ export function MessageMenu({ message, onDismissed }: { message: ThreadMessage; 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  container: { flexGrow: 1, alignItems: "center" },
+  besideRail: { paddingLeft: layout.railWidth },
+  spacer: { flexGrow: 1 },
   menu: {
     zIndex: 1,
     alignItems: "flex-start",
-    gap: 10,
+    gap: MENU_GAP,
     width: "100%",
-    maxWidth: 420,
+    maxWidth: layout.maxColumnWidth,
     padding: spacing.lg,
     pointerEvents: "box-none",
   },

@@ -1,29 +1,43 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { BubbleSurface } from "@/components/chat/bubble/BubbleSurface";
+import { MessageMeta } from "@/components/chat/bubble/MessageMeta";
 import { MediaTile } from "@/components/media/MediaTile";
 import { Typography } from "@/components/ui/Typography";
 import { summarizeMessage } from "@/services/chat/messageSummary";
 import type { ThreadMessage } from "@/services/chat/threadMessages";
+import { spacing } from "@/theme/tokens";
 
 /** A short, non-interactive copy of a bubble, which shows what the menu acts on. */
 export function MessagePreview({ message }: { message: ThreadMessage }): ReactNode {
   const { isOwn, kind, media } = message;
   return (
-    <BubbleSurface isOwn={isOwn}>
+    <BubbleSurface isOwn={isOwn} style={styles.bubble}>
       {media && kind !== "voice" ? (
         <MediaTile media={media} style={styles.tile} />
       ) : (
-        <Typography color={isOwn ? "onButton" : "textMain"} numberOfLines={3} style={styles.text}>
-          {summarizeMessage(message)}
-        </Typography>
+        <View style={styles.textBlock}>
+          <Typography color={isOwn ? "onButton" : "textMain"} numberOfLines={3} style={styles.text}>
+            {summarizeMessage(message)}
+          </Typography>
+          <MessageMeta message={message} color={isOwn ? "onButton" : "textSecond"} />
+        </View>
       )}
     </BubbleSurface>
   );
 }
 
 const styles = StyleSheet.create({
+  bubble: { maxWidth: "82%" },
   tile: { width: 220, height: 165, borderRadius: 0 },
-  text: { marginHorizontal: 14, marginVertical: 9 },
+  textBlock: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    columnGap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+  },
+  text: { flexShrink: 1, maxWidth: "100%" },
 });

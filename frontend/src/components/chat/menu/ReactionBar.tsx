@@ -8,6 +8,9 @@ import { Touchable } from "@/components/ui/motion/Touchable";
 import { layout, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+/** One row of reactions, with the padding and the border. */
+export const REACTION_BAR_HEIGHT = layout.minTargetSize + 2 * (spacing.xs + 1);
+
 const COLUMN_COUNT = 6;
 const EMOJIS = "❤️ 😂 😍 🥺 👍 😘 🥰 🤗 😮 😢 😭 😡 🙈 😏 🤔 😴 🙄 😋 🔥 🎉 🙏 👏 💪 👀 🌙 ✨ 🌹 💋 💯 👎".split(" ");
 const FREQUENT_EMOJIS = EMOJIS.slice(0, COLUMN_COUNT - 1);

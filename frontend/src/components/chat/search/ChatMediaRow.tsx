@@ -1,15 +1,21 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { TileRow } from "@/components/albums/TileRow";
 import { MediaTile } from "@/components/media/MediaTile";
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import { describeMedia, formatMessageDateTime } from "@/services/chat/chatFormat";
-import { MEDIA_COLUMN_COUNT, type MediaRow } from "@/services/chat/mediaRows";
+import type { MediaRow } from "@/services/chat/mediaRows";
 import { radius, spacing } from "@/theme/tokens";
 
-export function ChatMediaRow({ row, onOpen }: { row: MediaRow; onOpen(messageKey: string): void }): ReactNode {
-  const cells = Array.from({ length: MEDIA_COLUMN_COUNT }, (_, index) => row.messages[index]);
+interface Props {
+  row: MediaRow;
+  columnCount: number;
+  onOpen(messageKey: string): void;
+}
+
+export function ChatMediaRow({ row, columnCount, onOpen }: Props): ReactNode {
   return (
     <>
       {row.startsMonth && (
@@ -17,27 +23,25 @@ export function ChatMediaRow({ row, onOpen }: { row: MediaRow; onOpen(messageKey
           {row.month}
         </Typography>
       )}
-      <View style={styles.row}>
-        {cells.map((message, index) => (
-          <View key={message?.key ?? index} style={styles.cell}>
-            {message?.media && (
+      <TileRow columnCount={columnCount} gap={spacing.xs}>
+        {row.messages.map(
+          ({ key, media, createdAt }) =>
+            media && (
               <Touchable
-                aria-label={`Open ${describeMedia(message.media)}, sent ${formatMessageDateTime(message.createdAt)}`}
-                onPress={() => onOpen(message.key)}
+                key={key}
+                aria-label={`Open ${describeMedia(media)}, sent ${formatMessageDateTime(createdAt)}`}
+                onPress={() => onOpen(key)}
               >
-                <MediaTile media={message.media} compact style={styles.tile} />
+                <MediaTile media={media} compact style={styles.tile} />
               </Touchable>
-            )}
-          </View>
-        ))}
-      </View>
+            ),
+        )}
+      </TileRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   month: { paddingVertical: spacing.md },
-  row: { flexDirection: "row", gap: spacing.xs },
-  cell: { flex: 1 },
   tile: { width: "100%", aspectRatio: 1, borderRadius: radius.small },
 });

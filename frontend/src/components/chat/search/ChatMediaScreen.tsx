@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useGridColumns } from "@/hooks/albums/useGridColumns";
 import { useChatState } from "@/hooks/chat/useChatState";
 import { useAccount } from "@/hooks/useAccount";
 import { useMe } from "@/hooks/useMe";
@@ -32,7 +33,8 @@ export function ChatMediaScreen(): ReactNode {
     meta: { persistence: "never" },
   });
   const messages = useMemo(() => (chat ? listThreadMessages(chat, items, [], []) : []), [chat, items]);
-  const rows = useMemo(() => buildMediaRows(messages), [messages]);
+  const columnCount = useGridColumns(3);
+  const rows = useMemo(() => buildMediaRows(messages, columnCount), [messages, columnCount]);
 
   return (
     <Screen header={<ScreenHeader title="Photos and videos" />}>
@@ -40,7 +42,7 @@ export function ChatMediaScreen(): ReactNode {
         query={query}
         rows={rows}
         getRowKey={(row) => row.key}
-        renderRow={(row) => <ChatMediaRow row={row} onOpen={setViewerKey} />}
+        renderRow={(row) => <ChatMediaRow row={row} columnCount={columnCount} onOpen={setViewerKey} />}
         rowGap={spacing.xs}
         empty={
           <EmptyState

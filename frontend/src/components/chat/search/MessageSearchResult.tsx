@@ -24,9 +24,14 @@ export function MessageSearchResult({ message, searchText }: { message: Message;
       <Card style={styles.card}>
         {sender && <Avatar user={sender} tone={isOwn ? "me" : "partner"} />}
         <View style={styles.texts}>
-          <Typography variant="caption" color="textSecond">
-            {isOwn ? "You" : partner?.nickname} · {formatMessageDateTime(message.createdAt)}
-          </Typography>
+          <View style={styles.heading}>
+            <Typography variant="smallStrong" numberOfLines={1}>
+              {isOwn ? "You" : partner?.nickname}
+            </Typography>
+            <Typography variant="caption" color="textSecond">
+              {formatMessageDateTime(message.createdAt)}
+            </Typography>
+          </View>
           <Typography numberOfLines={2}>
             {before}
             <Typography variant="bodyStrong" color="accent">
@@ -43,4 +48,11 @@ export function MessageSearchResult({ message, searchText }: { message: Message;
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: 14 },
   texts: { flex: 1, gap: spacing.xs / 2 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 });

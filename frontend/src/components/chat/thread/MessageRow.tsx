@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MessageBubble } from "@/components/chat/bubble/MessageBubble";
@@ -23,6 +23,8 @@ export function MessageRow({ message, isHighlighted }: { message: MessageRowData
   const { partner, isReadOnly, openMenu } = useThreadContext();
   const { key, isOwn, stored, status, unsendState } = message;
   const reply = stored && !isReadOnly ? () => startReply(account, stored) : undefined;
+  const rowRef = useRef<View>(null);
+  const openRowMenu = (): void => openMenu(key, rowRef.current);
 
   if (unsendState) {
     return (
@@ -33,13 +35,13 @@ export function MessageRow({ message, isHighlighted }: { message: MessageRowData
   }
 
   return (
-    <View testID="message" style={[styles.row, !message.joinsNext && styles.groupEnd]}>
+    <View ref={rowRef} testID="message" style={[styles.row, !message.joinsNext && styles.groupEnd]}>
       {isHighlighted && <View style={[styles.highlight, { backgroundColor: colors.moon }]} />}
-      <MessageGestures onLongPress={() => openMenu(key)} onSwipe={reply}>
+      <MessageGestures onLongPress={openRowMenu} onSwipe={reply}>
         <MessageLine
           isOwn={isOwn}
           menuLabel={`Options for ${isOwn ? "your" : `${partner.nickname}'s`} message: ${summarizeMessage(message)}`}
-          onOpenMenu={() => openMenu(key)}
+          onOpenMenu={openRowMenu}
           onReply={reply}
         >
           <View style={styles.bubbleColumn}>
@@ -50,7 +52,13 @@ export function MessageRow({ message, isHighlighted }: { message: MessageRowData
       </MessageGestures>
       {status === "failed" && <SendFailure message={message} />}
       {status !== "failed" && message.showsStatusLabel && (
-        <Typography aria-hidden variant="caption" color="textSecond" style={styles.statusLabel}>
+        <Typography
+          aria-hidden
+          variant="caption"
+          color="textSecond"
+          maxFontSizeMultiplier={1.5}
+          style={styles.statusLabel}
+        >
           {STATUS_LABELS[status]}
         </Typography>
       )}

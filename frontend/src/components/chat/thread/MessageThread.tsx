@@ -1,9 +1,10 @@
 import type { Chat } from "@moonthread/core/base";
 import { useMemo, useState, type ReactNode } from "react";
+import type { View } from "react-native";
 
 import { ChatMediaViewer } from "@/components/chat/ChatMediaViewer";
 import { MessageMenu } from "@/components/chat/menu/MessageMenu";
-import { ThreadContext } from "@/hooks/chat/useThreadContext";
+import { ThreadContext, type ThreadContextValue } from "@/hooks/chat/useThreadContext";
 import type { ThreadNavigation } from "@/hooks/chat/useThreadNavigation";
 import { useThreadRows } from "@/hooks/chat/useThreadRows";
 
@@ -23,14 +24,20 @@ export function MessageThread({ chat, navigation, empty, unreadAfterSeq, onVisib
   const { window, jumpCount, showMessage } = navigation;
   const rows = useThreadRows(chat, window, unreadAfterSeq);
   const messages = useMemo(() => rows.filter((row) => row.type === "message"), [rows]);
-  const [menuKey, setMenuKey] = useState<string>();
+  const [menuTarget, setMenuTarget] = useState<{ key: string; rowView: View | null }>();
   const [viewerKey, setViewerKey] = useState<string>();
-  const menuMessage = messages.find((message) => message.key === menuKey && !message.unsendState);
+  const menuMessage = messages.find((message) => message.key === menuTarget?.key && !message.unsendState);
 
   const { partner } = chat;
   const isReadOnly = chat.closedAt !== null;
   const context = useMemo(
-    () => ({ partner, isReadOnly, showMessage, openMenu: setMenuKey, openViewer: setViewerKey }),
+    (): ThreadContextValue => ({
+      partner,
+      isReadOnly,
+      showMessage,
+      openMenu: (key, rowView) => setMenuTarget({ key, rowView }),
+      openViewer: setViewerKey,
+    }),
     [partner, isReadOnly, showMessage],
   );
 
@@ -44,7 +51,9 @@ export function MessageThread({ chat, navigation, empty, unreadAfterSeq, onVisib
       ) : (
         <MessageList key={jumpCount} rows={rows} navigation={navigation} onVisibleSeqChange={onVisibleSeqChange} />
       )}
-      {menuMessage && <MessageMenu message={menuMessage} onDismissed={() => setMenuKey(undefined)} />}
+      {menuMessage && (
+        <MessageMenu message={menuMessage} rowView={menuTarget?.rowView} onDismissed={() => setMenuTarget(undefined)} />
+      )}
       <ChatMediaViewer partner={partner} messages={messages} messageKey={viewerKey} onChangeKey={setViewerKey} />
     </ThreadContext>
   );
