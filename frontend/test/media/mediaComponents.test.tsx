@@ -5,6 +5,7 @@ import { api, SECOND_MS, type MediaRef } from "@moonthread/core/base";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import type { ReactNode } from "react";
 import { Linking, Platform } from "react-native";
 
@@ -20,6 +21,7 @@ import { reportSentBytes } from "@/services/media/upload/uploadProgress";
 import { preparePlayback } from "@/services/voice/audioSession";
 import { ObservableValue } from "@/utils/ObservableValue";
 
+import { createChatServer } from "../support/chatServer";
 import * as fakeAudio from "../support/fakeMedia/fakeAudio";
 import { wakeLockTags } from "../support/fakeMedia/fakeKeepAwake";
 import { createMediaRef, FakeUploadServer } from "../support/fakeMedia/FakeUploadServer";
@@ -367,6 +369,23 @@ describe("playing voice messages", () => {
     await emitStatus({ error: "HTTP 404" });
     expect(fakeAudio.audioPlayers.at(-1)).toMatchObject({ uri: RENEWED_LINK.url, paused: false });
   });
+});
+
+test("a photo whose import ends during a recording stays in the chat's draft when the recording is sent", async () => {
+  let resolvePicker;
+  jest.mocked(launchImageLibraryAsync).mockReturnValueOnce(new Promise((resolve) => (resolvePicker = resolve)));
+  await renderApp("/chat", { server: createChatServer([]) });
+  await pressButton("Add a photo or video");
+  await answerDialog("Choose from library");
+  const recordButton = screen.getByRole("button", { name: "Record a voice message" });
+  fireEvent(recordButton, "responderGrant", { nativeEvent: { pageX: 0, pageY: 0 } });
+  resolvePicker({ canceled: false, assets: [createImageAsset()] });
+  await advanceTime(SECOND_MS);
+
+  fireEvent(recordButton, "responderRelease");
+  await advanceTime(100);
+  expect(screen.getByTestId("message")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Add a caption")).toBeOnTheScreen();
 });
 
 test("a picked avatar is uploaded and saved with the profile", async () => {
