@@ -101,6 +101,22 @@ test("picked photos are uploaded and sent in order, with the caption on the last
   ]);
 });
 
+test("sending a voice message keeps a picked photo in the draft", async () => {
+  const server = createChatServer();
+  new FakeUploadServer(server);
+  await renderApp("/chat", { server });
+  selectAssets([createImageAsset()]);
+  await pressButton("Add a photo or video");
+  await pressModalButton("Choose from library");
+  fireEvent(screen.getByLabelText("Record a voice message"), "accessibilityAction");
+  await advanceTime(3000);
+  fireEvent(screen.getByLabelText("Send voice message"), "accessibilityAction");
+  await advanceTime(200);
+
+  expect(listSentMessages(server)).toMatchObject([{ kind: "voice" }]);
+  expect(screen.getByLabelText("Add a caption")).toBeOnTheScreen();
+});
+
 test("a voice message shows its length before the first tap", async () => {
   const voice = createMessage(1, {
     kind: "voice",
