@@ -1,5 +1,3 @@
-import type { Message } from "@moonthread/core";
-
 import { selectUnfilteredMessages } from "../access/messages";
 import { Batcher } from "../concurrency/Batcher";
 import type { ServerContext } from "../context";
