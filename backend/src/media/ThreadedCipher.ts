@@ -34,15 +34,15 @@ export class ThreadedCipher implements BlockCipher {
     return this.runTask("encryptBlock", block) as Promise<Uint8Array[]>;
   }
 
-  decryptBlock(block: Block): Promise<Uint8Array[] | undefined> {
-    return this.runTask("decryptBlock", block);
+  decryptBlock(block: Block): Promise<Uint8Array | undefined> {
+    return this.runTask("decryptBlock", block) as Promise<Uint8Array | undefined>;
   }
 
   close(): Promise<void> {
     return this.pool.close();
   }
 
-  private runTask(name: keyof BlockCipher, block: Block): Promise<Uint8Array[] | undefined> {
+  private runTask(name: keyof BlockCipher, block: Block): Promise<unknown> {
     // For a single chunk, such as a thumbnail, the round trip would cost more than the work.
     if (block.bytes.length <= ENCRYPTED_CHUNK_BYTES) return inlineCipher[name](block);
     return this.pool.run(block, { name, transferList: listOwnedBuffers([block.bytes]) }).catch(throwWorkerFailure);

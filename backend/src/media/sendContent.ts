@@ -1,4 +1,4 @@
-import type { IncomingHttpHeaders, OutgoingHttpHeaders } from "node:http";
+import type { IncomingHttpHeaders, OutgoingHttpHeaders, ServerResponse } from "node:http";
 import { Readable } from "node:stream";
 
 import { ApiError, MINUTE_MS } from "@moonthread/core";
@@ -7,7 +7,7 @@ import parseRange from "range-parser";
 
 import type { MediaContent } from "./content";
 import type { ByteRange } from "./storage/byteRanges";
-import { releaseBuffer } from "./storage/ownedBuffers";
+import { releaseMemory } from "./storage/ownedBuffers";
 
 /** A client that stops reading is disconnected. A paused player resumes with a Range request. */
 const STALL_TIMEOUT_MS = MINUTE_MS;
@@ -26,23 +26,29 @@ function readRange(
   return range && [range.start, range.end + 1];
 }
 
+/** Resolves to true once the kernel has `piece`, and to false when the connection is gone. */
+function writePiece(response: ServerResponse, piece: Buffer): Promise<boolean> {
+  return new Promise((resolve) => {
+    const handleClose = (): void => resolve(false);
+    response.once("close", handleClose).write(piece, (error) => {
+      response.off("close", handleClose);
+      resolve(!error);
+    });
+  });
+}
+
 /** Writes past Fastify, because only the callback of `write` tells when a piece can be released. */
 async function streamBody(reply: FastifyReply, firstPiece: Buffer, pieces: AsyncIterable<Buffer>): Promise<void> {
   const response = reply.hijack().raw;
   response.setTimeout(STALL_TIMEOUT_MS).writeHead(reply.statusCode, reply.getHeaders() as OutgoingHttpHeaders);
-  const writePiece = (piece: Buffer): Promise<void> =>
-    new Promise((resolve) => {
-      response.once("close", resolve).write(piece, (error) => {
-        if (!error) releaseBuffer(piece);
-        response.off("close", resolve);
-        resolve();
-      });
-    });
   try {
-    await writePiece(firstPiece);
+    let previousPiece = firstPiece;
+    if (!(await writePiece(response, firstPiece))) return;
     for await (const piece of pieces) {
-      if (response.destroyed) return;
-      await writePiece(piece);
+      // The pieces that share memory are consecutive.
+      if (piece.buffer !== previousPiece.buffer) releaseMemory(previousPiece.buffer);
+      if (!(await writePiece(response, piece))) return;
+      previousPiece = piece;
     }
     response.end();
   } catch (error) {

@@ -33,8 +33,8 @@ function describeFailure(error: unknown): TaskOutcome<never> {
 function moveVariants(result: { variants: DerivedVariant[] }): unknown {
   // Copied here and not on the main thread, because sharp's own buffers cannot be transferred.
   const variants = result.variants.map(({ variant, bytes }) => ({ variant, bytes: new Uint8Array(bytes) }));
-  const views = variants.map(({ bytes }) => bytes);
-  return moveResult({ result: { ...result, variants } }, views);
+  const buffers = variants.map(({ bytes }) => bytes.buffer);
+  return moveResult({ result: { ...result, variants } }, buffers);
 }
 
 /** The main thread receives a `TaskOutcome`. */

@@ -10,6 +10,8 @@ export const TAG_BYTES = 16;
 export const ENCRYPTED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
 /** Each read, write and cipher task wakes a thread, so each takes several chunks. The format does not depend on it. */
 export const BLOCK_BYTES = 4 * CHUNK_BYTES;
+/** Node allocates the output of `update` twice. For a whole chunk, that costs as much as decrypting it. */
+const UPDATE_BYTES = CHUNK_BYTES / 2;
 
 /** Consecutive chunks of one blob. */
 export interface Block {
@@ -19,11 +21,11 @@ export interface Block {
   bytes: Uint8Array;
 }
 
-/** Each method releases `block.bytes`. */
+/** Each method consumes `block.bytes`. */
 export interface BlockCipher {
   encryptBlock(block: Block): Promise<Uint8Array[]>;
-  /** Returns one piece for each chunk, or undefined when a chunk fails authentication. */
-  decryptBlock(block: Block): Promise<Uint8Array[] | undefined>;
+  /** Decrypts in place. Returns undefined when a chunk fails authentication. */
+  decryptBlock(block: Block): Promise<Uint8Array | undefined>;
 }
 
 function splitBlock(block: Block, chunkBytes: number): { chunk: Uint8Array; nonce: Buffer }[] {
@@ -43,15 +45,20 @@ function encryptChunk(key: Uint8Array, nonce: Buffer, chunk: Uint8Array): Buffer
   return [ciphertext, cipher.getAuthTag()];
 }
 
-function decryptChunk(key: Uint8Array, nonce: Buffer, chunk: Uint8Array): Buffer | undefined {
-  const decipher = createDecipheriv("aes-256-gcm", key, nonce);
-  decipher.setAuthTag(chunk.subarray(-TAG_BYTES));
-  const plaintext = decipher.update(chunk.subarray(0, -TAG_BYTES));
+/** Writes the plaintext to `target`, which may overlap `chunk` if it starts no later. Returns whether it is authentic. */
+function decryptChunk(key: Uint8Array, nonce: Buffer, chunk: Uint8Array, target: Uint8Array): boolean {
+  const decipher = createDecipheriv("aes-256-gcm", key, nonce).setAuthTag(chunk.subarray(-TAG_BYTES));
+  const ciphertext = chunk.subarray(0, -TAG_BYTES);
+  for (let offset = 0; offset < ciphertext.length; offset += UPDATE_BYTES) {
+    const plaintext = decipher.update(ciphertext.subarray(offset, offset + UPDATE_BYTES));
+    target.set(plaintext, offset);
+    releaseBuffer(plaintext);
+  }
   try {
     decipher.final();
-    return plaintext;
+    return true;
   } catch {
-    return undefined;
+    return false;
   }
 }
 
@@ -64,8 +71,9 @@ export const inlineCipher: BlockCipher = {
   },
   async decryptBlock(block) {
     const chunks = splitBlock(block, ENCRYPTED_CHUNK_BYTES);
-    const pieces = chunks.map(({ chunk, nonce }) => decryptChunk(block.key, nonce, chunk));
-    releaseBuffer(block.bytes);
-    return pieces.every((piece) => piece !== undefined) ? pieces : undefined;
+    const isAuthentic = chunks.every(({ chunk, nonce }, index) =>
+      decryptChunk(block.key, nonce, chunk, block.bytes.subarray(index * CHUNK_BYTES)),
+    );
+    return isAuthentic ? block.bytes.subarray(0, -chunks.length * TAG_BYTES) : undefined;
   },
 };

@@ -13,14 +13,19 @@ export function listOwnedBuffers(views: Uint8Array[]): ArrayBuffer[] {
 }
 
 /**
- * Frees `view` now; nothing may still be reading it. Left to the garbage collector, a transfer's buffers cause several
+ * Frees `memory` now; nothing may still be reading it. Left to the garbage collector, a transfer's buffers cause several
  * full collections a second, each of which stalls chat. Node 20 lacks `ArrayBuffer.prototype.transfer`.
  */
-export function releaseBuffer(view: Uint8Array): void {
-  closedPort.postMessage(undefined, listOwnedBuffers([view]));
+export function releaseMemory(memory: ArrayBufferLike): void {
+  closedPort.postMessage(undefined, [memory as ArrayBuffer]);
 }
 
-/** Marks a worker task's `result`, so that the `views` in it reach the main thread without a copy. */
-export function moveResult(result: unknown, views: Uint8Array[]): unknown {
-  return move({ [transferableSymbol]: listOwnedBuffers(views), [valueSymbol]: result } as never);
+/** Frees the memory of `view`, unless other views may share it. */
+export function releaseBuffer(view: Uint8Array): void {
+  listOwnedBuffers([view]).forEach(releaseMemory);
+}
+
+/** Marks a worker task's `result`, so that the `buffers` in it reach the main thread without a copy. */
+export function moveResult(result: unknown, buffers: ArrayBufferLike[]): unknown {
+  return move({ [transferableSymbol]: buffers, [valueSymbol]: result } as never);
 }

@@ -35,39 +35,40 @@ function* listWindows(parts: StoredPart[], start: number, end: number): Generato
   }
 }
 
-async function readWindow({ store, keyring, cipher }: MediaStorage, window: ReadWindow): Promise<Buffer[]> {
+async function readWindow({ store, keyring, cipher }: MediaStorage, window: ReadWindow): Promise<Buffer> {
   const { part, start, end } = window;
   const chunkCount = Math.ceil(part.size_bytes / CHUNK_BYTES);
   const firstChunkIndex = Math.floor(start / CHUNK_BYTES);
   const endChunkIndex = Math.ceil(end / CHUNK_BYTES);
   const blobStart = firstChunkIndex * ENCRYPTED_CHUNK_BYTES;
   const blobEnd = Math.min(endChunkIndex * ENCRYPTED_CHUNK_BYTES, part.size_bytes + chunkCount * TAG_BYTES);
-  const bytes = Buffer.allocUnsafe(blobEnd - blobStart);
+  const bytes = Buffer.allocUnsafeSlow(blobEnd - blobStart);
   await store.readBlob(part.blob_id, blobStart, bytes);
 
   const key = keyring.unwrapKey(part);
-  const chunks = await cipher.decryptBlock({ key, firstChunkIndex, endsBlob: endChunkIndex === chunkCount, bytes });
-  if (!chunks) throw new StorageError("damaged", `blob ${part.blob_id} fails authentication after byte ${blobStart}`);
-  return chunks.map(({ buffer, byteOffset, length }, index) => {
-    const chunkStart = (firstChunkIndex + index) * CHUNK_BYTES;
-    return Buffer.from(buffer, byteOffset, length).subarray(Math.max(start - chunkStart, 0), end - chunkStart);
-  });
+  const plaintext = await cipher.decryptBlock({ key, firstChunkIndex, endsBlob: endChunkIndex === chunkCount, bytes });
+  if (!plaintext)
+    throw new StorageError("damaged", `blob ${part.blob_id} fails authentication after byte ${blobStart}`);
+  return Buffer.from(plaintext.buffer, start % CHUNK_BYTES, end - start);
 }
 
-/** Yields the authenticated plaintext from `start` up to `end` of the concatenated `parts`, reading only those chunks. */
+/**
+ * Yields the authenticated plaintext from `start` up to `end` of the concatenated `parts`, reading only those chunks.
+ * Each piece has an `ArrayBuffer` of its own.
+ */
 export async function* readParts(
   storage: MediaStorage,
   parts: StoredPart[],
   start = 0,
   end = Infinity,
 ): AsyncGenerator<Buffer> {
-  const pendingReads: Promise<Buffer[]>[] = [];
+  const pendingReads: Promise<Buffer>[] = [];
   for (const window of listWindows(parts, start, end)) {
     const read = readWindow(storage, window);
     // The consumer may stop before `read` is awaited.
     read.catch(() => undefined);
     pendingReads.push(read);
-    if (pendingReads.length > READ_AHEAD_WINDOWS) yield* (await pendingReads.shift()) ?? [];
+    if (pendingReads.length > READ_AHEAD_WINDOWS) yield* pendingReads.splice(0, 1);
   }
-  for (const read of pendingReads) yield* await read;
+  yield* pendingReads;
 }
