@@ -35,7 +35,8 @@ export function splitDate(date: CalendarDate): DateParts {
 
 /** Adding months or years clamps to the last day of the resulting month. */
 export function addToDate(date: CalendarDate, amount: number, unit: "days" | "months" | "years"): CalendarDate {
-  return parseDate(date).add(amount, unit).format(DATE_FORMAT);
+  const result = parseDate(date).add(amount, unit);
+  return joinDateParts({ year: result.year(), month: result.month() + 1, day: result.date() });
 }
 
 /** Negative when `endDate` is before `startDate`. */

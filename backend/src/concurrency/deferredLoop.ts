@@ -12,3 +12,6 @@ export function createDeferredLoop<Item>(
     if (items.push(item) === 1) schedule(handleItems);
   };
 }
+
+/** Runs a task once the event loop has read every socket that is ready. */
+export const runAfterSocketReads = createDeferredLoop<() => unknown>(setImmediate, (task) => task());

@@ -1,6 +1,7 @@
 import { api, createNotFoundError, MEDIA_VARIANTS } from "@moonthread/core";
 import type { FastifyInstance } from "fastify";
 
+import { runAfterSocketReads } from "../concurrency/deferredLoop";
 import type { ServerContext } from "../context";
 import type { Feature } from "../FeatureRegistry";
 import { mountRoute } from "../http/routes";
@@ -51,6 +52,8 @@ export const registerMedia: Feature = async (registry, context) => {
 
   const downloadBatcher = new DownloadBatcher(context);
   registry.addRoute(api.downloadMedia, async ({ params: { objectKey, token, fileName }, reply }) => {
+    // A grid's requests then pass each stage together, and share the first access query.
+    await new Promise<void>(runAfterSocketReads);
     const session = verifyUrlToken(context, "download", objectKey, token);
     const variant = MEDIA_VARIANTS.find((name) => fileName.startsWith(`${name}.`));
     if (!variant) throw createNotFoundError();

@@ -1,7 +1,7 @@
 import { ApiError, clientIdSchema } from "@moonthread/core";
 import { WebSocket } from "ws";
 
-import { createDeferredLoop } from "../concurrency/deferredLoop";
+import { runAfterSocketReads } from "../concurrency/deferredLoop";
 import type { ServerContext } from "../context";
 import { convertToApiError } from "../http/errors";
 import type { Connection } from "./Connection";
@@ -11,8 +11,6 @@ const MAX_PENDING_FRAMES = 64;
 
 export type UncheckedFrame = { type: string } & Record<string, unknown>;
 export type FrameHandler = (connection: Connection, frame: UncheckedFrame) => void | Promise<void>;
-
-const runAfterSocketReads = createDeferredLoop<() => unknown>(setImmediate, (task) => task());
 
 export function parseFrame(frameJson: string): UncheckedFrame | undefined {
   try {
