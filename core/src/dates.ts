@@ -41,7 +41,7 @@ export function addToDate(date: CalendarDate, amount: number, unit: "days" | "mo
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return parseDate(endDate).diff(parseDate(startDate), "days");
+  return moment.duration(Date.parse(endDate) - Date.parse(startDate)).asDays();
 }
 
 export function countDaysTogether(startDate: CalendarDate, today: CalendarDate): number {

@@ -6,7 +6,8 @@ export const DATE_RULE_COLUMNS = ["calendar", "year", "month", "day", "is_leap_m
 
 export type DateRuleColumns = Pick<Row<"anniversaries">, (typeof DATE_RULE_COLUMNS)[number]>;
 
-export function readDateRule({ calendar, year, month, day, ...row }: DateRuleColumns): DateRule {
+export function readDateRule(row: DateRuleColumns): DateRule {
+  const { calendar, year, month, day } = row;
   return { calendar, year, month, day, isLeapMonth: row.is_leap_month, repeatYearly: row.repeat_yearly };
 }
 

@@ -18,11 +18,14 @@ export function listOccurrences(
   count: number = LISTED_OCCURRENCE_COUNT,
 ): [CalendarDate, ...CalendarDate[]] {
   if (!rule.repeatYearly) return [system.convertToSolar(rule)];
-  const getOccurrence = (year: number): CalendarDate => system.convertToSolar({ ...rule, year });
-  const startYear = Math.max(rule.year, system.convertFromSolar(fromDate).year);
-  const firstYear = getOccurrence(startYear) < fromDate ? startYear + 1 : startYear;
-  const laterDates = Array.from({ length: count - 1 }, (_item, index) => getOccurrence(firstYear + 1 + index));
-  return [getOccurrence(firstYear), ...laterDates];
+  const { calendar, month, day, isLeapMonth } = rule;
+  const getOccurrence = (year: number): CalendarDate =>
+    system.convertToSolar({ calendar, year, month, day, isLeapMonth });
+  let year = Math.max(rule.year, system.convertFromSolar(fromDate).year);
+  const startYearDate = getOccurrence(year);
+  const dates: [CalendarDate, ...CalendarDate[]] = [startYearDate < fromDate ? getOccurrence(++year) : startYearDate];
+  while (dates.length < count) dates.push(getOccurrence(++year));
+  return dates;
 }
 
 /** The earliest date that it can be anywhere while it is `today` somewhere. */
