@@ -1,10 +1,13 @@
+import { join } from "node:path";
+
 import { defineConfig } from "@playwright/test";
 
 import { chromiumLaunchOptions } from "./support/chromium";
 
 export default defineConfig({
   testDir: "browser",
-  globalSetup: "../backend/test/support/globalSetup.ts",
+  // Absolute, because the configurations in subdirectories extend this one.
+  globalSetup: join(import.meta.dirname, "../backend/test/support/globalSetup.ts"),
   outputDir: ".output/results",
   timeout: 180_000,
   expect: { timeout: 20_000 },
