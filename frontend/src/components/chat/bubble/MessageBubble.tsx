@@ -6,12 +6,12 @@ import { useLayout } from "@/hooks/useLayout";
 import { isLargeEmojiText } from "@/services/chat/messageText";
 import type { MessageRowData } from "@/services/chat/threadRows";
 import { getAspectRatio, type DisplayMedia } from "@/services/media/LocalFile";
-import { spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { BubbleMedia } from "./BubbleMedia";
 import { BubbleQuote } from "./BubbleQuote";
 import { BubbleSurface } from "./BubbleSurface";
+import { bubbleTextStyles } from "./bubbleTextStyles";
 import { BubbleVoice } from "./BubbleVoice";
 import { LinkedText } from "./LinkedText";
 import { MessageMeta } from "./MessageMeta";
@@ -51,8 +51,8 @@ export function MessageBubble({ message }: { message: MessageRowData }): ReactNo
       {media && mediaSize && <BubbleMedia message={message} media={media} size={mediaSize} />}
       {media && kind === "voice" && <BubbleVoice message={message} media={media} />}
       {text ? (
-        <View style={styles.textBlock}>
-          <Typography color={isOwn ? "onButton" : "textMain"} style={styles.text}>
+        <View style={bubbleTextStyles.block}>
+          <Typography color={isOwn ? "onButton" : "textMain"} style={bubbleTextStyles.text}>
             <LinkedText text={text} />
           </Typography>
           <MessageMeta message={message} color={isOwn ? "onButton" : "textSecond"} />
@@ -65,14 +65,4 @@ export function MessageBubble({ message }: { message: MessageRowData }): ReactNo
 const styles = StyleSheet.create({
   ownEmoji: { alignItems: "flex-end" },
   largeEmoji: { fontSize: 48, lineHeight: 62 },
-  // The time shares the line with a short text, and wraps below a long one.
-  textBlock: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "flex-end",
-    columnGap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-  },
-  text: { flexShrink: 1, maxWidth: "100%" },
 });

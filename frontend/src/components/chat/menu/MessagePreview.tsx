@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BubbleSurface } from "@/components/chat/bubble/BubbleSurface";
+import { bubbleTextStyles } from "../bubble/bubbleTextStyles";
 import { MessageMeta } from "@/components/chat/bubble/MessageMeta";
 import { MediaTile } from "@/components/media/MediaTile";
 import { Typography } from "@/components/ui/Typography";
 import { summarizeMessage } from "@/services/chat/messageSummary";
 import type { ThreadMessage } from "@/services/chat/threadMessages";
-import { spacing } from "@/theme/tokens";
 
 /** A short, non-interactive copy of a bubble, which shows what the menu acts on. */
 export function MessagePreview({ message }: { message: ThreadMessage }): ReactNode {
@@ -17,8 +17,8 @@ export function MessagePreview({ message }: { message: ThreadMessage }): ReactNo
       {media && kind !== "voice" ? (
         <MediaTile media={media} style={styles.tile} />
       ) : (
-        <View style={styles.textBlock}>
-          <Typography color={isOwn ? "onButton" : "textMain"} numberOfLines={3} style={styles.text}>
+        <View style={bubbleTextStyles.block}>
+          <Typography color={isOwn ? "onButton" : "textMain"} numberOfLines={3} style={bubbleTextStyles.text}>
             {summarizeMessage(message)}
           </Typography>
           <MessageMeta message={message} color={isOwn ? "onButton" : "textSecond"} />
@@ -31,13 +31,4 @@ export function MessagePreview({ message }: { message: ThreadMessage }): ReactNo
 const styles = StyleSheet.create({
   bubble: { maxWidth: "82%" },
   tile: { width: 220, height: 165, borderRadius: 0 },
-  textBlock: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "flex-end",
-    columnGap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-  },
-  text: { flexShrink: 1, maxWidth: "100%" },
 });
