@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -5,5 +7,7 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// The default leaves one core idle, which doubles a first build on two.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;
