@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Circle } from "react-native-progress";
+import { ProgressCircle } from "react-native-progress/Circle";
 
 import { Touchable } from "@/components/ui/motion/Touchable";
 import { useUploadProgress } from "@/hooks/media/useUploadProgress";
@@ -33,7 +33,7 @@ export function UploadOverlay({ files, onCancel, compact }: Props): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.centered, styles.overlay]}>
       <View style={[styles.ring, { backgroundColor: colors.scrim }]}>
         <View role="progressbar" aria-label="Uploading" aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
-          <Circle
+          <ProgressCircle
             progress={Math.max(MIN_VISIBLE_PROGRESS, progress)}
             animated={false}
             size={size}
