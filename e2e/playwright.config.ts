@@ -4,9 +4,6 @@ import { defineConfig } from "@playwright/test";
 
 import { chromiumLaunchOptions } from "./support/chromium";
 
-/** A test's page closes before optimized code would repay its compilation. */
-const V8_FLAGS = "--js-flags=--no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=32";
-
 export default defineConfig({
   testDir: "browser",
   // Absolute, because the configurations in subdirectories extend this one.
@@ -17,8 +14,5 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: "list",
-  use: {
-    launchOptions: { ...chromiumLaunchOptions, args: [...chromiumLaunchOptions.args, V8_FLAGS] },
-    actionTimeout: 20_000,
-  },
+  use: { launchOptions: chromiumLaunchOptions, actionTimeout: 20_000 },
 });
