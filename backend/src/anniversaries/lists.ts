@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { selectOwnAnniversaries, selectVisibleAnniversaries } from "../access/anniversaries";
 import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import { buildPage, decodeCursor, selectPage } from "../database/pagination";
 import { DATE_RULE_COLUMNS, readDateRule } from "./dateRule";
 import { getUserToday, loadViewerRows, presentAnniversary } from "./presenter";
@@ -34,10 +35,10 @@ export async function listAnniversaries(
     .sort((left, right) => left.rank - right.rank);
   const page = buildPage(ranking, ({ id, rank }) => [rank, id], limit);
 
-  const pageIds = sql`${page.items.map(({ id }) => id)}::uuid[]`;
+  const pageIds = page.items.map(({ id }) => id);
   const pageQuery = anniversaries
-    .where(sql<boolean>`anniversaries.id = ANY(${pageIds})`)
-    .orderBy(sql`array_position(${pageIds}, anniversaries.id)`);
+    .where("anniversaries.id", "=", matchAny(pageIds))
+    .orderBy(sql`array_position(${pageIds}::uuid[], anniversaries.id)`);
   const rows = await loadViewerRows(pageQuery, viewerId);
   return { ...page, items: rows.map((row) => presentAnniversary(row, viewerId, today)) };
 }

@@ -5,6 +5,7 @@ import { sql, type SqlBool } from "kysely";
 import { selectVisibleNotifications } from "../access/notifications";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import { matchAny } from "../database/arrays";
 import { buildPage, selectPage } from "../database/pagination";
 import type { Database } from "../database/schema";
 import { presentUserSummary } from "../users/summaries";
@@ -66,7 +67,7 @@ export async function markNotificationsRead(
     .set({ is_read: true })
     .where("user_id", "=", userId)
     .where(sql<SqlBool>`NOT is_read`)
-    .$if(ids !== undefined, (query) => query.where(sql<SqlBool>`id = ANY(${ids})`))
+    .$if(ids !== undefined, (query) => query.where("id", "=", matchAny(ids ?? [])))
     .$if(targetId !== undefined, (query) =>
       query.where(sql<SqlBool>`target_id = ${targetId}`).where("type", "not in", WARNING_TYPES),
     )
