@@ -21,10 +21,11 @@ export function listOccurrences(
   const { calendar, month, day, isLeapMonth } = rule;
   const getOccurrence = (year: number): CalendarDate =>
     system.convertToSolar({ calendar, year, month, day, isLeapMonth });
-  let year = Math.max(rule.year, system.convertFromSolar(fromDate).year);
-  const startYearDate = getOccurrence(year);
-  const dates: [CalendarDate, ...CalendarDate[]] = [startYearDate < fromDate ? getOccurrence(++year) : startYearDate];
-  while (dates.length < count) dates.push(getOccurrence(++year));
+  const startYear = Math.max(rule.year, system.convertFromSolar(fromDate).year);
+  const startYearDate = getOccurrence(startYear);
+  const firstYear = startYearDate < fromDate ? startYear + 1 : startYear;
+  const dates: [CalendarDate, ...CalendarDate[]] = [firstYear === startYear ? startYearDate : getOccurrence(firstYear)];
+  while (dates.length < count) dates.push(getOccurrence(firstYear + dates.length));
   return dates;
 }
 
