@@ -26,22 +26,23 @@ function createBus() {
   return { bus, onEvent, onMissedEvents };
 }
 
-test("a process that was alone tells a new peer that it skipped events", async () => {
+async function startPeerAfterSkippedEvent() {
   const [first, second] = [createBus(), createBus()];
   await first.bus.start();
   first.bus.publish(TOPIC, "while alone");
-
   await second.bus.start();
+  return { first, second };
+}
+
+test("a process that was alone tells a new peer that it skipped events", async () => {
+  const { first, second } = await startPeerAfterSkippedEvent();
 
   await expect.poll(() => second.onMissedEvents).toHaveBeenCalledOnce();
   expect(first.onMissedEvents).not.toHaveBeenCalled();
 });
 
 test("events reach a new peer once it has been told of the skipped ones", async () => {
-  const [first, second] = [createBus(), createBus()];
-  await first.bus.start();
-  first.bus.publish(TOPIC, "while alone");
-  await second.bus.start();
+  const { first, second } = await startPeerAfterSkippedEvent();
   await expect.poll(() => second.onMissedEvents).toHaveBeenCalled();
 
   first.bus.publish(TOPIC, "with a peer");
