@@ -9,6 +9,12 @@ module.exports = {
       from: { path: "^core/src" },
       to: { pathNot: "^core/src|(^|node_modules/)(lunar-javascript|moment|unicode-segmenter|yup)(/|$)" },
     },
+    {
+      name: "core-base-has-no-schemas-or-lunar-tables",
+      severity: "error",
+      from: { path: "^core/src/base\\.ts$" },
+      to: { path: "(^|node_modules/)(lunar-javascript|yup)(/|$)", reachable: true },
+    },
     { name: "app-does-not-import-server", severity: "error", from: { path: "^frontend" }, to: { path: "^backend" } },
     { name: "server-does-not-import-app", severity: "error", from: { path: "^backend" }, to: { path: "^frontend" } },
     {

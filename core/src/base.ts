@@ -1,26 +1,12 @@
-// Everything except the lunar calendar, whose tables (100 kB compressed) the app loads on demand.
+// What the app needs to start. It loads the schemas (./contract) and the lunar tables (./lunar) on demand.
 export * from "./calendar";
-export * from "./contract/account";
-export * from "./contract/albums";
-export * from "./contract/anniversaries";
-export * from "./contract/api";
-export * from "./contract/assistant";
-export * from "./contract/auth";
-export * from "./contract/chat";
-export * from "./contract/chatFrames";
-export * from "./contract/devices";
-export * from "./contract/media";
-export * from "./contract/memories";
-export * from "./contract/notifications";
-export * from "./contract/pairing";
-export * from "./contract/route";
-export * from "./contract/socialSignIn";
-export * from "./contract/socket";
-export * from "./contract/square";
-export * from "./contract/users";
+export type * from "./contract";
+export { endpoints as api } from "./contract/endpoints";
+export { buildRoutePath } from "./contract/route";
+export { SOCKET_CLOSE_UNAUTHENTICATED, SOCKET_PATH } from "./contract/socket";
 export * from "./dates";
 export * from "./errors";
 export * from "./limits";
-export * from "./schemas";
+export * from "./mediaLimits";
 export * from "./text";
 export * from "./visibility";

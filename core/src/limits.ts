@@ -7,6 +7,11 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const PAGE_SIZE = 20;
+export const MAX_ANNIVERSARY_PAGE_SIZE = 500;
+export const MAX_MEMORIES_PER_REQUEST = 100;
+
+/** iOS holds at most 64 pending notifications. */
+export const MAX_DEVICE_REMINDERS = 60;
 
 /** Applies to deleted memories, anniversaries and albums, the recycle bin, and closed chats. */
 export const RETENTION_DAYS = 30;

@@ -1,4 +1,5 @@
-import { api, NOTIFICATION_KINDS, type Anniversary, type NotificationSettings, type Push } from "@moonthread/core/base";
+import { api, type Anniversary, type NotificationSettings, type Push } from "@moonthread/core/base";
+import { NOTIFICATION_KINDS } from "@moonthread/core/contract";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";

@@ -3,7 +3,7 @@ import { array, boolean, number, string } from "yup";
 import { CALENDAR_TYPES, MAX_CALENDAR_YEAR, MIN_CALENDAR_YEAR, REMINDER_LEAD_DAYS } from "../calendar";
 import type { DateRule, ReminderLeadDays, ReminderSettings } from "../calendar";
 import type { CalendarDate, Instant } from "../dates";
-import { MAX_CHARACTERS } from "../limits";
+import { MAX_ANNIVERSARY_PAGE_SIZE, MAX_CHARACTERS, MAX_DEVICE_REMINDERS } from "../limits";
 import {
   clientIdSchema,
   createObjectSchema,
@@ -19,9 +19,6 @@ export const ANNIVERSARY_VISIBILITIES = ["private", "partner"] as const;
 export type AnniversaryVisibility = (typeof ANNIVERSARY_VISIBILITIES)[number];
 
 export const MAX_ANNIVERSARIES_PER_USER = 1000;
-export const MAX_ANNIVERSARY_PAGE_SIZE = 500;
-/** iOS holds at most 64 pending notifications. */
-export const MAX_DEVICE_REMINDERS = 60;
 
 /** The fields that only the owner can change, and that `version` guards. */
 export interface AnniversaryContent extends DateRule {

@@ -14,7 +14,7 @@ import { socialSignInRoutes } from "./socialSignIn";
 import { squareRoutes } from "./square";
 import { userRoutes } from "./users";
 
-/** Every REST route. Server validation, the app's client and the OpenAPI document derive from this table. */
+/** Every REST route. Server validation, the app's `endpoints` and the OpenAPI document derive from this table. */
 export const api = {
   ...accountRoutes,
   ...albumRoutes,

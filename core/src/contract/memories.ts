@@ -1,7 +1,8 @@
 import { array, number, string } from "yup";
 
 import type { CalendarDate, Instant } from "../dates";
-import { MAX_CHARACTERS } from "../limits";
+import { MAX_CHARACTERS, MAX_MEMORIES_PER_REQUEST } from "../limits";
+import { MAX_IMAGES_PER_MEMORY } from "../mediaLimits";
 import {
   attachmentSchema,
   calendarDateSchema,
@@ -15,11 +16,9 @@ import {
 } from "../schemas";
 import { VISIBILITIES, type Visibility } from "../visibility";
 import type { Engagement } from "./engagement";
-import { MAX_IMAGES_PER_MEMORY, type MediaRef } from "./media";
+import type { MediaRef } from "./media";
 import { declareResponse, defineRoute, type Page } from "./route";
 import type { UserSummary } from "./users";
-
-export const MAX_MEMORIES_PER_REQUEST = 100;
 
 export const PREVIEW_VIEWERS = ["partner", "anyone"] as const;
 export type PreviewViewer = (typeof PREVIEW_VIEWERS)[number];

@@ -31,6 +31,9 @@ export interface RouteDefinition {
   response: ResponseDeclaration<unknown>;
 }
 
+/** What a client needs of a route at run time. Its other fields only type the request and the response. */
+export type Endpoint<Route extends RouteDefinition = RouteDefinition> = Pick<Route, "method" | "path"> & Partial<Route>;
+
 export function defineRoute<const Route extends RouteDefinition>(route: Route): Route {
   return route;
 }
@@ -41,20 +44,23 @@ type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${i
     ? Name
     : never;
 
-export type RouteParams<Route extends RouteDefinition> = Record<ParamNames<Route["path"]>, string>;
-export type RouteQuery<Route> = Route extends { query: infer Query extends Schema } ? InferType<Query> : undefined;
-export type RouteBody<Route> = Route extends { body: infer Body extends Schema } ? InferType<Body> : undefined;
-export type RouteResponse<Route> = Route extends { response: ResponseDeclaration<infer Response> } ? Response : never;
+export type RouteParams<Route extends Endpoint> = Record<ParamNames<Route["path"]>, string>;
+export type RouteQuery<Route> =
+  Required<Route> extends { query: infer Query extends Schema } ? InferType<Query> : undefined;
+export type RouteBody<Route> =
+  Required<Route> extends { body: infer Body extends Schema } ? InferType<Body> : undefined;
+export type RouteResponse<Route> =
+  Required<Route> extends { response: ResponseDeclaration<infer Response> } ? Response : never;
 
 /** What a caller passes: only the parts that the route declares. */
-export type RouteInput<Route extends RouteDefinition> = ([ParamNames<Route["path"]>] extends [never]
+export type RouteInput<Route extends Endpoint> = ([ParamNames<Route["path"]>] extends [never]
   ? { params?: undefined }
   : { params: RouteParams<Route> }) &
-  (Route extends { query: Schema } ? { query?: RouteQuery<Route> } : { query?: undefined }) &
-  (Route extends { body: Schema } ? { body: RouteBody<Route> } : { body?: undefined });
+  (Required<Route> extends { query: Schema } ? { query?: RouteQuery<Route> } : { query?: undefined }) &
+  (Required<Route> extends { body: Schema } ? { body: RouteBody<Route> } : { body?: undefined });
 
 /** The input argument, optional when the route needs none. */
-export type RouteArguments<Route extends RouteDefinition, Options = object> =
+export type RouteArguments<Route extends Endpoint, Options = object> =
   object extends RouteInput<Route> ? [input?: RouteInput<Route> & Options] : [input: RouteInput<Route> & Options];
 
 export interface UntypedRouteInput {
@@ -64,7 +70,7 @@ export interface UntypedRouteInput {
 }
 
 /** Builds the path and query string, starting with `API_PREFIX`. */
-export function buildRoutePath(route: RouteDefinition, { params = {}, query = {} }: UntypedRouteInput = {}): string {
+export function buildRoutePath(route: Endpoint, { params = {}, query = {} }: UntypedRouteInput = {}): string {
   const path = route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name] ?? ""));
   const queryString = Object.entries(query)
     .flatMap(([name, value]) => (value === undefined || value === null ? [] : `${name}=${encodeURIComponent(value)}`))

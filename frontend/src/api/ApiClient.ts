@@ -1,12 +1,6 @@
 import { ApiError, buildRoutePath, ERROR_STATUS_CODES, SECOND_MS } from "@moonthread/core/base";
-import type {
-  ErrorBody,
-  RouteArguments,
-  RouteDefinition,
-  RouteResponse,
-  UntypedRouteInput,
-} from "@moonthread/core/base";
-import { create as createAxios, type AxiosInstance } from "axios";
+import type { Endpoint, ErrorBody, RouteArguments, RouteResponse, UntypedRouteInput } from "@moonthread/core/base";
+import axios from "axios";
 
 import { NetworkError } from "./errors";
 import type { Network } from "./Network";
@@ -29,29 +23,26 @@ export class ApiClient {
   /** For the requests that bypass axios: streams and file transfers. */
   readonly authorizationHeaders: Record<string, string>;
   readonly serverUrl: string;
-  private readonly http: AxiosInstance;
 
   constructor(
-    network: Network,
+    private readonly network: Network,
     private readonly credentials?: Credentials,
   ) {
     this.serverUrl = network.serverUrl;
     this.authorizationHeaders = credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
-    this.http = createAxios({
-      baseURL: network.serverUrl,
-      adapter: network.httpAdapter,
-      headers: this.authorizationHeaders,
-      validateStatus: null,
-    });
   }
 
-  async call<Route extends RouteDefinition>(
+  async call<Route extends Endpoint>(
     route: Route,
     ...[typedInput]: RouteArguments<Route, RequestOptions>
   ): Promise<RouteResponse<Route>> {
     const input = (typedInput ?? {}) as UntypedRouteInput & RequestOptions;
-    const response = await this.http
+    const response = await axios
       .request<unknown>({
+        baseURL: this.serverUrl,
+        adapter: this.network.httpAdapter,
+        headers: this.authorizationHeaders,
+        validateStatus: null,
         method: route.method,
         url: buildRoutePath(route, input),
         // Without a body, axios labels a POST or PUT as a form, which the server does not accept.

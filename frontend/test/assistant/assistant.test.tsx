@@ -1,4 +1,5 @@
-import { api, ASSISTANT_ERRORS, DEFAULT_HELP_NOTICE, MINUTE_MS } from "@moonthread/core/base";
+import { api, MINUTE_MS } from "@moonthread/core/base";
+import { ASSISTANT_ERRORS, DEFAULT_HELP_NOTICE } from "@moonthread/core/contract";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fetch } from "expo/fetch";
 

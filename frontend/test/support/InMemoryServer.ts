@@ -1,8 +1,9 @@
-import { api, API_PREFIX, ApiError, createNotFoundError, parseInput, parseQuery } from "@moonthread/core/base";
+import { api, ApiError, createNotFoundError } from "@moonthread/core/base";
+import { api as contract, API_PREFIX, parseInput, parseQuery } from "@moonthread/core/contract";
 import type {
   ClientFrame,
+  Endpoint,
   RouteBody,
-  RouteDefinition,
   RouteParams,
   RouteQuery,
   RouteResponse,
@@ -13,15 +14,15 @@ import type { Network } from "@/api/Network";
 
 import { EchoSocket } from "./EchoSocket";
 
-interface RecordedRequest<Route extends RouteDefinition> {
+interface RecordedRequest<Route extends Endpoint> {
   params: RouteParams<Route>;
   query: RouteQuery<Route>;
   body: RouteBody<Route>;
 }
 
 /** As in the real router, a static segment wins over a parameter. */
-const ROUTES = Object.values<RouteDefinition>(api).sort(
-  (left, right) => left.path.split(":").length - right.path.split(":").length,
+const ROUTE_ENTRIES = Object.entries<Endpoint>(api).sort(
+  ([, left], [, right]) => left.path.split(":").length - right.path.split(":").length,
 );
 
 /** Serves the contract's routes from handlers that a test supplies. It validates input, and holds no server rule. */
@@ -43,7 +44,7 @@ export class InMemoryServer {
     },
   };
 
-  setHandler<Route extends RouteDefinition>(
+  setHandler<Route extends Endpoint>(
     route: Route,
     handler: (request: RecordedRequest<Route>) => RouteResponse<Route> | Promise<RouteResponse<Route>>,
   ) {
@@ -51,11 +52,11 @@ export class InMemoryServer {
     return this;
   }
 
-  hasHandler(route: RouteDefinition) {
+  hasHandler(route: Endpoint) {
     return this.handlers.has(route);
   }
 
-  listRequests<Route extends RouteDefinition>(route: Route): RecordedRequest<Route>[] {
+  listRequests<Route extends Endpoint>(route: Route): RecordedRequest<Route>[] {
     return this.requests.filter((entry) => entry.route === route).map((entry) => entry.request);
   }
 
@@ -70,13 +71,14 @@ export class InMemoryServer {
   private async answerRequest({ method, url, data }) {
     const [path, queryString] = url.split("?");
     try {
-      for (const route of ROUTES) {
+      for (const [routeName, route] of ROUTE_ENTRIES) {
         const match = new RegExp(`^${API_PREFIX}${route.path.replace(/:(\w+)/g, "(?<$1>[^/]+)")}$`).exec(path);
         if (!match || route.method !== method.toUpperCase()) continue;
+        const { query, body } = contract[routeName];
         const request = {
           params: { ...match.groups },
-          query: route.query && parseQuery(route.query, Object.fromEntries(new URLSearchParams(queryString))),
-          body: route.body && parseInput(route.body, JSON.parse(data ?? "{}")),
+          query: query && parseQuery(query, Object.fromEntries(new URLSearchParams(queryString))),
+          body: body && parseInput(body, JSON.parse(data ?? "{}")),
         };
         this.requests.push({ route, request });
         if (!this.handlers.has(route)) break;

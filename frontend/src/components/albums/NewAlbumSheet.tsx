@@ -1,4 +1,5 @@
-import { albumNameSchema, api, MAX_CHARACTERS, parseInput, type AlbumVisibility } from "@moonthread/core/base";
+import { api, MAX_CHARACTERS, type AlbumVisibility } from "@moonthread/core/base";
+import { albumNameSchema, parseInput } from "@moonthread/core/contract";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

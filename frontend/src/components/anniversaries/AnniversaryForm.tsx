@@ -1,4 +1,5 @@
-import { ANNIVERSARY_VISIBILITIES, MAX_CALENDAR_YEAR, MAX_CHARACTERS, solarCalendar } from "@moonthread/core/base";
+import { MAX_CALENDAR_YEAR, MAX_CHARACTERS, solarCalendar } from "@moonthread/core/base";
+import { ANNIVERSARY_VISIBILITIES } from "@moonthread/core/contract";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useRef, type ReactNode } from "react";

@@ -1,4 +1,5 @@
-import { ASSISTANT_MODES, type AssistantMode } from "@moonthread/core/base";
+import type { AssistantMode } from "@moonthread/core/base";
+import { ASSISTANT_MODES } from "@moonthread/core/contract";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 

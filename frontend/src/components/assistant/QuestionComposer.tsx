@@ -1,4 +1,5 @@
-import { getValidationMessage, questionSchema, trimText } from "@moonthread/core/base";
+import { trimText } from "@moonthread/core/base";
+import { getValidationMessage, questionSchema } from "@moonthread/core/contract";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";

@@ -1,9 +1,5 @@
-import {
-  ASSISTANT_DAILY_LIMIT,
-  ASSISTANT_ERRORS,
-  DEFAULT_HELP_NOTICE,
-  type AssistantStatus,
-} from "@moonthread/core/base";
+import type { AssistantStatus } from "@moonthread/core/base";
+import { ASSISTANT_DAILY_LIMIT, ASSISTANT_ERRORS, DEFAULT_HELP_NOTICE } from "@moonthread/core/contract";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,4 +1,5 @@
-import { api, ApiError, hasErrorCode, inviteCodeSchema, parseInput, type CalendarDate } from "@moonthread/core/base";
+import { api, ApiError, hasErrorCode, type CalendarDate } from "@moonthread/core/base";
+import { inviteCodeSchema, parseInput } from "@moonthread/core/contract";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 

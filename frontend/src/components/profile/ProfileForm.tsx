@@ -1,4 +1,5 @@
-import { MAX_CHARACTERS, nicknameSchema, parseInput } from "@moonthread/core/base";
+import { MAX_CHARACTERS } from "@moonthread/core/base";
+import { nicknameSchema, parseInput } from "@moonthread/core/contract";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";

@@ -1,12 +1,5 @@
-import {
-  api,
-  normalizeCode,
-  normalizeEmail,
-  parseInput,
-  SIGN_IN_CODE_LENGTH,
-  signInCodeSchema,
-  type SignInResult,
-} from "@moonthread/core/base";
+import { api, normalizeCode, normalizeEmail, type SignInResult } from "@moonthread/core/base";
+import { parseInput, SIGN_IN_CODE_LENGTH, signInCodeSchema } from "@moonthread/core/contract";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,4 +1,5 @@
-import { api, emailSchema, parseInput } from "@moonthread/core/base";
+import { api } from "@moonthread/core/base";
+import { emailSchema, parseInput } from "@moonthread/core/contract";
 import type { ReactNode } from "react";
 
 import type { ApiClient } from "@/api/ApiClient";

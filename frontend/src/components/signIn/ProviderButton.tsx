@@ -1,11 +1,5 @@
-import {
-  api,
-  ApiError,
-  buildRoutePath,
-  SOCIAL_CALLBACK_PATH,
-  type SignInResult,
-  type SocialProvider,
-} from "@moonthread/core/base";
+import { api, ApiError, buildRoutePath, type SignInResult, type SocialProvider } from "@moonthread/core/base";
+import { SOCIAL_CALLBACK_PATH } from "@moonthread/core/contract";
 import { makeRedirectUri, useAuthRequest } from "expo-auth-session";
 import type { ReactNode } from "react";
 

@@ -1,4 +1,5 @@
-import { STORAGE_CATEGORIES, type StorageCategory, type StorageUsage } from "@moonthread/core/base";
+import type { StorageCategory, StorageUsage } from "@moonthread/core/base";
+import { STORAGE_CATEGORIES } from "@moonthread/core/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

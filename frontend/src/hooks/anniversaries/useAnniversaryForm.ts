@@ -1,4 +1,4 @@
-import { anniversaryTitleSchema, anniversaryYearSchema, getValidationMessage } from "@moonthread/core/base";
+import { anniversaryTitleSchema, anniversaryYearSchema, getValidationMessage } from "@moonthread/core/contract";
 import { useState } from "react";
 
 import { useAlertPermission } from "@/hooks/notifications/useAlertPermission";

@@ -1,11 +1,5 @@
-import {
-  api,
-  getValidationMessage,
-  MISSING_ROLE_MESSAGE,
-  questionSchema,
-  roleNameSchema,
-  trimText,
-} from "@moonthread/core/base";
+import { api, trimText } from "@moonthread/core/base";
+import { getValidationMessage, MISSING_ROLE_MESSAGE, questionSchema, roleNameSchema } from "@moonthread/core/contract";
 import { useState } from "react";
 
 import { useAccount } from "@/hooks/useAccount";

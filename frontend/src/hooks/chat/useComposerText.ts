@@ -1,4 +1,5 @@
-import { getValidationMessage, messageTextSchema, trimText } from "@moonthread/core/base";
+import { trimText } from "@moonthread/core/base";
+import { getValidationMessage, messageTextSchema } from "@moonthread/core/contract";
 
 import { useAccount } from "@/hooks/useAccount";
 import { changeMessage } from "@/services/chat/changeMessage";

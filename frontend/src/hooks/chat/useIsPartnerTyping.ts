@@ -1,4 +1,4 @@
-import { TYPING_TIMEOUT_MS } from "@moonthread/core/base";
+import { TYPING_TIMEOUT_MS } from "@moonthread/core/contract";
 import { useEffect, useState } from "react";
 
 import { useAccount } from "@/hooks/useAccount";

@@ -1,4 +1,5 @@
-import { isCalendarDate, isUuid } from "@moonthread/core/base";
+import { isCalendarDate } from "@moonthread/core/base";
+import { isUuid } from "@moonthread/core/contract";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect } from "react";
 

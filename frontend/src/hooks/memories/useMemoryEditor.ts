@@ -1,10 +1,5 @@
-import {
-  getValidationMessage,
-  calendarDateSchema,
-  memoryTextSchema,
-  trimText,
-  type Memory,
-} from "@moonthread/core/base";
+import { trimText, type Memory } from "@moonthread/core/base";
+import { getValidationMessage, calendarDateSchema, memoryTextSchema } from "@moonthread/core/contract";
 import { useEffect, useEffectEvent } from "react";
 
 import { useAccount } from "@/hooks/useAccount";

@@ -1,4 +1,5 @@
-import { api, MAX_NOTIFICATION_IDS, type Notification } from "@moonthread/core/base";
+import { api, type Notification } from "@moonthread/core/base";
+import { MAX_NOTIFICATION_IDS } from "@moonthread/core/contract";
 import { useMutation, type UseMutateFunction } from "@tanstack/react-query";
 
 import { updatePagedItems } from "@/api/pagedData";

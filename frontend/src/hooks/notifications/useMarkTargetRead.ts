@@ -1,4 +1,5 @@
-import { api, isUuid } from "@moonthread/core/base";
+import { api } from "@moonthread/core/base";
+import { isUuid } from "@moonthread/core/contract";
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 

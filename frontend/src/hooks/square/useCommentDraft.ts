@@ -1,4 +1,5 @@
-import { commentTextSchema, getValidationMessage, trimText, type Comment, type Memory } from "@moonthread/core/base";
+import { trimText, type Comment, type Memory } from "@moonthread/core/base";
+import { commentTextSchema, getValidationMessage } from "@moonthread/core/contract";
 
 import { useAccount } from "@/hooks/useAccount";
 import { useDraft } from "@/hooks/useDraft";

@@ -1,4 +1,5 @@
-import { api, MAX_ALBUM_BULK_ITEMS, type Album, type AlbumItem } from "@moonthread/core/base";
+import { api, type Album, type AlbumItem } from "@moonthread/core/base";
+import { MAX_ALBUM_BULK_ITEMS } from "@moonthread/core/contract";
 
 import type { Account } from "@/services/account/Account";
 import { confirmAction } from "@/services/dialogs";

@@ -1,4 +1,5 @@
-import { ASSISTANT_CONTEXT_TURNS, ASSISTANT_ERRORS, type HelpNotice } from "@moonthread/core/base";
+import type { HelpNotice } from "@moonthread/core/base";
+import { ASSISTANT_CONTEXT_TURNS, ASSISTANT_ERRORS } from "@moonthread/core/contract";
 import { AccessibilityInfo } from "react-native";
 
 import { queryKeys } from "@/api/queryKeys";

@@ -1,4 +1,5 @@
-import { api, ASSISTANT_HEARTBEAT_MS, buildRoutePath } from "@moonthread/core/base";
+import { api, buildRoutePath } from "@moonthread/core/base";
+import { ASSISTANT_HEARTBEAT_MS } from "@moonthread/core/contract";
 import type { AssistantEvent, AssistantRefusal, AssistantRequest } from "@moonthread/core/base";
 import { createParser } from "eventsource-parser";
 import { fetch } from "expo/fetch";

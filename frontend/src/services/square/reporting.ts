@@ -1,4 +1,4 @@
-import { api, REPORT_REASONS, type ReportReason, type ReportTarget } from "@moonthread/core/base";
+import { api, type ReportReason, type ReportTarget } from "@moonthread/core/base";
 
 import type { Account } from "@/services/account/Account";
 import { chooseOption } from "@/services/dialogs";
@@ -14,7 +14,10 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
 
 /** Asks for a reason, sends the report and shows the outcome. */
 export async function reportContent({ client }: Account, target: ReportTarget): Promise<void> {
-  const options = REPORT_REASONS.map((value) => ({ value, title: REPORT_REASON_LABELS[value] }));
+  const options = Object.entries(REPORT_REASON_LABELS).map(([value, title]) => ({
+    value: value as ReportReason,
+    title,
+  }));
   const reason = await chooseOption(`Why are you reporting this ${target.targetType}?`, options);
   if (!reason) return;
   try {

@@ -1,4 +1,5 @@
-import { albumNameSchema, MAX_CHARACTERS, parseInput, type Album } from "@moonthread/core/base";
+import { MAX_CHARACTERS, type Album } from "@moonthread/core/base";
+import { albumNameSchema, parseInput } from "@moonthread/core/contract";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";

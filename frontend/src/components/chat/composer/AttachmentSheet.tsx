@@ -1,4 +1,5 @@
-import { getValidationMessage, messageTextSchema, trimText, type UserSummary } from "@moonthread/core/base";
+import { trimText, type UserSummary } from "@moonthread/core/base";
+import { getValidationMessage, messageTextSchema } from "@moonthread/core/contract";
 import { useIsFocused } from "expo-router";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
