@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   "lucide",
   "immer",
   "@reduxjs",
+  "quick-lru",
   "react-redux",
   "unicode-segmenter",
   "eventsource-parser",

@@ -1,4 +1,5 @@
 import { api, MINUTE_MS, type MediaLink, type MediaRef, type MediaVariant } from "@moonthread/core/base";
+import QuickLRU from "quick-lru";
 
 import type { Account } from "@/services/account/Account";
 
@@ -6,9 +7,11 @@ export type DisplayVariant = Exclude<MediaVariant, "original">;
 
 const URL_FIELDS = { view: "url", thumbnail: "thumbnailUrl", tile: "tileUrl" } as const;
 const EXPIRY_MARGIN_MS = MINUTE_MS;
+/** Several times the number of pictures that the open screens can have mounted. */
+const MAX_LINK_COUNT = 500;
 
 /** The link in use for each file and variant. Browsers cache by URL, so a new link would download the file again. */
-const linksInUse = new Map<string, MediaLink>();
+const linksInUse = new QuickLRU<string, MediaLink>({ maxSize: MAX_LINK_COUNT });
 
 export function getCacheKey(mediaKey: string, variant: DisplayVariant): string {
   return `${mediaKey}/${variant}`;
