@@ -3,7 +3,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 const productConfig = require("../frontend/metro.config.js");
 
 const config = getDefaultConfig(__dirname);
-// Modules are evaluated in the same order as in a release build.
+// Modules are resolved and evaluated as in a release build.
 config.transformer.getTransformOptions = productConfig.transformer.getTransformOptions;
+config.resolver.resolveRequest = productConfig.resolver.resolveRequest;
 
 module.exports = config;
