@@ -5,8 +5,7 @@ import { getVisibleText, openTab } from "../support/actions";
 import { getMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 
-/** Expo puts whatever two routes import into the first load, so load a large shared part with `import()`. */
-const MAX_FIRST_LOAD_GZIP_BYTES = 654_000;
+const MAX_FIRST_LOAD_GZIP_BYTES = 580_000;
 
 async function listPageScripts(serverUrl: string) {
   const html = await (await fetch(serverUrl)).text();

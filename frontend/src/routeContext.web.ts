@@ -4,6 +4,10 @@ import "./app/(account)/_layout";
 import "./app/(account)/(tabs)/_layout";
 import "./app/(account)/(tabs)/index";
 
+import { loadSharedChunkOnDemand } from "./sharedChunk";
+
+loadSharedChunkOnDemand();
+
 /** Every other route is a chunk of its own. This must agree with `asyncRoutes` in app.json. */
 export const routeContext: ReturnType<typeof require.context> = require.context("./app", true, /\.tsx$/, "lazy");
 

@@ -9,7 +9,7 @@ import { useAnniversary } from "@/hooks/anniversaries/useAnniversary";
 
 import { AnniversaryForm } from "./AnniversaryForm";
 
-/** Creating and editing share one route: a second route would move the lunar tables into the web app's first load. */
+/** Creating and editing share one route: a second route would move the lunar tables into the web's shared chunk. */
 export function AnniversaryEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { anniversary, query } = useAnniversary(id);

@@ -19,7 +19,7 @@ export function SocialSignIn({ client, onSignedIn }: Props): ReactNode {
   useEffect(() => {
     async function loadProviders(): Promise<void> {
       const { items } = await client.call(api.listSocialProviders);
-      // Two routes show these buttons, so a static import would put expo-auth-session in the web's first load.
+      // Two routes show these buttons, so a static import would put expo-auth-session in the web's shared chunk.
       if (items.length > 0) setButtonModule(await import("./ProviderButton"));
       setProviders(items);
     }
