@@ -11,7 +11,7 @@ const QUERY_KEY = ["list"];
 
 /** Observes a cached list that holds "hidden". Each request stays pending until the test answers it. */
 function observeList() {
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(() => "ready");
   onTestFinished(() => queryClient.clear());
   queryClient.setQueryData(QUERY_KEY, {
     pages: [{ items: ["visible", "hidden"], nextCursor: "next" }],
@@ -59,7 +59,7 @@ test("a fetch that an edit interrupts starts again", async () => {
 });
 
 test("a deleted comment that a retry returns is not added to the cached list", () => {
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(() => "ready");
   onTestFinished(() => queryClient.clear());
   const queryKey = squareKeys.comments("memory");
   queryClient.setQueryData(queryKey, { pages: [{ items: [], nextCursor: null }], pageParams: [undefined] });

@@ -9,13 +9,14 @@ import { chatQueryKeys } from "@/services/chat/chatQueryKeys";
 const UNKNOWN_PRESENCE: PartnerPresence = { isOnline: false, lastSeenAt: null, timeZone: null };
 
 export function usePartnerPresence(): PartnerPresence {
-  const { client } = useAccount();
+  const { client, socket } = useAccount();
   const isPaired = useMe().coupleId !== null;
   const isOffline = useIsOffline();
   const { data: presence } = useQuery({
     queryKey: chatQueryKeys.presence,
     queryFn: ({ signal }) => client.call(api.getPartnerPresence, { signal }),
-    enabled: isPaired,
+    // Only the socket keeps this current, and its "ready" frame refetches every query.
+    enabled: () => isPaired && socket.isReady,
     meta: { persistence: "never" },
   });
   if (!isPaired || !presence) return UNKNOWN_PRESENCE;

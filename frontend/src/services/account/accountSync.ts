@@ -15,7 +15,18 @@ export function startAccountSync({ socket, queryClient }: Account): Cleanup {
     refreshQueries(queryClient);
   }
 
+  // A proxy can block the socket and still pass requests.
+  let previousStatus = socket.status.getValue();
+  function refetchAfterFailedConnection(): void {
+    const status = socket.status.getValue();
+    if (previousStatus === "connecting" && status === "offline") {
+      void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+    }
+    previousStatus = status;
+  }
+
   return combineCleanups(
+    socket.status.subscribe(refetchAfterFailedConnection),
     // Frames sent while the socket was closed are lost, so everything may be stale.
     socket.onFrame("ready", () => refreshQueries(queryClient)),
     socket.onFrame("me.changed", () => refreshQueries(queryClient, queryKeys.me)),

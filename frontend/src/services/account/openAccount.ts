@@ -37,14 +37,14 @@ export interface AccountHandle {
 export async function openAccount(options: AccountOptions): Promise<AccountHandle> {
   const { user, credentials, network, storage, showNotice } = options;
   const cacheKey = `moonthread:${user.id}:cache`;
-  const queryClient = createQueryClient();
+  const socket = new SocketClient(network, credentials, options.socketTimeouts);
+  const queryClient = createQueryClient(socket.status.getValue);
   const [{ store, persistor }, stopPersistingQueries] = await Promise.all([
     openStore(storage, user.id, () => showNotice("This device couldn't save your unsent items. Keep the app open.")),
     persistQueries(queryClient, storage, cacheKey),
   ]);
 
   const flushStore = (): Promise<unknown> => persistor.flush();
-  const socket = new SocketClient(network, credentials, options.socketTimeouts);
   const outbox: OutboxProcessor = new OutboxProcessor(() => account, flushStore, options.outbox);
   const client = new ApiClient(network, credentials);
   const account: Account = {

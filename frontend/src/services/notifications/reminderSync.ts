@@ -32,7 +32,7 @@ export function startReminderSync(account: Account, context: AlertContext): Clea
     if (!data) return;
     const isMuted = settings.getCurrentResult().data?.reminders === false;
     const alertIds = await scheduleReminders(context, isMuted ? [] : applyUnsentWrites(data, unsentEntries));
-    if (!alertIds || shallowEqual(alertIds, reportedIds)) return;
+    if (!alertIds || !socket.isReady || shallowEqual(alertIds, reportedIds)) return;
     reportedIds = alertIds;
     await client.call(api.reportScheduledReminders, { body: { alertIds } });
   }
