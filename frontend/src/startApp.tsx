@@ -6,18 +6,21 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 
+import { SessionProvider } from "@/components/shell/SessionProvider";
 import { AppDependenciesContext, type AppDependencies } from "@/hooks/useAppDependencies";
 import { connectDeviceState } from "@/services/deviceState";
 
 export function startApp(routeContext: ReturnType<typeof require.context>, dependencies: AppDependencies): void {
-  // `RootNavigator` hides the splash screen once the fonts and the session have loaded.
+  // `SessionProvider` hides the splash screen once the fonts and the session have loaded.
   void preventAutoHideAsync();
   connectDeviceState();
 
   function App(): ReactNode {
     return (
       <AppDependenciesContext value={dependencies}>
-        <ExpoRoot context={routeContext} />
+        <SessionProvider>
+          <ExpoRoot context={routeContext} />
+        </SessionProvider>
       </AppDependenciesContext>
     );
   }

@@ -1,6 +1,7 @@
 import { api, type User } from "@moonthread/core/base";
 import { act, renderRouter } from "expo-router/testing-library";
 
+import { SessionProvider } from "@/components/shell/SessionProvider";
 import { AppDependenciesContext, type AppDependencies } from "@/hooks/useAppDependencies";
 import { saveSession } from "@/services/session/storedSession";
 
@@ -36,7 +37,11 @@ export async function renderApp(
   };
   const router = renderRouter("./src/app", {
     initialUrl: path,
-    wrapper: ({ children }) => <AppDependenciesContext value={dependencies}>{children}</AppDependenciesContext>,
+    wrapper: ({ children }) => (
+      <AppDependenciesContext value={dependencies}>
+        <SessionProvider>{children}</SessionProvider>
+      </AppDependenciesContext>
+    ),
   });
   await advanceTime(10);
   await advanceTime(10);
