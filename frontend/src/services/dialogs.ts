@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 
-import type { Cleanup } from "@/utils/cleanup";
+import { PresenterStack } from "@/utils/PresenterStack";
 
 export interface Confirmation {
   title: string;
@@ -26,20 +26,12 @@ export interface DialogRequest {
   resolve(answer: unknown): void;
 }
 
-type DialogPresenter = (request: DialogRequest) => void;
+const presenters = new PresenterStack<DialogRequest>();
 
-/** The last presenter belongs to the topmost layer. */
-let presenters: DialogPresenter[] = [];
-
-export function registerDialogPresenter(presenter: DialogPresenter): Cleanup {
-  presenters = [...presenters, presenter];
-  return () => {
-    presenters = presenters.filter((candidate) => candidate !== presenter);
-  };
-}
+export const registerDialogPresenter: typeof presenters.registerPresenter = presenters.registerPresenter;
 
 function presentDialog(content: DialogRequest["content"]): Promise<unknown> {
-  const presenter = presenters.at(-1);
+  const presenter = presenters.getTopPresenter();
   if (!presenter) throw new Error("no DialogHost is mounted");
   return new Promise((resolve) => presenter({ content, resolve }));
 }

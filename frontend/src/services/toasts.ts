@@ -1,8 +1,10 @@
 import { SECOND_MS } from "@moonthread/core/base";
 import { AccessibilityInfo, Keyboard } from "react-native";
-import Toast, { type ToastPosition } from "react-native-toast-message";
+import type { ToastPosition, ToastShowParams } from "react-native-toast-message";
 
 import { getErrorMessage } from "@/api/errors";
+import type { Cleanup } from "@/utils/cleanup";
+import { PresenterStack, type Presenter } from "@/utils/PresenterStack";
 
 import { isChatOnScreen } from "./chat/chatVisibility";
 
@@ -20,7 +22,24 @@ export interface ToastOptions {
   targetPaths?: string[];
 }
 
+export type ToastRequest = ToastShowParams | "hide";
+
+const presenters = new PresenterStack<ToastRequest>();
+/** The session opens before the first host mounts, and can already report a refused token. */
+let undeliveredRequest: ToastRequest | undefined;
 let latestToast: { targetPaths?: string[]; showTimer: ReturnType<typeof setTimeout> } | undefined;
+
+export function registerToastPresenter(presenter: Presenter<ToastRequest>): Cleanup {
+  if (undeliveredRequest) presenter(undeliveredRequest);
+  undeliveredRequest = undefined;
+  return presenters.registerPresenter(presenter);
+}
+
+function sendToTopHost(request: ToastRequest): void {
+  const presenter = presenters.getTopPresenter();
+  if (presenter) presenter(request);
+  else undeliveredRequest = request;
+}
 
 /** At the bottom, a toast would be under the keyboard, or over the chat's newest messages. */
 function choosePosition(preferredPosition?: ToastPosition): ToastPosition | undefined {
@@ -32,7 +51,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = (isBrief ? 2.5 : 6) * SECOND_MS;
   const position = choosePosition(options.position);
   const showTimer = setTimeout(
-    () => Toast.show({ type: "message", text1: message, props: options, position, visibilityTime }),
+    () => sendToTopHost({ type: "message", text1: message, props: options, position, visibilityTime }),
     SHOW_DELAY_MS,
   );
   latestToast = { targetPaths: options.targetPaths, showTimer };
@@ -44,7 +63,7 @@ export function hideToastForPath(path: string): void {
   if (!latestToast?.targetPaths?.includes(path)) return;
   clearTimeout(latestToast.showTimer);
   latestToast = undefined;
-  Toast.hide();
+  sendToTopHost("hide");
 }
 
 export function showErrorToast(error: unknown): void {
@@ -57,13 +76,13 @@ export async function showToastWhilePending<Result>(message: string, task: Promi
   const timer = setTimeout(() => {
     isShown = true;
     latestToast = undefined;
-    Toast.show({ type: "message", text1: message, position: choosePosition(), autoHide: false });
+    sendToTopHost({ type: "message", text1: message, position: choosePosition(), autoHide: false });
     AccessibilityInfo.announceForAccessibility(message);
   }, PENDING_DELAY_MS);
   try {
     return await task;
   } finally {
     clearTimeout(timer);
-    if (isShown) Toast.hide();
+    if (isShown) sendToTopHost("hide");
   }
 }

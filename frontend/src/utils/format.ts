@@ -1,7 +1,9 @@
 import { DAY_MS, formatInstant, GIBIBYTE, HOUR_MS, MEBIBYTE, MINUTE_MS, type Instant } from "@moonthread/core/base";
 
+const numberFormatter = new Intl.NumberFormat("en-US", { maximumFractionDigits: 1 });
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString("en-US", { maximumFractionDigits: 1 });
+  return numberFormatter.format(value);
 }
 
 /** For example "1 photo" or "1,200 photos". */

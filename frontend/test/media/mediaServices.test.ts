@@ -4,7 +4,6 @@ import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import * as MediaLibrary from "expo-media-library";
 import { Linking } from "react-native";
-import Toast from "react-native-toast-message";
 
 import { NetworkError } from "@/api/errors";
 import type { Account } from "@/services/account/Account";
@@ -21,7 +20,7 @@ import { takePendingAssets } from "@/services/media/picking/systemPicker";
 import { pickMedia } from "@/services/media/pickMedia";
 import { saveToDevice } from "@/services/media/saveToDevice";
 import { getUploadProgress } from "@/services/media/upload/uploadProgress";
-import { showToast } from "@/services/toasts";
+import { registerToastPresenter, showToast } from "@/services/toasts";
 import { createClientId } from "@/utils/clientId";
 
 import { createCacheFile } from "../support/fakeMedia/cacheFiles";
@@ -33,7 +32,6 @@ import { createUuid, PAIRED_USER, PARTNER } from "../support/records";
 
 jest.mock("@/services/dialogs");
 jest.mock("@/services/toasts", () => ({ ...jest.requireActual("@/services/toasts"), showToast: jest.fn() }));
-jest.mock("react-native-toast-message", () => ({ show: jest.fn(), hide: jest.fn() }));
 
 const PART_SIZE_BYTES = 40;
 const THREE_PARTS = ["a".repeat(40), "b".repeat(40), "c".repeat(20)];
@@ -224,17 +222,20 @@ describe("picking", () => {
   });
 
   test("a toast is shown until a slow picker returns", async () => {
+    const presentToast = jest.fn();
+    const unregisterPresenter = registerToastPresenter(presentToast);
     let resolvePicker;
     jest
       .mocked(ImagePicker.launchImageLibraryAsync)
       .mockReturnValueOnce(new Promise((resolve) => (resolvePicker = resolve)));
     const pendingFiles = pickMedia(account, CHAT_REQUEST);
     await jest.advanceTimersByTimeAsync(SECOND_MS);
-    expect(Toast.show).toHaveBeenCalledWith(expect.objectContaining({ text1: "Loading from your library…" }));
+    expect(presentToast).toHaveBeenLastCalledWith(expect.objectContaining({ text1: "Loading from your library…" }));
 
     resolvePicker({ canceled: false, assets: [createVideoAsset()] });
     await pendingFiles;
-    expect(Toast.hide).toHaveBeenCalledTimes(1);
+    expect(presentToast).toHaveBeenLastCalledWith("hide");
+    unregisterPresenter();
   });
 
   test("a result that outlived the app goes only to the album that asked for it", async () => {

@@ -27,8 +27,12 @@ import { MonthHeading } from "./MonthHeading";
 import { TimelineFilterBar } from "./TimelineFilterBar";
 
 function renderRow(row: TimelineRow, index: number): ReactNode {
-  if (row.type === "month") return <MonthHeading date={row.date} isFirst={index === 0} />;
-  return row.type === "memory" ? <MemoryCard memory={row.memory} /> : <UnsentMemoryCard entry={row.entry} />;
+  return (
+    <>
+      {row.startsMonth && <MonthHeading date={row.date} isFirst={index === 0} />}
+      {row.type === "memory" ? <MemoryCard memory={row.memory} /> : <UnsentMemoryCard entry={row.entry} />}
+    </>
+  );
 }
 
 async function openAddMenu(): Promise<void> {
@@ -91,8 +95,8 @@ export function HomeScreen(): ReactNode {
         query={timeline.query}
         rows={timeline.rows}
         getRowKey={(row) => row.key}
-        getItemType={(row) => row.type}
         renderRow={renderRow}
+        showsFirstRowBeforeLayout
         estimatedItemSize={280}
         header={filter ? undefined : overview}
         skeleton={<MemorySkeleton />}

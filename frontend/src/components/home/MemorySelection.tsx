@@ -58,14 +58,15 @@ export function MemorySelection({ timeline, onClose }: { timeline: Timeline; onC
         getRowKey={(row) => row.key}
         estimatedItemSize={80}
         renderRow={(row, index) =>
-          row.type === "memory" ? (
-            <SelectableMemoryRow
-              memory={row.memory}
-              isSelected={selectedIds.includes(row.memory.id)}
-              onToggle={() => toggleMemory(row.memory.id)}
-            />
-          ) : (
-            <MonthHeading date={row.date} isFirst={index === 0} />
+          row.type === "memory" && (
+            <>
+              {row.startsMonth && <MonthHeading date={row.date} isFirst={index === 0} />}
+              <SelectableMemoryRow
+                memory={row.memory}
+                isSelected={selectedIds.includes(row.memory.id)}
+                onToggle={() => toggleMemory(row.memory.id)}
+              />
+            </>
           )
         }
         empty={

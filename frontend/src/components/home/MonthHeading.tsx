@@ -20,7 +20,7 @@ export function MonthHeading({ date, isFirst }: { date: CalendarDate; isFirst: b
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginBottom: spacing.md },
   spaced: { marginTop: spacing.md },
   knot: { width: 10, height: 10, borderRadius: 5, borderWidth: 2 },
   line: { flex: 1, height: 1 },

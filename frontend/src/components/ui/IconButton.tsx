@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { layout, radius } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -31,7 +31,7 @@ export function IconButton({
   ...props
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const Surface = filled ? AccentFill : View;
+  const icon = <Icon size={22} color={filled ? colors.onButton : colors[color]} />;
   return (
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
@@ -39,9 +39,7 @@ export function IconButton({
       onPress={() => props.onPress()}
       style={[styles.circle, props.style]}
     >
-      <Surface style={styles.circle}>
-        <Icon size={22} color={filled ? colors.onButton : colors[color]} />
-      </Surface>
+      {filled ? <AccentFill style={styles.circle}>{icon}</AccentFill> : icon}
       <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );

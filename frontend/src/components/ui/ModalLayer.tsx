@@ -22,6 +22,9 @@ export function ModalLayer({ visible, label, onClose, onDismissed, children }: M
   const [awaitsDismissal, setAwaitsDismissal] = useState(false);
   const isPresented = useModalQueue(visible || awaitsDismissal) && visible;
   const [childQueue] = useState(() => new ObservableValue<string[]>([]));
+  // Most layers are never opened. One that was stays mounted, so that it can fade out and report its dismissal.
+  const [wasOpened, setWasOpened] = useState(visible);
+  if (visible && !wasOpened) setWasOpened(true);
   const wasVisible = useRef(false);
   const reportDismissal = useEffectEvent(() => onDismissed?.());
   useEffect(() => {
@@ -35,6 +38,7 @@ export function ModalLayer({ visible, label, onClose, onDismissed, children }: M
     onDismissed?.();
   }
 
+  if (!wasOpened) return null;
   return (
     <Modal
       aria-label={label}

@@ -17,6 +17,10 @@ const keyboardProps = Platform.select({
   native: { keyboardShouldPersistTaps: "handled", keyboardDismissMode: "on-drag" } as const,
 });
 
+// Only the first row has a known position before layout. With a larger viewport, the others would be drawn at
+// estimated positions and then jump.
+const firstRowProps = { showImmediately: true, estimatedListSize: { width: 1, height: 1 } };
+
 type ListProps<Row> = Pick<
   LegendListProps<Row>,
   | "estimatedItemSize"
@@ -41,11 +45,13 @@ interface Props<Row> extends ListProps<Row> {
   empty: ReactElement;
   skeleton?: ReactNode;
   rowGap?: number;
+  /** Draws the header and the first row in the first frame, and the other rows once the list is measured. */
+  showsFirstRowBeforeLayout?: boolean;
   ref?: Ref<LegendListRef>;
 }
 
 /** A virtualized list with page margins, endless scrolling, pull to refresh and every query state. */
-export function PagedList<Row>(props: Props<Row>): ReactNode {
+export function PagedList<Row>({ showsFirstRowBeforeLayout, ...props }: Props<Row>): ReactNode {
   const { query, rows, getRowKey, renderRow, header, empty, skeleton, rowGap = spacing.md, ...listProps } = props;
   const { colors } = useTheme();
   const isOffline = useIsOffline();
@@ -73,6 +79,7 @@ export function PagedList<Row>(props: Props<Row>): ReactNode {
   return (
     <LegendList
       {...listProps}
+      {...(showsFirstRowBeforeLayout && firstRowProps)}
       data={rows}
       keyExtractor={getRowKey}
       renderItem={({ item, index }) => (

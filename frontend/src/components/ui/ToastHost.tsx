@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastPosition } from "react-native-toast-message";
 
+import { registerToastPresenter, type ToastRequest } from "@/services/toasts";
 import { layout, spacing } from "@/theme/tokens";
 
 import { ToastCard } from "./ToastCard";
@@ -16,6 +17,15 @@ interface Props {
 
 export function ToastHost({ defaultPosition, avoidsRail = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const [request, setRequest] = useState<ToastRequest>();
+  useEffect(() => registerToastPresenter(setRequest), []);
+  useEffect(() => {
+    if (request === "hide") Toast.hide();
+    else if (request) Toast.show(request);
+  }, [request]);
+
+  // Even when hidden, `Toast` starts an animation as it mounts, which delays the first frame of the app or sheet.
+  if (!request) return null;
   return (
     <Toast
       config={{ message: (params) => <ToastCard {...params} avoidsRail={avoidsRail} /> }}

@@ -11,8 +11,10 @@ export interface RowLocation {
   date: CalendarDate;
 }
 
-export type TimelineRow = RowLocation &
-  ({ type: "month" } | { type: "memory"; memory: Memory } | { type: "unsent"; entry: OutboxEntry<MemoryDraft> });
+type RowContent = RowLocation &
+  ({ type: "memory"; memory: Memory } | { type: "unsent"; entry: OutboxEntry<MemoryDraft> });
+
+export type TimelineRow = RowContent & { startsMonth: boolean };
 
 /** The row that Home scrolls to when it is next on screen. */
 export const timelineScrollTarget = new ObservableValue<RowLocation | undefined>(undefined);
@@ -21,9 +23,9 @@ export function getRowKey(memory: Memory): string {
   return memory.clientId ?? memory.id;
 }
 
-/** Merges `memories` (in the server's order) with new memories that are being sent, under month headings. */
+/** Merges `memories` (in the server's order) with new memories that are being sent. */
 export function buildTimelineRows(memories: Memory[], newEntries: OutboxEntry<MemoryDraft>[]): TimelineRow[] {
-  const rowsByKey = new Map<string, TimelineRow>();
+  const rowsByKey = new Map<string, RowContent>();
   for (const entry of [...newEntries].reverse()) {
     const { date } = entry.payload.changes;
     if (date) rowsByKey.set(entry.clientId, { type: "unsent", key: entry.clientId, date, entry });
@@ -33,8 +35,8 @@ export function buildTimelineRows(memories: Memory[], newEntries: OutboxEntry<Me
     rowsByKey.set(key, { type: "memory", key, date: memory.date, memory });
   }
   const rows = [...rowsByKey.values()].sort((left, right) => Date.parse(right.date) - Date.parse(left.date));
-  return rows.flatMap((row, index): TimelineRow[] => {
+  return rows.map((row, index) => {
     const month = row.date.slice(0, "YYYY-MM".length);
-    return rows[index - 1]?.date.startsWith(month) ? [row] : [{ type: "month", key: month, date: row.date }, row];
+    return { ...row, startsMonth: !rows[index - 1]?.date.startsWith(month) };
   });
 }

@@ -1,20 +1,14 @@
 import { useEffect, type ReactNode } from "react";
-import { Animated, type StyleProp, type ViewStyle } from "react-native";
+import { Animated } from "react-native";
 
 import { motion, spacing } from "@/theme/tokens";
 
 import { reducedMotion, springTo } from "./animation";
+import type { EntranceProps } from "./EntranceProps";
 import { useAnimatedValue } from "./useAnimatedValue";
 
-interface Props {
-  children: ReactNode;
-  /** The position among siblings that enter one after another. */
-  index?: number;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Fades and lifts its children in, unless the system reduces motion. */
-export function Entrance({ children, index = 0, style }: Props): ReactNode {
+export function Entrance({ children, index = 0, style }: EntranceProps): ReactNode {
   const progress = useAnimatedValue(reducedMotion.getValue() ? 1 : 0);
   useEffect(() => {
     springTo(progress, 1, { ...motion.softSpring, delay: index * motion.staggerMs });
