@@ -107,6 +107,8 @@ export const fonts = {
 } as const;
 
 export const MAX_TEXT_SCALE = 2;
+/** For a label in a bar or on a tile, which has no room to grow further. */
+export const MAX_LABEL_SCALE = 1.4;
 
 export interface FontToken {
   font: string;

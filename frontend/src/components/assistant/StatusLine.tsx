@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Typography } from "@/components/ui/Typography";
-import { spacing } from "@/theme/tokens";
+import { MAX_LABEL_SCALE, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { HelpDetails } from "./HelpDetails";
@@ -23,7 +23,7 @@ export function StatusLine({ status }: { status: AssistantStatus | undefined }):
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   return (
     <View style={[styles.line, { borderTopColor: colors.border }]}>
-      <Typography variant="caption" color="textSecond" maxFontSizeMultiplier={1.4} style={styles.text}>
+      <Typography variant="caption" color="textSecond" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.text}>
         {status && describeStatus(status)}
       </Typography>
       <Button label="Get help" variant="plain" compact onPress={() => setIsHelpVisible(true)} />

@@ -10,7 +10,7 @@ import { Typography } from "@/components/ui/Typography";
 import { usePartnerPresence } from "@/hooks/chat/usePartnerPresence";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { formatPresence } from "@/services/chat/chatFormat";
-import { layout, spacing } from "@/theme/tokens";
+import { layout, MAX_LABEL_SCALE, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { HeartAvatar } from "./hearts/HeartAvatar";
@@ -39,7 +39,7 @@ export function ChatHeader({ partner }: { partner: UserSummary }): ReactNode {
           {partner.nickname}
         </Typography>
         {presenceText !== "" && (
-          <Typography variant="caption" color="textSecond" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Typography variant="caption" color="textSecond" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {presenceText}
           </Typography>
         )}

@@ -11,7 +11,7 @@ import { getMediaKey, type DisplayMedia } from "@/services/media/LocalFile";
 import { showToast } from "@/services/toasts";
 import { preparePlayback } from "@/services/voice/audioSession";
 import { resampleLevels } from "@/services/voice/waveform";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, MAX_LABEL_SCALE, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { formatDuration } from "@/utils/format";
 import { ObservableValue } from "@/utils/ObservableValue";
@@ -20,8 +20,6 @@ import { AudioPlayback, type AudioPlaybackHandle } from "./AudioPlayback";
 import { Waveform } from "./Waveform";
 
 const NEXT_RATES = { 1: 1.5, 1.5: 2, 2: 1 } as const;
-/** Larger text would leave no room for the waveform. */
-const MAX_LABEL_SCALE = 1.4;
 
 /** The chosen speed applies to every voice message. */
 const playbackRate = new ObservableValue<keyof typeof NEXT_RATES>(1);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Typography } from "@/components/ui/Typography";
 import type { VoiceRecorderControls } from "@/hooks/media/useVoiceRecorder";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, MAX_LABEL_SCALE, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { RecordingMeter } from "./RecordingMeter";
@@ -33,7 +33,7 @@ export function VoiceRecordingBar({ recorder }: { recorder: VoiceRecorderControl
               variant="small"
               color="textSecond"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={styles.hintText}
             >
               Slide to cancel

@@ -10,7 +10,7 @@ import { useAccount } from "@/hooks/useAccount";
 import { describeDaysLeft, describeItem } from "@/services/albums/albumLabels";
 import { deleteItemForever, restoreItem } from "@/services/albums/binActions";
 import { showErrorToast } from "@/services/toasts";
-import { radius, spacing } from "@/theme/tokens";
+import { MAX_LABEL_SCALE, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { RecoveryActions } from "./RecoveryActions";
@@ -33,7 +33,7 @@ export function BinnedItemCard({ album, item, onOpen }: Props): ReactNode {
       <Touchable aria-label={`${describeItem(item)}, ${describeDaysLeft(daysLeft)}`} feedback="fade" onPress={onOpen}>
         <MediaTile compact media={item.media} style={styles.media} />
         <View style={[styles.badge, { backgroundColor: badgeColor }]}>
-          <Typography variant="captionStrong" color="onButton" maxFontSizeMultiplier={1.4}>
+          <Typography variant="captionStrong" color="onButton" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {describeDaysLeft(daysLeft)}
           </Typography>
         </View>

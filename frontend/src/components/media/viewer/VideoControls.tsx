@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Typography } from "@/components/ui/Typography";
-import { radius, spacing } from "@/theme/tokens";
+import { MAX_LABEL_SCALE, radius, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { formatDuration } from "@/utils/format";
 
@@ -57,7 +57,7 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
           </View>
         )}
       />
-      <Typography variant="timer" color="onButton" maxFontSizeMultiplier={1.4}>
+      <Typography variant="timer" color="onButton" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {`${formatDuration(positionSec)} / ${formatDuration(durationSec)}`}
       </Typography>
     </View>

@@ -5,14 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Typography } from "@/components/ui/Typography";
-import { spacing } from "@/theme/tokens";
+import { MAX_LABEL_SCALE, spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/format";
 
 import { VIEWER_BAR_COLOR } from "./viewerBarColor";
 import type { ViewerCaption } from "./ViewerProps";
-
-/** Larger text would cover the picture and truncate the date. */
-const MAX_LABEL_SCALE = 1.4;
 
 /** A phone's screen reader takes the swipes, so the counter offers the same moves. */
 const COUNTER_ACTIONS = [
