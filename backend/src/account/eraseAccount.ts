@@ -4,6 +4,7 @@ import { deleteUserData as deleteAssistantHistory } from "../assistant/deletion"
 import { deleteUserData as deletePresence } from "../chat/deletion";
 import { getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
+import { deleteUserData as deletePurgedRecords } from "../database/purgedRecords";
 import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { enqueueJobs, type JobType } from "../jobs/queue";
@@ -48,13 +49,17 @@ async function deleteUnreferencedUser(
   await transaction.deleteFrom("users").where("id", "=", userId).where("id", "not in", chatMemberIds).execute();
 }
 
-/** Each step is idempotent. Media follows the features whose records own files. */
+/**
+ * Each step is idempotent. Media follows the features whose records own files, and `deletePurgedRecords` follows the
+ * steps that call `markAsPurged`.
+ */
 const ERASURE_STEPS = [
   deleteCredentials,
   deleteSquareActivity,
   deleteMemories,
   deleteAnniversaries,
   deleteAlbums,
+  deletePurgedRecords,
   deleteAssistantHistory,
   deletePresence,
   deleteMedia,

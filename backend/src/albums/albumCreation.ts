@@ -1,9 +1,10 @@
-import { HOUR_MS, type Album, type api, type RouteBody } from "@moonthread/core";
+import { createNotFoundError, HOUR_MS, type Album, type api, type RouteBody } from "@moonthread/core";
 
 import { selectOwnAlbums } from "../access/albums";
 import { lockActiveCouple } from "../access/couples";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import { isRecordPurged } from "../database/purgedRecords";
 import { runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
 import { checkCanPostPublicly } from "../square/publicPosting";
@@ -33,6 +34,7 @@ async function insertAlbum(
       .onConflict((conflict) => conflict.columns(["owner_id", "client_id"]).doUpdateSet({ client_id: clientId }))
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (await isRecordPurged(transaction, "album", { userId, clientId })) throw createNotFoundError();
     if (couple) {
       await addMember(context, transaction, { albumId: album.id, userId: couple.partnerId, role: "admin" }, userId);
     }

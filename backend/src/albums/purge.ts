@@ -6,6 +6,7 @@ import {
 } from "../access/albums";
 import { getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
+import { markAsPurged } from "../database/purgedRecords";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { releaseMedia } from "../media/attachments";
@@ -22,9 +23,16 @@ export async function purgeItems(
 ): Promise<void> {
   const batch = items.select("album_items.id").limit(PURGE_BATCH_SIZE);
   for (;;) {
-    const rows = await transaction.deleteFrom("album_items").where("id", "in", batch).returning("id").execute();
+    const rows = await batch.execute();
     if (rows.length === 0) return;
     const itemIds = rows.map((row) => row.id);
+    const purgedKeys = await transaction
+      .deleteFrom("album_uploads")
+      .where("item_id", "in", itemIds)
+      .returning(["uploader_id as userId", "client_id as clientId"])
+      .execute();
+    await markAsPurged(transaction, "album_item", purgedKeys);
+    await transaction.deleteFrom("album_items").where("id", "in", itemIds).execute();
     await releaseMedia(transaction, "album_item", itemIds);
   }
 }
@@ -40,6 +48,9 @@ export async function purgeAlbum(
   }
   await purgeItems(transaction, selectUnfilteredAlbumItems(transaction).where("album_id", "=", album.id));
   await transaction.deleteFrom("albums").where("id", "=", album.id).execute();
+  if (album.client_id !== null) {
+    await markAsPurged(transaction, "album", [{ userId: album.owner_id, clientId: album.client_id }]);
+  }
   await sendToMembers(context, transaction, album);
   await announcePublicNarrowing(context, transaction, album);
 }

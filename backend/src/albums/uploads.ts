@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { hasErrorCode, type AddedAlbumItem, type api, type RouteBody } from "@moonthread/core";
+import { ApiError, hasErrorCode, type AddedAlbumItem, type api, type RouteBody } from "@moonthread/core";
 
 import {
   buildRoleExpression,
@@ -11,6 +11,7 @@ import {
 import { lockUsers } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import { isRecordPurged } from "../database/purgedRecords";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { attachMedia, releaseMedia } from "../media/attachments";
@@ -88,6 +89,10 @@ function recordUpload(
       .where("client_id", "=", newItem.clientId)
       .executeTakeFirst();
     if (firstResult) return firstResult;
+    if (await isRecordPurged(transaction, "album_item", { userId: uploaderId, clientId: newItem.clientId })) {
+      // On this route `not_found` means that the uploader has no access to the album.
+      throw new ApiError("conflict", "That file was added earlier, and has since been deleted forever.");
+    }
     if (album.visibility === "public") await checkIsNotBarred(transaction, uploaderId);
 
     const result = await storeUpload(context, transaction, album, uploaderId, newItem);

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { ApiError, HOUR_MS, MAX_ANNIVERSARIES_PER_USER } from "@moonthread/core";
+import { ApiError, createNotFoundError, HOUR_MS, MAX_ANNIVERSARIES_PER_USER } from "@moonthread/core";
 import type { Anniversary, api, RouteBody } from "@moonthread/core";
 
 import { selectOwnAnniversaries } from "../access/anniversaries";
 import { lockActiveCouple } from "../access/couples";
 import { lockUsers } from "../access/users";
 import type { ServerContext } from "../context";
+import { isRecordPurged } from "../database/purgedRecords";
 import type { Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
@@ -85,7 +86,11 @@ export async function createAnniversary(
       .select("anniversaries.id")
       .where("anniversaries.client_id", "=", body.clientId)
       .executeTakeFirst();
-    return existing?.id ?? insertAnniversary(context, transaction, ownerId, body);
+    if (existing) return existing.id;
+    if (await isRecordPurged(transaction, "anniversary", { userId: ownerId, clientId: body.clientId })) {
+      throw createNotFoundError();
+    }
+    return insertAnniversary(context, transaction, ownerId, body);
   });
   // A repeat returns the first result even if that has been deleted since.
   return getAnniversary(context, ownerId, anniversaryId, selectOwnAnniversaries(context.database, ownerId));

@@ -8,6 +8,7 @@ import { lockActiveCouple, type ActiveCouple } from "../access/couples";
 import { lockUsers } from "../access/users";
 import { getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
+import { markAsPurged } from "../database/purgedRecords";
 import type { Row, Tables, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { planEdit } from "../sharing/versions";
@@ -110,5 +111,12 @@ export async function restoreAnniversary(
 }
 
 export async function purgeDeletedAnniversaries({ database, clock }: ServerContext): Promise<void> {
-  await database.deleteFrom("anniversaries").where("deleted_at", "<=", getRetentionCutoff(clock.now())).execute();
+  await runTransaction(database, async (transaction) => {
+    const purgedKeys = await transaction
+      .deleteFrom("anniversaries")
+      .where("deleted_at", "<=", getRetentionCutoff(clock.now()))
+      .returning(["owner_id as userId", "client_id as clientId"])
+      .execute();
+    await markAsPurged(transaction, "anniversary", purgedKeys);
+  });
 }

@@ -10,6 +10,7 @@ import type { IdentityTables } from "./tables/identities";
 import type { MediaTables } from "./tables/media";
 import type { MemoryTables } from "./tables/memories";
 import type { NotificationTables } from "./tables/notifications";
+import type { PurgedRecordTables } from "./tables/purgedRecords";
 import type { SquareTables } from "./tables/square";
 
 export interface Tables
@@ -24,6 +25,7 @@ export interface Tables
     MediaTables,
     MemoryTables,
     NotificationTables,
+    PurgedRecordTables,
     SquareTables {}
 
 /** The connection pool or a transaction. */

@@ -4,6 +4,7 @@ import { lockActiveCouple } from "../access/couples";
 import { selectOwnMemories } from "../access/memories";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
+import { isRecordPurged } from "../database/purgedRecords";
 import type { Database, Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { enforceRateLimit, type RateLimit } from "../http/rateLimit";
@@ -28,16 +29,6 @@ function findMemoryByClientId(
     .selectAll("memories")
     .where("memories.client_id", "=", clientId)
     .executeTakeFirst();
-}
-
-async function checkIsNotPurged(database: Database, authorId: string, clientId: string): Promise<void> {
-  const purgedMemory = await database
-    .selectFrom("purged_memories")
-    .select("client_id")
-    .where("author_id", "=", authorId)
-    .where("client_id", "=", clientId)
-    .executeTakeFirst();
-  if (purgedMemory) throw createNotFoundError();
 }
 
 /** Returns `coupleId` if `userId` is or was one of its members, and null otherwise. */
@@ -78,6 +69,7 @@ async function insertMemory(
     .returningAll()
     .executeTakeFirst();
   if (!row) return undefined;
+  if (await isRecordPurged(transaction, "memory", { userId: authorId, clientId })) throw createNotFoundError();
 
   const objectKeys = media.map((file) => file.objectKey);
   if (objectKeys.length > 0) await attachMedia(transaction, authorId, { type: "memory", id: row.id }, objectKeys);
@@ -90,7 +82,6 @@ export async function createMemory(context: ServerContext, session: Session, bod
   const existingRow = await findMemoryByClientId(context.database, userId, body.clientId);
   if (existingRow) return presentMemory(context, session, existingRow);
 
-  await checkIsNotPurged(context.database, userId, body.clientId);
   await enforceRateLimit(context, MEMORIES_PER_USER, userId);
   checkHasContent(body.text ?? "", body.media?.length ?? 0);
   checkMemoryDate(context.clock, body.date);

@@ -3,6 +3,7 @@ import { createNotFoundError, MAX_MEMORIES_PER_REQUEST } from "@moonthread/core"
 import { selectOwnMemories, selectUnfilteredMemories, type MemoryQuery } from "../access/memories";
 import { getRetentionCutoff } from "../clock";
 import type { ServerContext } from "../context";
+import { markAsPurged } from "../database/purgedRecords";
 import type { Row, Transaction } from "../database/schema";
 import { runTransaction } from "../database/transaction";
 import { releaseMedia } from "../media/attachments";
@@ -27,13 +28,9 @@ async function purgeBatch(
   const purgedKeys = await transaction
     .deleteFrom("memories")
     .where("id", "in", memoryIds)
-    .returning(["author_id", "client_id"])
+    .returning(["author_id as userId", "client_id as clientId"])
     .execute();
-  await transaction
-    .insertInto("purged_memories")
-    .values(purgedKeys)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await markAsPurged(transaction, "memory", purgedKeys);
   return rows;
 }
 
@@ -67,5 +64,4 @@ export async function deleteUserData(context: ServerContext, transaction: Transa
     const frame = { type: "memories.removed", ids: memoryIds } as const;
     await sendToPublicViewers(context, transaction, { ownerId: userId, excludedUserIds: [], frame });
   }
-  await transaction.deleteFrom("purged_memories").where("author_id", "=", userId).execute();
 }

@@ -17,5 +17,4 @@ export interface MemoryTables {
     taken_down_at: Date | null;
     deleted_at: Date | null;
   };
-  purged_memories: { author_id: string; client_id: string };
 }
