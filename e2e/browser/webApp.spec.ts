@@ -5,7 +5,9 @@ import { getVisibleText, openTab } from "../support/actions";
 import { getMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 
-const MAX_FIRST_LOAD_GZIP_BYTES = 580_000;
+const MAX_FIRST_LOAD_GZIP_BYTES = 576_000;
+/** Every screen but Home waits for this chunk, so load a large part that two routes share with `import()`. */
+const MAX_SHARED_CHUNK_GZIP_BYTES = 80_000;
 
 async function listPageScripts(serverUrl: string) {
   const html = await (await fetch(serverUrl)).text();
@@ -33,6 +35,32 @@ test("Home needs only the page's own scripts, and they stay within the size limi
   const scriptHeaders = await Promise.all(scriptUrls.map((url) => fetchHeaders(url, "gzip")));
   const byteCount = scriptHeaders.reduce((sum, headers) => sum + Number(headers["content-length"]), 0);
   expect(byteCount).toBeLessThanOrEqual(MAX_FIRST_LOAD_GZIP_BYTES);
+});
+
+test("the shared chunk is not one of the page's scripts, and stays within its size limit", async ({ server }) => {
+  const html = await (await fetch(server.url)).text();
+  const chunkUrl = server.url + /name="shared-chunk" content="([^"]+)"/.exec(html)[1];
+
+  expect(await listPageScripts(server.url)).not.toContain(chunkUrl);
+  const headers = await fetchHeaders(chunkUrl, "gzip");
+  expect(Number(headers["content-length"])).toBeLessThanOrEqual(MAX_SHARED_CHUNK_GZIP_BYTES);
+});
+
+test("a change of the system's theme applies while screens are rendering", async ({ server, openApp }) => {
+  const page = await openApp((await server.createCouple()).userA);
+  const tabBar = page.getByRole("tablist");
+  await tabBar.evaluate((element) => {
+    let clickCount = 0;
+    const tabs = [element.firstElementChild, element.lastElementChild];
+    setInterval(() => tabs[clickCount++ % 2].click());
+  });
+
+  for (let turn = 0; turn < 5; turn++) {
+    await page.emulateMedia({ colorScheme: "dark" });
+    await expect(tabBar).not.toHaveCSS("background-color", "rgb(255, 255, 255)");
+    await page.emulateMedia({ colorScheme: "light" });
+    await expect(tabBar).toHaveCSS("background-color", "rgb(255, 255, 255)");
+  }
 });
 
 test("scripts are compressed and immutable, and a page is revalidated", async ({ server }) => {

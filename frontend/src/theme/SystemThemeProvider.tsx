@@ -2,13 +2,13 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } fro
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
 
+import { useIsSystemDark } from "./useIsSystemDark";
 import { darkTheme, lightTheme, ThemeContext } from "./useTheme";
 
 /** Follows the system's appearance while the app runs. */
 export function SystemThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  const theme = useIsSystemDark() ? darkTheme : lightTheme;
   const background = theme.colors.ground[2];
   const navigationTheme = useMemo(() => {
     const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
