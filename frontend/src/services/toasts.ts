@@ -22,23 +22,35 @@ export interface ToastOptions {
   targetPaths?: string[];
 }
 
-export type ToastRequest = ToastShowParams | "hide";
+/** Updates the toast that a host shows; undefined is none. */
+type ToastUpdate = (current: ToastShowParams | undefined) => ToastShowParams | undefined;
 
-const presenters = new PresenterStack<ToastRequest>();
+const presenters = new PresenterStack<ToastUpdate>();
 /** The session opens before the first host mounts, and can already report a refused token. */
-let undeliveredRequest: ToastRequest | undefined;
-let latestToast: { targetPaths?: string[]; showTimer: ReturnType<typeof setTimeout> } | undefined;
+let undeliveredToast: ToastShowParams | undefined;
+let latestToast: { targetPaths?: string[]; cancel: Cleanup } | undefined;
 
-export function registerToastPresenter(presenter: Presenter<ToastRequest>): Cleanup {
-  if (undeliveredRequest) presenter(undeliveredRequest);
-  undeliveredRequest = undefined;
+export function registerToastPresenter(presenter: Presenter<ToastUpdate>): Cleanup {
+  const toast = undeliveredToast;
+  undeliveredToast = undefined;
+  if (toast) presenter(() => toast);
   return presenters.registerPresenter(presenter);
 }
 
-function sendToTopHost(request: ToastRequest): void {
-  const presenter = presenters.getTopPresenter();
-  if (presenter) presenter(request);
-  else undeliveredRequest = request;
+/** Shows `message` on the topmost host after `delayMs`. The cleanup hides it, unless another toast has replaced it. */
+function scheduleToast(message: string, params: ToastShowParams, delayMs: number): Cleanup {
+  const toast = { ...params, type: "message", text1: message };
+  let presenter: Presenter<ToastUpdate> | undefined;
+  const timer = setTimeout(() => {
+    presenter = presenters.getTopPresenter();
+    if (presenter) presenter(() => toast);
+    else undeliveredToast = toast;
+    AccessibilityInfo.announceForAccessibility(message);
+  }, delayMs);
+  return () => {
+    clearTimeout(timer);
+    presenter?.((current) => (current === toast ? undefined : current));
+  };
 }
 
 /** At the bottom, a toast would be under the keyboard, or over the chat's newest messages. */
@@ -50,20 +62,13 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const isBrief = options.tone === "success" && !options.action;
   const visibilityTime = (isBrief ? 2.5 : 6) * SECOND_MS;
   const position = choosePosition(options.position);
-  const showTimer = setTimeout(
-    () => sendToTopHost({ type: "message", text1: message, props: options, position, visibilityTime }),
-    SHOW_DELAY_MS,
-  );
-  latestToast = { targetPaths: options.targetPaths, showTimer };
-  AccessibilityInfo.announceForAccessibility(message);
+  const cancel = scheduleToast(message, { props: options, position, visibilityTime }, SHOW_DELAY_MS);
+  latestToast = { targetPaths: options.targetPaths, cancel };
 }
 
-/** Hides the toast only if its `targetPaths` include `path`, so that an Undo or an error that replaced it stays. */
+/** Hides the latest toast if its `targetPaths` include `path`. */
 export function hideToastForPath(path: string): void {
-  if (!latestToast?.targetPaths?.includes(path)) return;
-  clearTimeout(latestToast.showTimer);
-  latestToast = undefined;
-  sendToTopHost("hide");
+  if (latestToast?.targetPaths?.includes(path)) latestToast.cancel();
 }
 
 export function showErrorToast(error: unknown): void {
@@ -72,17 +77,10 @@ export function showErrorToast(error: unknown): void {
 
 /** Shows `message` while `task` is slow. For an action chosen in a menu, which leaves no button to show a loader. */
 export async function showToastWhilePending<Result>(message: string, task: Promise<Result>): Promise<Result> {
-  let isShown = false;
-  const timer = setTimeout(() => {
-    isShown = true;
-    latestToast = undefined;
-    sendToTopHost({ type: "message", text1: message, position: choosePosition(), autoHide: false });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, PENDING_DELAY_MS);
+  const cancelToast = scheduleToast(message, { position: choosePosition(), autoHide: false }, PENDING_DELAY_MS);
   try {
     return await task;
   } finally {
-    clearTimeout(timer);
-    if (isShown) sendToTopHost("hide");
+    cancelToast();
   }
 }

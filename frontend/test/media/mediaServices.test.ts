@@ -222,19 +222,19 @@ describe("picking", () => {
   });
 
   test("a toast is shown until a slow picker returns", async () => {
-    const presentToast = jest.fn();
-    const unregisterPresenter = registerToastPresenter(presentToast);
+    let toast;
+    const unregisterPresenter = registerToastPresenter((updateToast) => (toast = updateToast(toast)));
     let resolvePicker;
     jest
       .mocked(ImagePicker.launchImageLibraryAsync)
       .mockReturnValueOnce(new Promise((resolve) => (resolvePicker = resolve)));
     const pendingFiles = pickMedia(account, CHAT_REQUEST);
     await jest.advanceTimersByTimeAsync(SECOND_MS);
-    expect(presentToast).toHaveBeenLastCalledWith(expect.objectContaining({ text1: "Loading from your library…" }));
+    expect(toast.text1).toBe("Loading from your library…");
 
     resolvePicker({ canceled: false, assets: [createVideoAsset()] });
     await pendingFiles;
-    expect(presentToast).toHaveBeenLastCalledWith("hide");
+    expect(toast).toBeUndefined();
     unregisterPresenter();
   });
 

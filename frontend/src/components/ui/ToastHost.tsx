@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastPosition } from "react-native-toast-message";
+import Toast, { type ToastPosition, type ToastShowParams } from "react-native-toast-message";
 
-import { registerToastPresenter, type ToastRequest } from "@/services/toasts";
+import { registerToastPresenter } from "@/services/toasts";
 import { layout, spacing } from "@/theme/tokens";
 
 import { ToastCard } from "./ToastCard";
@@ -17,15 +17,14 @@ interface Props {
 
 export function ToastHost({ defaultPosition, avoidsRail = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const [request, setRequest] = useState<ToastRequest>();
-  useEffect(() => registerToastPresenter(setRequest), []);
+  const [toast, setToast] = useState<ToastShowParams>();
+  useEffect(() => registerToastPresenter(setToast), []);
   useEffect(() => {
-    if (request === "hide") Toast.hide();
-    else if (request) Toast.show(request);
-  }, [request]);
+    if (toast) Toast.show(toast);
+  }, [toast]);
 
   // Even when hidden, `Toast` starts an animation as it mounts, which delays the first frame of the app or sheet.
-  if (!request) return null;
+  if (!toast) return null;
   return (
     <Toast
       config={{ message: (params) => <ToastCard {...params} avoidsRail={avoidsRail} /> }}
