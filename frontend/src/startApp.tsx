@@ -11,7 +11,7 @@ import { AppDependenciesContext, type AppDependencies } from "@/hooks/useAppDepe
 import { connectDeviceState } from "@/services/deviceState";
 
 export function startApp(routeContext: ReturnType<typeof require.context>, dependencies: AppDependencies): void {
-  // `SessionProvider` hides the splash screen once the fonts and the session have loaded.
+  // `RootNavigator` hides the splash screen once the fonts and the session have loaded.
   void preventAutoHideAsync();
   connectDeviceState();
 

@@ -7,14 +7,14 @@ import { useAppDependencies } from "@/hooks/useAppDependencies";
 import { inAppAlerts } from "@/services/notifications/inAppAlerts";
 import { hideToastForPath, showToast } from "@/services/toasts";
 import { formatCount } from "@/utils/format";
-import { dismissStackedScreens, navigateToTab } from "@/utils/navigation";
+import { navigateToTab } from "@/utils/navigation";
 
 const CHAT_PATH = "/chat";
 const LIST_PATH = "/notifications";
 
 function openAlertTarget(path: string): void {
   // Opening a tab above a stacked screen would mount a second copy of every tab.
-  if (path === CHAT_PATH) dismissStackedScreens();
+  if (path === CHAT_PATH && router.canDismiss()) router.dismissAll();
   // In a browser, opening a link would reload the page.
   if (Platform.OS === "web") router.navigate(path);
   else void Linking.openURL(Linking.createURL(path));

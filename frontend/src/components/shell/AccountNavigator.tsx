@@ -9,7 +9,6 @@ import { PendingInviteRedirect } from "@/components/pairing/PendingInviteRedirec
 import { DialogHost } from "@/components/ui/DialogHost";
 import { useLayout } from "@/hooks/useLayout";
 import { useMe } from "@/hooks/useMe";
-import { setAccountStackDepth } from "@/utils/navigation";
 
 import { SideRail } from "./SideRail";
 
@@ -19,10 +18,7 @@ export function AccountNavigator(): ReactNode {
   return (
     <View style={styles.row}>
       {isWide && hasProfile && <SideRail />}
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenListeners={{ state: ({ data }) => setAccountStackDepth(data.state.routes.length) }}
-      >
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={hasProfile}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

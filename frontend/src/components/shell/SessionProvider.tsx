@@ -1,4 +1,3 @@
-import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
 
 import { useAppDependencies } from "@/hooks/useAppDependencies";
@@ -17,9 +16,5 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   }, [sessionManager]);
 
   const isReady = useAppFonts() && isRestored;
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
   return isReady && <SessionManagerContext value={sessionManager}>{children}</SessionManagerContext>;
 }

@@ -18,8 +18,8 @@ const keyboardProps = Platform.select({
 });
 
 // Only the first row has a known position before layout. With a larger viewport, the others would be drawn at
-// estimated positions and then jump.
-const firstRowProps = { showImmediately: true, estimatedListSize: { width: 1, height: 1 } };
+// estimated positions and then jump. On a phone, the list would hide that row again while it measures the others.
+const firstRowProps = Platform.select({ web: { showImmediately: true, estimatedListSize: { width: 1, height: 1 } } });
 
 type ListProps<Row> = Pick<
   LegendListProps<Row>,
@@ -45,7 +45,7 @@ interface Props<Row> extends ListProps<Row> {
   empty: ReactElement;
   skeleton?: ReactNode;
   rowGap?: number;
-  /** Draws the header and the first row in the first frame, and the other rows once the list is measured. */
+  /** In a browser, draws the header and the first row in the first frame, and the other rows in the next. */
   showsFirstRowBeforeLayout?: boolean;
   ref?: Ref<LegendListRef>;
 }

@@ -15,8 +15,8 @@ export function usePartnerPresence(): PartnerPresence {
   const { data: presence } = useQuery({
     queryKey: chatQueryKeys.presence,
     queryFn: ({ signal }) => client.call(api.getPartnerPresence, { signal }),
-    // Only the socket keeps this current, and its "ready" frame refetches every query.
-    enabled: () => isPaired && socket.isReady,
+    // `startAccountSync` fetches this when the connection attempt ends.
+    enabled: () => isPaired && socket.status.getValue() !== "connecting",
     meta: { persistence: "never" },
   });
   if (!isPaired || !presence) return UNKNOWN_PRESENCE;

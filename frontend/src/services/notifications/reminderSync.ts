@@ -32,7 +32,7 @@ export function startReminderSync(account: Account, context: AlertContext): Clea
     if (!data) return;
     const isMuted = settings.getCurrentResult().data?.reminders === false;
     const alertIds = await scheduleReminders(context, isMuted ? [] : applyUnsentWrites(data, unsentEntries));
-    if (!alertIds || !socket.isReady || shallowEqual(alertIds, reportedIds)) return;
+    if (!alertIds || socket.status.getValue() === "connecting" || shallowEqual(alertIds, reportedIds)) return;
     reportedIds = alertIds;
     await client.call(api.reportScheduledReminders, { body: { alertIds } });
   }
@@ -45,7 +45,7 @@ export function startReminderSync(account: Account, context: AlertContext): Clea
     anniversaries.subscribe(requestSync),
     settings.subscribe(requestSync),
     alertPermission.subscribe(requestSync),
-    socket.onFrame("ready", requestSync),
+    socket.status.subscribe(requestSync),
     focusManager.subscribe((isFocused) => isFocused && requestSync()),
     store.subscribe(() => {
       const entries = listAnniversaryEntries(account);
