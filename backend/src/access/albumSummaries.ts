@@ -19,7 +19,7 @@ export interface AlbumSummaryRow extends AlbumWithRole {
   binned_item_count: number | null;
   own_upload_count: number | null;
   own_members_only_count: number | null;
-  member_count: number | null;
+  member_count: number;
   first_member_nickname: string | null;
 }
 
@@ -38,37 +38,54 @@ function buildCoverExpression(database: Database, viewerId: string): RawBuilder<
   return sql`COALESCE(${chosen}, CASE WHEN ${buildRoleExpression(viewerId)} IS NULL THEN ${newestPublic} ELSE ${newest} END)`;
 }
 
-/** `albums` with the viewer's cover and counts. No column's cost depends on the number of items. */
+/**
+ * `albums` with the viewer's cover and counts. No column's cost depends on the number of items. The counts are joined
+ * before any LIMIT applies, so restrict `albums` by id.
+ */
 export function selectAlbumSummaries(
   database: Database,
   viewerId: string,
   albums = selectVisibleAlbums(database, viewerId),
 ): SelectQueryBuilder<Tables, "albums" | "users", AlbumSummaryRow> {
-  const itemCount = selectVisibleItemCounts(database, viewerId)
-    .select((builder) => builder.fn.sum<number>("item_count").as("item_count"))
-    .where("album_item_counts.album_id", "=", albumId);
-  const ownItemCount = itemCount.where("uploader_id", "=", viewerId);
-  const members = selectVisibleAlbumMembers(database, viewerId).where("album_members.album_id", "=", albumId);
+  // One subquery for each table, because every subquery reads the viewer's blocks again.
+  const itemCounts = selectVisibleItemCounts(database, viewerId)
+    .where("album_item_counts.album_id", "=", albumId)
+    .select((builder) => {
+      const sum = builder.fn.sum<number | null>("item_count");
+      const ownSum = sum.filterWhere("uploader_id", "=", viewerId);
+      return [
+        sum.filterWhere("is_binned", "=", false).as("item_count"),
+        sum.filterWhere("is_binned", "=", true).as("binned_item_count"),
+        ownSum.as("own_upload_count"),
+        ownSum
+          .filterWhere("is_members_only", "=", true)
+          .filterWhere("is_binned", "=", false)
+          .as("own_members_only_count"),
+      ];
+    });
+  const members = selectVisibleAlbumMembers(database, viewerId)
+    .where("album_members.album_id", "=", albumId)
+    .select((builder) => [
+      builder.fn.countAll<number>().as("member_count"),
+      sql<string | null>`(array_agg(album_members.user_id ORDER BY album_members.created_at))[1]`.as("first_user_id"),
+    ]);
+  const firstMemberNickname = database
+    .selectFrom("users as member")
+    .select("member.nickname")
+    .where("member.id", "=", sql.ref<string>("members.first_user_id"));
 
   return albums
     .innerJoin("users", "users.id", "albums.owner_id")
-    .selectAll("albums")
+    .crossJoinLateral(itemCounts.as("item_counts"))
+    .crossJoinLateral(members.as("members"))
+    .selectAll(["albums", "item_counts"])
     .select([
       "users.nickname as owner_nickname",
       "users.avatar_key as owner_avatar_key",
       buildRoleExpression(viewerId).as("role"),
       buildCoverExpression(database, viewerId).as("visible_cover_item_id"),
-      itemCount.where("is_binned", "=", false).as("item_count"),
-      itemCount.where("is_binned", "=", true).as("binned_item_count"),
-      ownItemCount.as("own_upload_count"),
-      ownItemCount.where("is_members_only", "=", true).where("is_binned", "=", false).as("own_members_only_count"),
-      members.select((builder) => builder.fn.countAll<number>().as("member_count")).as("member_count"),
-      members
-        .innerJoin("users as member", "member.id", "album_members.user_id")
-        .select("member.nickname")
-        .orderBy("album_members.created_at")
-        .limit(1)
-        .as("first_member_nickname"),
+      "members.member_count",
+      firstMemberNickname.as("first_member_nickname"),
     ]);
 }
 

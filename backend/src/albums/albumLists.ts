@@ -1,13 +1,16 @@
 import { createNotFoundError, type Album, type DeletedAlbum, type Page } from "@moonthread/core";
 
-import { selectOwnAlbums, selectUnfilteredAlbumMembers, selectVisibleAlbums } from "../access/albums";
+import { selectUnfilteredAlbumMembers, selectVisibleAlbums } from "../access/albums";
 import { selectAlbumSummaries, selectOwnDeletedAlbums } from "../access/albumSummaries";
 import { checkUserIsVisible } from "../access/users";
 import type { Session } from "../auth/Session";
 import { countRetentionDaysLeft } from "../clock";
 import type { ServerContext } from "../context";
 import { buildPage, selectPage } from "../database/pagination";
+import type { TableQuery } from "../database/schema";
 import { presentAlbums } from "./presenter";
+
+const SORT_COLUMNS: [string, string] = ["albums.created_at", "albums.id"];
 
 export async function getAlbum(
   context: ServerContext,
@@ -23,24 +26,30 @@ export async function getAlbum(
   return album;
 }
 
+/** Takes one page of ids from each of `sources`, so that only those albums are summarized and sorted. */
 async function loadAlbumPage(
   context: ServerContext,
   session: Session,
-  albums: ReturnType<typeof selectAlbumSummaries>,
+  sources: TableQuery<"albums">[],
   cursor: string | undefined,
 ): Promise<Page<Album>> {
-  const rows = await selectPage(albums, ["albums.created_at", "albums.id"], cursor).execute();
+  const { database } = context;
+  const candidateIds = sources
+    .map((source) => selectPage(source.select("albums.id"), SORT_COLUMNS, cursor))
+    .map((sourcePage) => database.selectFrom(sourcePage.as("source_page")).select("id"))
+    .reduce((union, query) => union.unionAll(query));
+  const albums = selectAlbumSummaries(database, session.userId).where("albums.id", "in", candidateIds);
+  const rows = await selectPage(albums, SORT_COLUMNS, cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   return { ...page, items: await presentAlbums(context, session, page.items) };
 }
 
 export function listAlbums(context: ServerContext, session: Session, cursor?: string): Promise<Page<Album>> {
   const { database } = context;
-  const albumIds = selectOwnAlbums(database, session.userId)
-    .select("id")
-    .unionAll(selectUnfilteredAlbumMembers(database).select("album_id as id").where("user_id", "=", session.userId));
-  const albums = selectAlbumSummaries(database, session.userId).where("albums.id", "in", albumIds);
-  return loadAlbumPage(context, session, albums, cursor);
+  const albums = selectVisibleAlbums(database, session.userId);
+  const sharedIds = selectUnfilteredAlbumMembers(database).select("album_id").where("user_id", "=", session.userId);
+  const sources = [albums.where("albums.owner_id", "=", session.userId), albums.where("albums.id", "in", sharedIds)];
+  return loadAlbumPage(context, session, sources, cursor);
 }
 
 export async function listUserAlbums(
@@ -50,10 +59,10 @@ export async function listUserAlbums(
   cursor?: string,
 ): Promise<Page<Album>> {
   await checkUserIsVisible(context.database, session.userId, ownerId);
-  const albums = selectAlbumSummaries(context.database, session.userId)
+  const albums = selectVisibleAlbums(context.database, session.userId)
     .where("albums.owner_id", "=", ownerId)
     .where("albums.visibility", "=", "public");
-  return loadAlbumPage(context, session, albums, cursor);
+  return loadAlbumPage(context, session, [albums], cursor);
 }
 
 export async function listDeletedAlbums(

@@ -32,7 +32,7 @@ export async function presentAlbums(
       myUploadCount: row.own_upload_count ?? 0,
       myUnpublishedCount: row.visibility === "public" ? (row.own_members_only_count ?? 0) : 0,
       role: row.role,
-      memberCount: row.member_count ?? 0,
+      memberCount: row.member_count,
       firstMemberNickname: row.first_member_nickname,
       createdAt: row.created_at.toISOString(),
       ...getAlbumPermissions(row),

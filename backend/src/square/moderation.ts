@@ -2,7 +2,7 @@ import { createNotFoundError } from "@moonthread/core";
 import type { api, BarredUser, Page, ReportTargetType, RouteBody } from "@moonthread/core";
 
 import { selectVisibleReports } from "../access/reports";
-import { isModeratorEmail, lockUsers, selectVisibleUsers } from "../access/users";
+import { isModeratorEmail, isNotBlocked, lockUsers } from "../access/users";
 import { takeDownAlbum } from "../albums/moderation";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
@@ -94,9 +94,13 @@ export async function listBarredUsers(
   cursor?: string,
 ): Promise<Page<BarredUser>> {
   await checkIsModerator(context, session.userId);
-  const query = selectVisibleUsers(context.database, session.userId)
-    .innerJoin("posting_bars", "posting_bars.user_id", "users.id")
-    .select(["users.id", "users.nickname", "users.avatar_key", "posting_bars.created_at"]);
+  // The rule of `selectVisibleUsers`. With the block condition on `users.id`, the planner scans that whole table.
+  const query = context.database
+    .selectFrom("posting_bars")
+    .innerJoin("users", "users.id", "posting_bars.user_id")
+    .select(["users.id", "users.nickname", "users.avatar_key", "posting_bars.created_at"])
+    .where("users.deleted_at", "is", null)
+    .where(isNotBlocked(session.userId, "posting_bars.user_id"));
   const rows = await selectPage(query, ["posting_bars.created_at", "users.id"], cursor).execute();
   const page = buildPage(rows, (row) => [row.created_at, row.id]);
   const items = page.items.map((row) => ({

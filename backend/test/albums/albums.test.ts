@@ -17,6 +17,7 @@ import {
 } from "../support/albums";
 import { startServerForFile } from "../support/fixtures";
 import { createTestImage } from "../support/media";
+import { listAllItems } from "../support/square";
 
 const server = await startServerForFile();
 const stranger = await server.createUser();
@@ -56,6 +57,16 @@ test("the grid pages through every album once, newest first", async () => {
   const firstPage = await owner.call(api.listAlbums);
   const secondPage = await owner.call(api.listAlbums, { query: { cursor: firstPage.nextCursor! } });
   expect([...firstPage.items, ...secondPage.items].map((album) => album.id)).toEqual(expectedIds);
+});
+
+test("the grid merges own and shared albums in order across pages", async () => {
+  const { userA, userB } = await server.createCouple();
+  const expectedIds: string[] = [];
+  for (let index = 0; index < 45; index++) {
+    const album = await createAlbum(index % 2 === 0 ? userA : userB, { shareWithPartner: true });
+    expectedIds.unshift(album.id);
+  }
+  expect((await listAllItems(userA, api.listAlbums)).map((album) => album.id)).toEqual(expectedIds);
 });
 
 test("a profile lists public albums only, without their members", async () => {

@@ -107,6 +107,13 @@ test("a barred user can share with the partner but cannot publish or comment", a
   await expect(postComment(userA, await postMemory(reporter))).rejects.toMatchObject({ code: "forbidden" });
 });
 
+test("the list of barred users omits a user that the moderator blocked", async () => {
+  const user = await server.createUser();
+  await reportAndResolve("profile", user, { barAuthor: true });
+  await moderator.call(api.blockUser, withId(user));
+  expect((await listAllItems(moderator, api.listBarredUsers)).map(({ id }) => id)).not.toContain(user.id);
+});
+
 test("lifting a bar allows public posting again", async () => {
   const user = await server.createUser();
   await reportAndResolve("profile", user, { barAuthor: true });
