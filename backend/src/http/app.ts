@@ -4,7 +4,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 
 import type { ServerContext } from "../context";
 import { drainOnClose } from "./drain";
-import { sendError } from "./errors";
+import { sendError, sendParserError } from "./errors";
 import { addSecurityHeaders } from "./securityHeaders";
 import { serveWebApp } from "./webApp";
 
@@ -30,6 +30,9 @@ export async function createHttpApp(context: ServerContext): Promise<FastifyInst
     // Fastify's request lines are at level info and hold the URL, which can carry a link signature or search text.
     loggerInstance: context.logger.child({}, { level: "error" }) as FastifyBaseLogger,
     frameworkErrors: (error, _request, reply) => sendError(reply, error),
+    clientErrorHandler: sendParserError,
+    // Fastify's own 503 is not an `ErrorBody`, so `drainOnClose` sends it.
+    return503OnClosing: false,
   });
   app.setErrorHandler((error, _request, reply) => sendError(reply, error));
   app.addHook("onResponse", (request, reply, done) => {

@@ -1,15 +1,16 @@
 import type { Socket } from "node:net";
 
-import { SECOND_MS } from "@moonthread/core";
+import { ApiError, SECOND_MS } from "@moonthread/core";
 import type { FastifyInstance } from "fastify";
 
 const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-/** Makes `app.close()` wait for requests in progress, up to a timeout, and for nothing else. */
+/** Makes `app.close()` wait for requests in progress, up to a timeout, and refuse new ones with a 503. */
 export function drainOnClose(app: FastifyInstance): void {
   const { server } = app;
   const sockets = new Set<Socket>();
+  let isDraining = false;
   server.on("connection", (socket) => sockets.add(socket.once("close", () => sockets.delete(socket))));
 
   function closeIdleSockets(): void {
@@ -20,7 +21,12 @@ export function drainOnClose(app: FastifyInstance): void {
     }
   }
 
+  app.addHook("onRequest", (_request, _reply, done) => {
+    done(isDraining ? new ApiError("unavailable", "The server is restarting. Please try again.") : undefined);
+  });
+
   app.addHook("preClose", (done) => {
+    isDraining = true;
     // Repeated, because a keep-alive connection becomes idle only when its request has finished.
     const idleTimer = setInterval(closeIdleSockets, IDLE_CHECK_INTERVAL_MS).unref();
     const timeoutTimer = setTimeout(() => sockets.forEach((socket) => socket.destroy()), DRAIN_TIMEOUT_MS).unref();

@@ -3,10 +3,13 @@ import { basename } from "node:path";
 
 import { api, DAY_MS, HOUR_MS } from "@moonthread/core";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { startServerForFile } from "../support/fixtures";
+import { waitForBlockedQuery } from "../support/locks";
 import { createTestImage, putBytes, uploadMedia } from "../support/media";
+import { startServerProcess } from "../support/serverProcess";
+import { TestClient } from "../support/TestClient";
 import { getStorageUsed, listLocalFiles, attachToMemory, putPart, shareMedia, startUpload } from "./helpers";
 
 const QUOTA_BYTES = 10_000_000;
@@ -25,6 +28,26 @@ test("twenty uploads racing for the last megabytes never exceed the quota", asyn
   const results = await Promise.allSettled(Array.from({ length: 20 }, () => startUpload(user, QUOTA_BYTES / 5)));
   const refusals = results.flatMap((result) => (result.status === "rejected" ? result.reason.message : []));
   expect(refusals).toEqual(Array(15).fill("Storage full"));
+  expect(await getStorageUsed(user)).toBe(QUOTA_BYTES);
+});
+
+test("of two uploads racing for the whole quota on two processes, one is refused", async () => {
+  const otherProcess = await startServerProcess(server.sharedEnvironment);
+  onTestFinished(() => otherProcess.stop());
+  const user = await server.createUser();
+  const clients = [user, new TestClient(otherProcess.url, user.token)];
+
+  // A row lock holds both reservations, so that neither commits before the other has started.
+  const lockClient = await server.context.pool.connect();
+  await lockClient.query("BEGIN; SELECT 1 FROM users FOR NO KEY UPDATE");
+  const responses = Promise.all(
+    clients.map((client) => client.request(api.createUpload, { body: { kind: "video", sizeBytes: QUOTA_BYTES } })),
+  );
+  await waitForBlockedQuery(server, "users", clients.length);
+  await lockClient.query("COMMIT");
+  lockClient.release();
+
+  expect((await responses).flatMap(({ body }) => body.error?.code ?? [])).toEqual(["storage_full"]);
   expect(await getStorageUsed(user)).toBe(QUOTA_BYTES);
 });
 

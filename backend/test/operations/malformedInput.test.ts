@@ -1,8 +1,16 @@
 import { randomUUID } from "node:crypto";
+import { parse as parseQueryString } from "node:querystring";
 
-import { api, API_PREFIX, MEBIBYTE } from "@moonthread/core";
+import { api, API_PREFIX, MEBIBYTE, parseBody, parseQuery } from "@moonthread/core";
 import { afterAll, expect, test } from "vitest";
 
+import {
+  heartFrameSchema,
+  presenceFrameSchema,
+  receiptFrameSchema,
+  textFrameSchema,
+  typingFrameSchema,
+} from "../../src/chat/frameParsers";
 import { startServerForFile } from "../support/fixtures";
 import { createSampleRecords } from "../support/sampleRecords";
 import { startServerProcess } from "../support/serverProcess";
@@ -46,34 +54,52 @@ async function prepareRoute({ method, path }) {
       body,
       redirect: "manual",
     });
-    const isInternalError = (await response.text()).includes('"code":"internal"');
-    return { status: response.status, isInternalError };
+    return { status: response.status, text: await response.text() };
   };
 }
+
+/** Returns inputs for `route` that each have an unexpected value in one field. */
+function generateInputs(route) {
+  const inputs = [];
+  for (const name of Object.keys(route.body?.fields ?? {})) {
+    for (const value of UNEXPECTED_JSON_VALUES)
+      inputs.push({ body: replaceField(createValidValue(route.body), name, value) });
+  }
+  for (const name of Object.keys(route.query?.fields ?? {})) {
+    const otherParameters = new URLSearchParams(createValidValue(route.query));
+    otherParameters.delete(name);
+    for (const value of [...UNEXPECTED_QUERY_VALUES, `a&${name}=b`])
+      inputs.push({ queryString: `${otherParameters}&${name}=${value}` });
+  }
+  return inputs;
+}
+
+function isRefusedBySchema(route, { body, queryString }) {
+  try {
+    if (body === undefined) parseQuery(route.query, { ...parseQueryString(queryString) });
+    else parseBody(route.body, JSON.parse(body));
+    return false;
+  } catch {
+    return true;
+  }
+}
+
+const isClientError = (status) => status >= 400 && status < 500;
 
 const routes = Object.entries(api);
 
 test.each(routes.filter(([, route]) => route.body || route.query))(
-  "%s answers no bad input with a 500",
+  "%s answers input that its schema refuses with a 4xx, and no input with a 500",
   async (_name, route) => {
     const sendRequest = await prepareRoute(route);
-    const inputs = [];
-    for (const name of Object.keys(route.body?.fields ?? {})) {
-      for (const value of UNEXPECTED_JSON_VALUES)
-        inputs.push({ body: replaceField(createValidValue(route.body), name, value) });
+    const failures = [];
+    for (const input of generateInputs(route)) {
+      const { status, text } = await sendRequest(input);
+      const isRefusalMissing = !isClientError(status) && isRefusedBySchema(route, input);
+      if (isRefusalMissing || text.includes('"code":"internal"'))
+        failures.push(`${status} for ${JSON.stringify(input).slice(0, 300)}`);
     }
-    for (const name of Object.keys(route.query?.fields ?? {})) {
-      const otherParameters = new URLSearchParams(createValidValue(route.query));
-      otherParameters.delete(name);
-      for (const value of [...UNEXPECTED_QUERY_VALUES, `a&${name}=b`])
-        inputs.push({ queryString: `${otherParameters}&${name}=${value}` });
-    }
-
-    const failingInputs = [];
-    for (const input of inputs) {
-      if ((await sendRequest(input)).isInternalError) failingInputs.push(JSON.stringify(input).slice(0, 300));
-    }
-    expect(failingInputs, cappedServer.getOutput().slice(-1500)).toEqual([]);
+    expect(failures, cappedServer.getOutput().slice(-1500)).toEqual([]);
   },
 );
 
@@ -97,9 +123,7 @@ test("a body that is not a JSON object of known fields is refused on every route
         body,
       });
       await response.arrayBuffer();
-      statuses.add(
-        response.status >= 400 && response.status < 500 ? "4xx" : `${response.status} from ${method} ${path}`,
-      );
+      statuses.add(isClientError(response.status) ? "4xx" : `${response.status} from ${method} ${path}`);
     }
   }
   expect([...statuses]).toEqual(["4xx"]);
@@ -120,41 +144,55 @@ test.each(["x", "%00", "%ff", "-1", "9".repeat(30), "x".repeat(2000)].map((value
   },
 );
 
-test("a body above 1 MB is refused with the limit", async () => {
-  const response = await setupServer.registry.app.inject({
+test.each(routes.filter(([, route]) => route.body))(
+  "%s refuses a body above 1 MB with the limit",
+  async (_name, route) => {
+    const sendRequest = await prepareRoute(route);
+    const { status, text } = await sendRequest({ body: JSON.stringify({ text: "x".repeat(MEBIBYTE) }) });
+    expect(status).toBe(413);
+    expect(JSON.parse(text).error).toEqual({
+      code: "too_large",
+      message: "That request is larger than the 1 MB limit.",
+    });
+  },
+);
+
+test("the connection stays open for a client that is still sending an oversized body", async () => {
+  const response = await fetch(cappedServer.url + API_PREFIX + api.requestEmailCode.path, {
     method: "POST",
-    url: "/api/auth/email/request",
-    payload: { email: "x".repeat(MEBIBYTE) },
+    headers: { "content-type": "application/json" },
+    body: "x".repeat(8 * MEBIBYTE),
   });
-  expect(response.json().error).toEqual({ code: "too_large", message: "That request is larger than the 1 MB limit." });
+  expect((await response.json()).error.code).toBe("too_large");
+  expect(response.headers.get("connection")).not.toBe("close");
 });
 
-const FRAME_FIELDS = [
-  "clientId",
-  "coupleId",
-  "id",
-  "isActive",
-  "isTyping",
-  "kind",
-  "media",
-  "replyToId",
-  "status",
-  "text",
-  "type",
-];
+test("a URL above the header size limit is refused in the API's error format", async () => {
+  const response = await fetch(`${cappedServer.url}/api/health?${"x".repeat(20_000)}`);
+  expect(response.status).toBe(413);
+  expect((await response.json()).error.code).toBe("too_large");
+});
 
-test.each([...setupServer.registry.frameHandlers.keys()])(
+const FRAME_SCHEMAS = {
+  "chat.heart": heartFrameSchema,
+  "chat.typing": typingFrameSchema,
+  "message.receipt": receiptFrameSchema,
+  "message.send": textFrameSchema,
+  "presence.set": presenceFrameSchema,
+};
+
+test("bad input is generated for every frame type that the server handles", () => {
+  expect(Object.keys(FRAME_SCHEMAS).sort()).toEqual([...setupServer.registry.frameHandlers.keys()].sort());
+});
+
+test.each(Object.entries(FRAME_SCHEMAS))(
   "the %s frame answers no bad input with an internal error",
-  async (type) => {
+  async (type, schema) => {
     const { userA } = await setupServer.createCouple();
     const socket = await new TestClient(cappedServer.url, userA.token).openSocket();
-    const validFieldsByType = {
-      "message.send": () => ({ clientId: randomUUID(), kind: "text", text: "hello" }),
-      "message.receipt": () => ({ id: randomUUID(), status: "read" }),
-    };
-    for (const name of FRAME_FIELDS) {
+    for (const name of Object.keys(schema.fields)) {
       for (const value of UNEXPECTED_JSON_VALUES)
-        socket.socket.send(replaceField({ type, ...validFieldsByType[type]?.() }, name, value));
+        socket.socket.send(replaceField({ ...createValidValue(schema), type }, name, value));
     }
     // Sends are stored in order, so this ack follows the answer to every earlier send.
     socket.sendFrame({ type: "message.send", clientId: "last", kind: "text", text: "still connected" });

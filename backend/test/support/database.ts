@@ -3,6 +3,8 @@ import { userInfo } from "node:os";
 
 import pg from "pg";
 
+const TERMINATION_TIMEOUT_MS = 20_000;
+
 const adminUrl = process.env.TEST_DATABASE_URL ?? `postgres://${userInfo().username}@127.0.0.1/postgres`;
 
 async function runAdminQuery(text: string) {
@@ -22,4 +24,18 @@ export async function createTestDatabase(templateName = process.env.TEST_TEMPLAT
   const url = new URL(adminUrl);
   url.pathname = `/${name}`;
   return { name, url: url.href, drop: () => runAdminQuery(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`) };
+}
+
+/** Runs `work` while the database at `databaseUrl` has no connections and refuses new ones. */
+export async function runDuringDatabaseOutage<Result>(databaseUrl: string, work: () => Promise<Result>) {
+  const name = new URL(databaseUrl).pathname.slice(1);
+  await runAdminQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  try {
+    await runAdminQuery(
+      `SELECT pg_terminate_backend(pid, ${TERMINATION_TIMEOUT_MS}) FROM pg_stat_activity WHERE datname = '${name}'`,
+    );
+    return await work();
+  } finally {
+    await runAdminQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  }
 }
