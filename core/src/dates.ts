@@ -1,5 +1,7 @@
 import moment from "moment";
 
+import { DAY_MS } from "./limits";
+
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and string order equals date order. */
 export type CalendarDate = string;
 
@@ -35,8 +37,10 @@ export function splitDate(date: CalendarDate): DateParts {
 
 /** Adding months or years clamps to the last day of the resulting month. */
 export function addToDate(date: CalendarDate, amount: number, unit: "days" | "months" | "years"): CalendarDate {
-  const result = parseDate(date).add(amount, unit);
-  return joinDateParts({ year: result.year(), month: result.month() + 1, day: result.date() });
+  // Every lunar conversion adds days, which needs no clamping and so no moment object.
+  const result =
+    unit === "days" ? new Date(Date.parse(date) + amount * DAY_MS) : parseDate(date).add(amount, unit).toDate();
+  return joinDateParts({ year: result.getUTCFullYear(), month: result.getUTCMonth() + 1, day: result.getUTCDate() });
 }
 
 /** Negative when `endDate` is before `startDate`. */

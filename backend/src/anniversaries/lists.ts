@@ -1,6 +1,5 @@
 import { countDaysBetween, getCountdownRank, nextOccurrence } from "@moonthread/core";
 import type { Anniversary, api, DeletedAnniversary, Page, RouteQuery } from "@moonthread/core";
-import { sql } from "kysely";
 
 import { selectOwnAnniversaries, selectVisibleAnniversaries } from "../access/anniversaries";
 import { countRetentionDaysLeft, getRetentionCutoff } from "../clock";
@@ -36,11 +35,10 @@ export async function listAnniversaries(
   const page = buildPage(ranking, ({ id, rank }) => [rank, id], limit);
 
   const pageIds = page.items.map(({ id }) => id);
-  const pageQuery = anniversaries
-    .where("anniversaries.id", "=", matchAny(pageIds))
-    .orderBy(sql`array_position(${pageIds}::uuid[], anniversaries.id)`);
-  const rows = await loadViewerRows(pageQuery, viewerId);
-  return { ...page, items: rows.map((row) => presentAnniversary(row, viewerId, today)) };
+  const rows = await loadViewerRows(anniversaries.where("anniversaries.id", "=", matchAny(pageIds)), viewerId);
+  const itemsById = new Map(rows.map((row) => [row.id, presentAnniversary(row, viewerId, today)]));
+  // An anniversary that was deleted or made private between the two queries has no row.
+  return { ...page, items: pageIds.flatMap((id) => itemsById.get(id) ?? []) };
 }
 
 export async function listDeletedAnniversaries(

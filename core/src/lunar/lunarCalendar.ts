@@ -10,8 +10,7 @@ export function getLunarMonth({ year, month, isLeapMonth }: OriginalDate): Lunar
 }
 
 function convertFromSolar(date: CalendarDate, year: number = splitDate(date).year): OriginalDate {
-  const startedMonths = listLunarMonths(year).filter(({ firstDay }) => firstDay <= date);
-  const currentMonth = startedMonths.at(-1);
+  const currentMonth = listLunarMonths(year).findLast(({ firstDay }) => firstDay <= date);
   // A date before Lunar New Year belongs to the previous lunar year.
   if (!currentMonth) return convertFromSolar(date, year - 1);
   const { month, isLeapMonth, firstDay } = currentMonth;
