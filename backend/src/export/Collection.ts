@@ -24,8 +24,11 @@ export interface Collection<Item extends { id: string } = { id: string }> {
   /** Written to `data.json` beside the items. */
   metadata?: object;
   fileOwnerType?: MediaOwnerType;
+  /** Items for which this is false are left out of the file query. Defaults to true. */
+  canHaveFiles?(item: Item): boolean;
   /** Items on one keepsake page, which is also all that is held in memory. */
   pageSize: number;
+  /** Returns the query's own result array, not a copy, so that `readPages` can release the rows. */
   loadItems(previousItem: Item | undefined, limit: number): Promise<Item[]>;
   getDate(item: Item): CalendarDate;
   renderItems(items: WithFiles<Item>[]): Html;

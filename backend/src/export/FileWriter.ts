@@ -8,7 +8,7 @@ import type { MediaOwnerType } from "../database/tables/media";
 import { openMediaContent } from "../media/content";
 import { loadMediaRefs } from "../media/mediaRefs";
 import { StorageError } from "../media/storage/StorageError";
-import type { ExportedFile } from "./Collection";
+import type { ExportedFile, WithFiles } from "./Collection";
 import type { ExportScope } from "./ExportScope";
 import type { ZipWriter } from "./ZipWriter";
 
@@ -30,6 +30,11 @@ export class FileWriter {
 
   getFiles(ownerId: string): ExportedFile[] {
     return this.filesByOwnerId.get(ownerId) ?? [];
+  }
+
+  /** Mutates `owner`: in Node 20, spread copies with an added property stay in memory until a major GC. */
+  attachFiles<Owner extends { id: string }>(owner: Owner): WithFiles<Owner> {
+    return Object.assign(owner, { files: this.getFiles(owner.id) });
   }
 
   async writeFiles<Owner extends { id: string }>(

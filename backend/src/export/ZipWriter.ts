@@ -5,6 +5,12 @@ import { ZipFile } from "yazl";
 
 type EntryContent = string | Buffer | AsyncIterable<string | Buffer>;
 
+function createEntryStream(content: EntryContent, signal: AbortSignal): Readable {
+  // `Readable.from([content])` would keep `content` in memory until a major GC.
+  if (typeof content === "string" || Buffer.isBuffer(content)) return new PassThrough({ signal }).end(content);
+  return Readable.from(content, { objectMode: false, signal });
+}
+
 /** Writes a ZIP archive one entry at a time, at the speed of whoever reads `output`. yazl switches to ZIP64 as needed. */
 export class ZipWriter {
   readonly output = new PassThrough();
@@ -25,8 +31,7 @@ export class ZipWriter {
   async addEntry(path: string, content: EntryContent, { compress = true } = {}): Promise<void> {
     const { signal } = this.closeController;
     signal.throwIfAborted();
-    const chunks = typeof content === "string" || Buffer.isBuffer(content) ? [content] : content;
-    const stream = Readable.from(chunks, { objectMode: false, signal });
+    const stream = createEntryStream(content, signal);
     this.pendingStreams.push(stream);
     this.zipFile.addReadStreamLazy(path, { compress, mtime: this.modifiedAt }, this.takeNextStream);
     await finished(stream);

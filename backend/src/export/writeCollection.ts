@@ -21,8 +21,9 @@ async function* readPages(
   for (let hasNextPage = true; hasNextPage;) {
     await checkSessionIsLive(scope.context, scope.session);
     const loadedItems = await collection.loadItems(items.at(-1), collection.pageSize + 1);
-    items = loadedItems.slice(0, collection.pageSize);
-    hasNextPage = loadedItems.length > items.length;
+    // pg's query callback references the result array until a major GC. `splice` lets a minor GC free the rows.
+    items = loadedItems.splice(0, collection.pageSize);
+    hasNextPage = loadedItems.length > 0;
     if (items.length > 0) yield { items, hasNextPage };
   }
 }
@@ -36,7 +37,7 @@ async function* generateJson(
   yield `{"metadata": ${JSON.stringify({ title: collection.title, ...collection.metadata })}, "items": [`;
   let separator = "\n";
   for await (const { items } of readPages(scope, collection)) {
-    const lines = items.map((item) => JSON.stringify({ ...item, files: fileWriter.getFiles(item.id) }));
+    const lines = items.map((item) => JSON.stringify(fileWriter.attachFiles(item)));
     yield separator + lines.join(",\n");
     separator = ",\n";
   }
@@ -62,8 +63,9 @@ export async function writeCollection(
   const pageStartDates: CalendarDate[] = [];
 
   for await (const page of readPages(scope, collection)) {
-    if (fileOwnerType) await fileWriter.writeFiles(fileOwnerType, page.items, collection.getDate);
-    const items = page.items.map((item) => ({ ...item, files: fileWriter.getFiles(item.id) }));
+    const fileOwners = page.items.filter((item) => collection.canHaveFiles?.(item) ?? true);
+    if (fileOwnerType) await fileWriter.writeFiles(fileOwnerType, fileOwners, collection.getDate);
+    const items = page.items.map((item) => fileWriter.attachFiles(item));
     if (items[0]) pageStartDates.push(collection.getDate(items[0]));
     const pageNumber = pageStartDates.length;
     const content = collection.renderItems(items);

@@ -23,3 +23,11 @@ test("a reader that disconnects stops the entry and closes its source", async ()
   await expect(writing).rejects.toMatchObject({ name: "AbortError" });
   await waitUntil("the source to close", () => isSourceClosed);
 });
+
+test("a reader that disconnects stops a text entry", async () => {
+  const zip = new ZipWriter(new Date());
+  const writing = zip.addEntry("page-1.html", "<p>Hello</p>");
+  zip.output.destroy();
+
+  await expect(writing).rejects.toMatchObject({ name: "AbortError" });
+});

@@ -124,6 +124,14 @@ test("a long chat is split into linked pages that hold every message once", asyn
   }
 });
 
+test("a reply is exported with a quote of the message that it answers", async () => {
+  const { userA, socketA, socketB } = await connectCouple(server);
+  const question = await sendMessage(socketA, "Dinner?");
+  await sendMessage(socketB, { text: "Yes", replyToId: question.id });
+
+  expect((await readExport(userA)).readItems("chats/1-Jun")).toMatchObject([{ quote: null }, { quote: "Dinner?" }]);
+});
+
 test("a closed chat's export holds that chat only, for its two members, until it is purged", async () => {
   const { userA, userB, coupleId: chatId } = await server.createCouple();
   await createSampleRecords(userA, "Our");

@@ -1,4 +1,5 @@
 import { getDateInZone, truncateText, type CalendarDate, type MessageKind } from "@moonthread/core";
+import { sql } from "kysely";
 
 import type { Collection, WithFiles } from "../Collection";
 import type { ExportScope } from "../ExportScope";
@@ -49,13 +50,15 @@ async function loadMessages(scope: ExportScope, afterSeq: number, limit: number)
   const messages = await selectExportedMessages(scope)
     .select(["id", "seq", "sender_id as senderId", "kind", "text", "reply_to_id as replyToId", "reactions"])
     .select(["created_at as createdAt", "edited_at as editedAt", "unsent_at as unsentAt"])
+    .select(sql<string | null>`NULL`.as("quote"))
     .where("seq", ">", afterSeq)
     .orderBy("seq")
     .limit(limit)
     .execute();
   const quotedIds = messages.flatMap((message) => message.replyToId ?? []);
   const quotes = await loadQuotes(scope, quotedIds);
-  return messages.map((message) => ({ ...message, quote: quotes.get(message.replyToId) ?? null }));
+  for (const message of messages) message.quote = quotes.get(message.replyToId) ?? null;
+  return messages;
 }
 
 function createChatCollection(scope: ExportScope, chat: ExportedChat, index: number): Collection<ExportedMessage> {
@@ -87,6 +90,7 @@ function createChatCollection(scope: ExportScope, chat: ExportedChat, index: num
       nicknames: { [session.userId]: nickname, [chat.partnerId]: chat.partner },
     },
     fileOwnerType: "message",
+    canHaveFiles: (message) => message.kind !== "text",
     pageSize: 1000,
     loadItems: (previous, limit) => loadMessages({ ...scope, chatId: chat.id }, previous?.seq ?? 0, limit),
     getDate,
