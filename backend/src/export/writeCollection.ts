@@ -12,6 +12,9 @@ import {
 } from "./keepsake/collectionPages";
 import type { ZipWriter } from "./ZipWriter";
 
+/** Keeps a typical chunk out of V8's large-object space, where surviving one minor GC promotes it. */
+const JSON_CHUNK_ITEMS = 200;
+
 /** One short query a page, so no database connection is held while the client downloads. */
 async function* readPages(
   scope: ExportScope,
@@ -37,9 +40,11 @@ async function* generateJson(
   yield `{"metadata": ${JSON.stringify({ title: collection.title, ...collection.metadata })}, "items": [`;
   let separator = "\n";
   for await (const { items } of readPages(scope, collection)) {
-    const lines = items.map((item) => JSON.stringify(fileWriter.attachFiles(item)));
-    yield separator + lines.join(",\n");
-    separator = ",\n";
+    for (let start = 0; start < items.length; start += JSON_CHUNK_ITEMS) {
+      const chunk = items.slice(start, start + JSON_CHUNK_ITEMS);
+      yield separator + chunk.map((item) => JSON.stringify(fileWriter.attachFiles(item))).join(",\n");
+      separator = ",\n";
+    }
   }
   yield "\n]}\n";
 }
