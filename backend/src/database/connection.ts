@@ -40,7 +40,13 @@ async function applyMigrations(pool: pg.Pool, logger: Logger): Promise<void> {
 
 /** Opens the pool and applies pending migrations. */
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<DatabaseConnection> {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 12, connectionTimeoutMillis: 10 * SECOND_MS });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 12,
+    connectionTimeoutMillis: 10 * SECOND_MS,
+    // Compiling a query with many access conditions takes far longer than running it.
+    onConnect: (client) => client.query("SET jit = off"),
+  });
   // An `error` event without a listener ends the process. The pool listens on idle clients only.
   pool.on("error", (error) => logger.warn({ reason: error.message }, "idle database connection failed"));
   pool.on("connect", (client) => {

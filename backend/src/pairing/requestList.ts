@@ -17,8 +17,14 @@ export async function listPairRequests(context: ServerContext, session: Session)
     WHERE (user_a_id, user_b_id) IN ((sender_id, recipient_id), (recipient_id, sender_id))
       AND ended_at > ${retentionCutoff}
     ORDER BY ended_at DESC LIMIT 1)`;
-  const rows = await selectVisibleUsers(context.database, userId)
-    .innerJoin("pair_requests", (join) => join.on("users.id", "=", otherUserId))
+  // The LIMIT makes this a lookup for each request. As a plain join, the planner scans every user.
+  const otherUser = selectVisibleUsers(context.database, userId)
+    .selectAll()
+    .where("users.id", "=", otherUserId)
+    .limit(1);
+  const rows = await context.database
+    .selectFrom("pair_requests")
+    .crossJoinLateral(otherUser.as("users"))
     .select(["users.id", "users.nickname", "users.avatar_key", previousStartDate.as("previous_start_date")])
     .select(["pair_requests.id as request_id", "sender_id", "pair_requests.start_date", "pair_requests.created_at"])
     .where((builder) => builder("sender_id", "=", userId).or("recipient_id", "=", userId))
