@@ -4,13 +4,18 @@ import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type Sq
 import type { Database, Tables, Transaction } from "../database/schema";
 import type { Settings } from "../settings/settings";
 
-/** True when neither the viewer nor the user in `userIdColumn` has blocked the other. */
-export function isNotBlocked(viewerId: string | Expression<string>, userIdColumn: string): RawBuilder<SqlBool> {
-  // An uncorrelated NOT IN is hashed once per query, whatever the number of rows tested.
-  return sql<SqlBool>`${sql.ref(userIdColumn)} NOT IN (
+/** A subquery of the users who have blocked the viewer, or whom the viewer has blocked. */
+export function selectBlockedUserIds(viewerId: string | Expression<string>): RawBuilder<string> {
+  return sql`(
     SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
     UNION ALL
     SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId})`;
+}
+
+/** True when neither the viewer nor the user in `userIdColumn` has blocked the other. */
+export function isNotBlocked(viewerId: string | Expression<string>, userIdColumn: string): RawBuilder<SqlBool> {
+  // An uncorrelated NOT IN is hashed once per query, whatever the number of rows tested.
+  return sql<SqlBool>`${sql.ref(userIdColumn)} NOT IN ${selectBlockedUserIds(viewerId)}`;
 }
 
 /** The users whose profile `viewerId` may see. */

@@ -1,7 +1,7 @@
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/schema";
 
-/** Counts are computed from these rows, so deleting them corrects every other user's counts. */
+/** Counts derive from these rows, so deleting them corrects every other user's counts. */
 export async function deleteUserData(_context: ServerContext, transaction: Transaction, userId: string): Promise<void> {
   await transaction.deleteFrom("likes").where("user_id", "=", userId).execute();
   await transaction.deleteFrom("comments").where("author_id", "=", userId).execute();
@@ -10,6 +10,7 @@ export async function deleteUserData(_context: ServerContext, transaction: Trans
     .deleteFrom("follows")
     .where((builder) => builder.or({ follower_id: userId, followee_id: userId }))
     .execute();
+  await transaction.deleteFrom("follow_counts").where("user_id", "=", userId).execute();
   await transaction
     .deleteFrom("blocks")
     .where((builder) => builder.or({ blocker_id: userId, blocked_id: userId }))

@@ -1,8 +1,8 @@
 import { createNotFoundError, type Page, type Person, type Profile } from "@moonthread/core";
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 
 import { selectVisibleMemories } from "../access/memories";
-import { isNotBlocked, selectVisibleUsers } from "../access/users";
+import { selectBlockedUserIds, selectVisibleUsers } from "../access/users";
 import type { Session } from "../auth/Session";
 import type { ServerContext } from "../context";
 import { presentUserSummary } from "../users/summaries";
@@ -14,18 +14,35 @@ export const FOLLOW_LISTS = {
 } as const;
 export type FollowList = keyof typeof FOLLOW_LISTS;
 
-/** The length of a follow list of the `users` row in scope, as the viewer sees it. */
-function countFollowList(viewerId: string, list: FollowList): RawBuilder<number> {
+/** The length of each user's `list` as the viewer sees it: the stored count, less the follows that blocks hide. */
+async function countFollowLists(
+  { database }: ServerContext,
+  viewerId: string,
+  userIds: string[],
+  list: FollowList,
+): Promise<Map<string, number>> {
   const { ownerColumn, listedColumn } = FOLLOW_LISTS[list];
-  return sql`(SELECT count(*) FROM follows
-    WHERE ${sql.ref(ownerColumn)} = users.id AND ${isNotBlocked(viewerId, listedColumn)})`;
+  const hiddenCounts = database
+    .selectFrom("follows")
+    .select((builder) => [builder.ref(ownerColumn).as("user_id"), builder.fn.countAll().as("follow_count")])
+    .where(ownerColumn, "in", userIds)
+    .where(listedColumn, "in", selectBlockedUserIds(viewerId))
+    .groupBy(ownerColumn);
+  const rows = await database
+    .selectFrom("follow_counts as stored")
+    .leftJoin(hiddenCounts.as("hidden"), "hidden.user_id", "stored.user_id")
+    .select(["stored.user_id", sql<number>`stored.follow_count - coalesce(hidden.follow_count, 0)`.as("count")])
+    .where("stored.user_id", "in", userIds)
+    .where("stored.list", "=", list)
+    .execute();
+  return new Map(rows.map((row) => [row.user_id, row.count]));
 }
 
 /** Keeps the order of `userIds`, and omits users that the viewer may not see. */
 async function loadPeople(context: ServerContext, session: Session, userIds: string[]): Promise<Person[]> {
   if (userIds.length === 0) return [];
   const viewerId = session.userId;
-  const rows = await selectVisibleUsers(context.database, viewerId)
+  const usersQuery = selectVisibleUsers(context.database, viewerId)
     .select(["users.id", "users.nickname", "users.avatar_key", "users.created_at"])
     .select([
       sql<boolean>`EXISTS (SELECT FROM couple_members WHERE user_id = ${viewerId} AND partner_id = users.id)`.as(
@@ -37,17 +54,19 @@ async function loadPeople(context: ServerContext, session: Session, userIds: str
       sql<boolean>`EXISTS (SELECT FROM follows WHERE follower_id = users.id AND followee_id = ${viewerId})`.as(
         "follows_viewer",
       ),
-      countFollowList(viewerId, "followers").as("follower_count"),
     ])
     .where("users.id", "in", userIds)
-    .orderBy(sql`array_position(${userIds}::uuid[], users.id)`)
-    .execute();
+    .orderBy(sql`array_position(${userIds}::uuid[], users.id)`);
+  const [rows, followerCounts] = await Promise.all([
+    usersQuery.execute(),
+    countFollowLists(context, viewerId, userIds, "followers"),
+  ]);
   return rows.map((row) => ({
     ...presentUserSummary(context, session, row),
     isPartner: row.is_partner,
     isFollowed: row.is_followed,
     followsMe: row.follows_viewer,
-    followerCount: row.follower_count,
+    followerCount: followerCounts.get(row.id) ?? 0,
     createdAt: row.created_at.toISOString(),
   }));
 }
@@ -64,17 +83,13 @@ export async function presentPersonPage(
 export async function getProfile(context: ServerContext, session: Session, userId: string): Promise<Profile> {
   const [person] = await loadPeople(context, session, [userId]);
   if (!person) throw createNotFoundError();
-  const memoryCount = selectVisibleMemories(context.database, session.userId)
+  const memoryCountQuery = selectVisibleMemories(context.database, session.userId)
     .where("memories.author_id", "=", userId)
     .where("memories.visibility", "=", "public")
-    .select(sql`count(*)`.as("count"));
-  const counts = await context.database
-    .selectFrom("users")
-    .select([
-      countFollowList(session.userId, "following").as("followingCount"),
-      sql<number>`${memoryCount}`.as("memoryCount"),
-    ])
-    .where("users.id", "=", userId)
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return { ...person, ...counts };
+    .select((builder) => builder.fn.countAll<number>().as("memoryCount"));
+  const [{ memoryCount }, followingCounts] = await Promise.all([
+    memoryCountQuery.executeTakeFirstOrThrow(),
+    countFollowLists(context, session.userId, [userId], "following"),
+  ]);
+  return { ...person, memoryCount, followingCount: followingCounts.get(userId) ?? 0 };
 }

@@ -1,3 +1,4 @@
+import { api } from "@moonthread/core";
 import { runner as runMigrations } from "node-pg-migrate";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
@@ -38,4 +39,18 @@ test("a memory purged before migration 014 is not created again by a retry", asy
   const server = await startServerForTest({ environment: { DATABASE_URL: databaseUrl } });
   const author = await server.signIn("mei@example.com");
   await expect(createMemory(author, { clientId: "retried" })).rejects.toMatchObject({ code: "not_found" });
+});
+
+test("a profile counts the follows from before migration 016", async () => {
+  const databaseUrl = await createOldDatabase(
+    15,
+    `INSERT INTO users (email, nickname, invite_code, created_at)
+       SELECT name || '@example.com', name, name, now() FROM unnest(ARRAY['mei', 'jun', 'ana']) AS name;
+     INSERT INTO follows SELECT follower.id, followee.id, now() FROM users AS follower, users AS followee
+       WHERE (follower.nickname, followee.nickname) IN (('jun', 'mei'), ('ana', 'mei'), ('mei', 'jun'))`,
+  );
+  const server = await startServerForTest({ environment: { DATABASE_URL: databaseUrl } });
+  const user = await server.signIn("mei@example.com");
+  const profile = await user.call(api.getProfile, { params: { id: user.id } });
+  expect(profile).toMatchObject({ followerCount: 2, followingCount: 1 });
 });

@@ -26,5 +26,7 @@ export interface AccountTables {
   sign_in_codes: { email: string; code_hash: Buffer; attempt_count: number; expires_at: Date };
   rate_limit_windows: { key_hash: Buffer; hit_count: number; expires_at: Date };
   blocks: { blocker_id: string; blocked_id: string; created_at: Date };
+  /** Maintained by triggers on `follows`. */
+  follow_counts: { user_id: string; list: "followers" | "following"; follow_count: number };
   follows: { follower_id: string; followee_id: string; created_at: Date };
 }
