@@ -1,4 +1,4 @@
-import { api, DAY_MS, SECOND_MS, SOCKET_CLOSE_UNAUTHENTICATED } from "@moonthread/core/base";
+import { api, ApiError, DAY_MS, SECOND_MS, SOCKET_CLOSE_UNAUTHENTICATED } from "@moonthread/core/base";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 
@@ -52,13 +52,16 @@ test("signing out leaves none of the user's records or files on the device", asy
   expect(await listLocalFileNames(PAIRED_USER.id)).toEqual([]);
 });
 
-test("signing out offline says that the server still lists the device", async () => {
-  const { server } = await openSession();
-  server.setHandler(api.signOut, () => Promise.reject(new Error("connection refused")));
-  await sessionManager.signOut();
-  expect(await loadSession()).toBeUndefined();
-  expect(showToast).toHaveBeenLastCalledWith(expect.stringContaining("stays in your list of devices"));
-});
+test.each([new Error("connection refused"), new ApiError("unavailable", "restarting")])(
+  "a sign-out that fails with $message says that the server still lists the device",
+  async (error) => {
+    const { server } = await openSession();
+    server.setHandler(api.signOut, () => Promise.reject(error));
+    await sessionManager.signOut();
+    expect(await loadSession()).toBeUndefined();
+    expect(showToast).toHaveBeenLastCalledWith(expect.stringContaining("stays in your list of devices"));
+  },
+);
 
 test("a refused token deletes the cache and keeps the drafts for the same user", async () => {
   const { server, account } = await openSession();

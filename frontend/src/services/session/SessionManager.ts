@@ -4,7 +4,7 @@ import { focusManager, matchQuery, onlineManager } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import createLimiter from "p-limit";
 
-import { NetworkError } from "@/api/errors";
+import { isRefusal } from "@/api/errors";
 import { queryKeys } from "@/api/queryKeys";
 import type { AppDependencies } from "@/hooks/useAppDependencies";
 import type { Account } from "@/services/account/Account";
@@ -54,7 +54,7 @@ export class SessionManager {
     const client = this.current?.handle.account.client;
     const revocation = client?.call(api.signOut, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch((error: unknown) => {
       // Revoking later would mean keeping a valid token on a device that the user has signed out of.
-      if (error instanceof NetworkError) showToast(UNREVOKED_SESSION_NOTICE);
+      if (!isRefusal(error)) showToast(UNREVOKED_SESSION_NOTICE);
     });
     this.endSession({ keepsUnsentData: false });
     await Promise.allSettled([revocation, this.pendingTeardown]);
