@@ -21,12 +21,24 @@ const TONES = {
   error: { Icon: CircleAlert, color: "accent" },
 } as const;
 
-interface Props extends ToastConfigParams<ToastOptions | undefined> {
+export interface ToastPlacement {
   /** In a wide window, centres the card over the column beside the rail. */
-  avoidsRail: boolean;
+  avoidsRail?: boolean;
+  /** At the top, also covers the position of the Back button. */
+  coversLeadingEdge?: boolean;
 }
 
-export function ToastCard({ text1, props, position, hide, isVisible, avoidsRail }: Props): ReactNode {
+type Props = ToastConfigParams<ToastOptions | undefined> & ToastPlacement;
+
+export function ToastCard({
+  text1,
+  props,
+  position,
+  hide,
+  isVisible,
+  avoidsRail,
+  coversLeadingEdge,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { isWide, columnWidth } = useLayout();
   // The library only moves a hidden toast off screen, where its button could still be focused.
@@ -34,7 +46,12 @@ export function ToastCard({ text1, props, position, hide, isVisible, avoidsRail 
   const { tone = "info", action } = props ?? {};
   const { Icon, color } = TONES[tone];
   // At the top it covers the whole title, and leaves Back and the last header action free.
-  const topStyle = { width: columnWidth - 2 * HEADER_ACTION_WIDTH, minHeight: 56 };
+  const leadingGap = coversLeadingEdge ? spacing.md : HEADER_ACTION_WIDTH;
+  const topStyle = {
+    width: columnWidth - leadingGap - HEADER_ACTION_WIDTH,
+    left: (leadingGap - HEADER_ACTION_WIDTH) / 2,
+    minHeight: 56,
+  };
 
   function handleActionPress(): void {
     hide();

@@ -5,17 +5,16 @@ import Toast, { type ToastPosition, type ToastShowParams } from "react-native-to
 import { registerToastPresenter } from "@/services/toasts";
 import { layout, spacing } from "@/theme/tokens";
 
-import { ToastCard } from "./ToastCard";
+import { ToastCard, type ToastPlacement } from "./ToastCard";
 
 /** Keeps a toast above the tab bar, the floating button and any composer or footer. */
 const BOTTOM_CLEARANCE = layout.tabBarHeight + layout.floatingButtonClearance - spacing.md;
 
-interface Props {
+interface Props extends ToastPlacement {
   defaultPosition: ToastPosition;
-  avoidsRail?: boolean;
 }
 
-export function ToastHost({ defaultPosition, avoidsRail = false }: Props): ReactNode {
+export function ToastHost({ defaultPosition, ...placement }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastShowParams>();
   useEffect(() => registerToastPresenter(setToast), []);
@@ -27,7 +26,7 @@ export function ToastHost({ defaultPosition, avoidsRail = false }: Props): React
   if (!toast) return null;
   return (
     <Toast
-      config={{ message: (params) => <ToastCard {...params} avoidsRail={avoidsRail} /> }}
+      config={{ message: (params) => <ToastCard {...params} {...placement} /> }}
       type="message"
       position={defaultPosition}
       topOffset={insets.top + spacing.xs}
